@@ -1,0 +1,6 @@
+import type { AppContext } from '../actions/AppContext';
+import type { BackgroundTask } from './BackgroundTask';
+
+export function createNotificationScheduler(_context: AppContext): BackgroundTask {
+  return { start() {}, async stop() {} };
+}

@@ -1,0 +1,75 @@
+import { Database as WatermelonDatabase, Model } from '@nozbe/watermelondb';
+
+import type { RecordChange } from '../domain/records';
+import { fail, succeed, type Result } from '../domain/result';
+import type { SegmentSpan } from '../domain/schedule';
+import type { DatabaseFile } from '../services/DatabaseFile';
+import type { KeyValueStore } from '../services/KeyValueStore';
+import { migrations, schema } from './schema';
+
+export interface DatabaseChange {
+  changes: readonly RecordChange[];
+  /** `local` for an action on this device; `remote` for records that sync fetched. */
+  origin: 'local' | 'remote';
+}
+
+export type ChangeListener = (change: DatabaseChange) => void;
+
+export interface Database {
+  watermelon: WatermelonDatabase;
+  listeners: Set<ChangeListener>;
+  /** Memoized by `getSegmentSpans`. `writeBatch` clears it when a series record changes. */
+  segmentSpans: Promise<SegmentSpan[]> | null;
+}
+
+export type OpenError = 'newerVersion' | 'openFailed';
+
+const OPENED_VERSION_KEY = 'database.highestOpenedVersion';
+
+/**
+ * Opens the database, unless a newer app version has opened it: WatermelonDB would erase it.
+ * The version is recorded before the open, because a migration may commit even if the process then dies.
+ */
+export async function openDatabase(
+  file: DatabaseFile,
+  keyValueStore: KeyValueStore,
+): Promise<Result<Database, OpenError>> {
+  try {
+    const openedVersion = Math.max(
+      Number(keyValueStore.getString(OPENED_VERSION_KEY) ?? 0),
+      await file.readVersion(),
+    );
+    if (openedVersion > schema.version) {
+      return fail('newerVersion');
+    }
+    keyValueStore.setString(OPENED_VERSION_KEY, String(schema.version));
+    const adapter = await file.open({ schema, migrations });
+    const modelClasses = Object.keys(schema.tables).map(
+      (tableName) =>
+        class extends Model {
+          static override table = tableName;
+        },
+    );
+    return succeed({
+      watermelon: new WatermelonDatabase({ adapter, modelClasses }),
+      listeners: new Set(),
+      segmentSpans: null,
+    });
+  } catch (error) {
+    console.warn('openDatabase failed', error);
+    return fail('openFailed');
+  }
+}
+
+/** Calls `listener` after each batch that changed a record. Returns the function that unsubscribes. */
+export function subscribeToChanges(database: Database, listener: ChangeListener): () => void {
+  database.listeners.add(listener);
+  return () => {
+    database.listeners.delete(listener);
+  };
+}
+
+/** Runs `work` after all earlier writers have finished. It is a lock, not a transaction, and is not reentrant. */
+export function runWriter<Value>(database: Database, work: () => Promise<Value>): Promise<Value> {
+  return database.watermelon.write(work);
+}

@@ -1,0 +1,38 @@
+import { fromDateParts, type DateString } from './dates';
+
+export interface LocalTime {
+  date: DateString;
+  /** Minutes since midnight, 0 to 1439. */
+  minuteOfDay: number;
+}
+
+/** Creating an `Intl.DateTimeFormat` costs far more than using it, so there is one per time zone. */
+const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formatterByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+    formatterByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/**
+ * Converts an instant to wall-clock time in `timeZone`. The local getters of `Date` are not usable
+ * here: Hermes caches the zone offset until the process restarts.
+ */
+export function toLocalTime(instantMs: number, timeZone: string): LocalTime {
+  const text = getFormatter(timeZone).format(instantMs);
+  const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  // With `hour12: false`, the en-US locale formats the hour after midnight as 24.
+  return { date: fromDateParts({ year, month, day }), minuteOfDay: (hour % 24) * 60 + minute };
+}

@@ -1,0 +1,42 @@
+import { compareStrings } from './collections';
+import type { DateString } from './dates';
+import { pickBlockFields, type BlockFields, type Plan } from './records';
+import { addsOverlap, compareByStart } from './timeRange';
+
+export function createStandalonePlan(id: string, date: DateString, fields: BlockFields): Plan {
+  return {
+    type: 'plan',
+    id,
+    date,
+    ...pickBlockFields(fields),
+    seriesId: null,
+    isException: false,
+    updatedAt: 0,
+    deleted: false,
+  };
+}
+
+/** Returns the record to store for an edit of `plan`. An edited occurrence becomes an exception. */
+export function revisePlan(plan: Plan, changes: Partial<BlockFields & Pick<Plan, 'date' | 'deleted'>>): Plan {
+  return { ...plan, ...changes, isException: plan.seriesId !== null };
+}
+
+/** Returns false for a tombstone, and for an undone exception, which defers to its series again. */
+export function isLiveStoredPlan(plan: Plan): boolean {
+  return !plan.deleted && (plan.seriesId === null || plan.isException);
+}
+
+/** Returns true if storing `plan` adds an overlap to `datePlans`, the current plans of `plan.date`. */
+export function addsPlanOverlap(plan: Plan, datePlans: readonly Plan[]): boolean {
+  const previous = datePlans.find((other) => other.id === plan.id) ?? null;
+  const others = datePlans.filter((other) => other.id !== plan.id);
+  return addsOverlap(plan, previous, others);
+}
+
+export function comparePlans(first: Plan, second: Plan): number {
+  return (
+    compareStrings(first.date, second.date) ||
+    compareByStart(first, second) ||
+    compareStrings(first.id, second.id)
+  );
+}

@@ -1,0 +1,5 @@
+export interface Clock {
+  getNowMs(): number;
+  /** The device's current IANA time zone. */
+  getTimeZone(): string;
+}

@@ -1,0 +1,25 @@
+const path = require('node:path');
+
+module.exports = {
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // ThemeScope sets these variables from src/domain/themes.ts.
+    colors: {
+      transparent: 'transparent',
+      background: 'var(--background)',
+      surface: 'var(--surface)',
+      'surface-muted': 'var(--surfaceMuted)',
+      border: 'var(--border)',
+      text: 'var(--text)',
+      'text-muted': 'var(--textMuted)',
+      accent: 'var(--accent)',
+      'on-accent': 'var(--onAccent)',
+      danger: 'var(--danger)',
+    },
+    extend: {
+      borderRadius: { block: '10px', control: '12px', card: '18px', sheet: '28px' },
+    },
+  },
+};
