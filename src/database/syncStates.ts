@@ -1,10 +1,13 @@
-import type { RecordType } from '../domain/records';
-import type { Database } from './database';
-import { getRowsByIds } from './reads';
-import type { Row } from './rows';
-import type { RowWrite } from './writeBatch';
+import { Q } from '@nozbe/watermelondb';
 
-export const SYNC_STATES_TABLE = 'sync_states';
+import type { RecordType } from '../domain/records';
+import { runWriter, type Database } from './database';
+import { getRows, getRowsByIds } from './reads';
+import type { Row } from './rows';
+import { writeBatch, type RowWrite } from './writeBatch';
+
+const SYNC_STATES_TABLE = 'sync_states';
+const RESET_PAGE_SIZE = 500;
 
 /** Every stored record has exactly one sync state. */
 export interface SyncState {
@@ -15,7 +18,7 @@ export interface SyncState {
   pending: boolean;
 }
 
-export function decodeSyncState(row: Row): SyncState {
+function decodeSyncState(row: Row): SyncState {
   return {
     recordType: row.record_type as RecordType,
     recordId: row.id,
@@ -40,4 +43,40 @@ export async function getSyncStates(
 ): Promise<Map<string, SyncState>> {
   const rows = await getRowsByIds(database, SYNC_STATES_TABLE, recordIds);
   return new Map(rows.map((row) => [row.id, decodeSyncState(row)]));
+}
+
+export function getPendingCount(database: Database): Promise<number> {
+  return database.watermelon.get(SYNC_STATES_TABLE).query(Q.where('pending', true)).fetchCount();
+}
+
+/** Returns a page in the order of the `pending` index. Sorting would read every pending row for each page. */
+export async function getPendingStates(
+  database: Database,
+  offset: number,
+  limit: number,
+): Promise<SyncState[]> {
+  const rows = await getRows(
+    database,
+    SYNC_STATES_TABLE,
+    Q.where('pending', true),
+    Q.skip(offset),
+    Q.take(limit),
+  );
+  return rows.map(decodeSyncState);
+}
+
+/**
+ * Clears the change tag and sets the pending flag of one page of records whose ids follow `afterId`.
+ * Returns the `afterId` of the next page, or null after the last page.
+ */
+export function resetSyncStatePage(database: Database, afterId: string): Promise<string | null> {
+  return runWriter(database, async () => {
+    const clauses = [Q.where('id', Q.gt(afterId)), Q.sortBy('id'), Q.take(RESET_PAGE_SIZE)];
+    const states = (await getRows(database, SYNC_STATES_TABLE, ...clauses)).map(decodeSyncState);
+    const writes = states
+      .filter((state) => state.changeTag !== null || !state.pending)
+      .map((state) => toSyncStateWrite({ ...state, changeTag: null, pending: true }, false));
+    await writeBatch(database, { changes: [], origin: 'remote' }, writes);
+    return states[RESET_PAGE_SIZE - 1]?.recordId ?? null;
+  });
 }

@@ -1,11 +1,18 @@
 import * as v from 'valibot';
 
+import { version as appVersion } from '../../package.json';
 import { compareStrings } from './collections';
 import { toCanonicalJson, type AnyRecord } from './records';
 import { recordSchema } from './recordSchema';
 import { fail, succeed, type Result } from './result';
 
+/** Increase it with every change to a record's fields: an older app would drop the fields that it does not know. */
 const PAYLOAD_VERSION = 1;
+
+/** Changes with each app update, after which a payload that failed to decode may succeed. */
+export const DECODER_VERSION = `${appVersion}/${PAYLOAD_VERSION}`;
+
+export type DecodeError = 'invalid' | 'newerFormat';
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -17,7 +24,7 @@ export function encodePayload(record: AnyRecord): string {
   return `{"version":${PAYLOAD_VERSION},"record":${toCanonicalJson(record)}}`;
 }
 
-export function decodePayload(payload: string): Result<AnyRecord, 'invalid' | 'newerFormat'> {
+export function decodePayload(payload: string): Result<AnyRecord, DecodeError> {
   const envelope = v.safeParse(envelopeSchema, payload);
   if (!envelope.success) {
     return fail('invalid');
