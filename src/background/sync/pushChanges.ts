@@ -62,7 +62,7 @@ async function runPass(session: SyncSession): Promise<CycleResult<PassSummary>> 
       session.reportProgress({ direction: 'upload', doneCount, totalCount });
     }
     const result = await saveBatch(session, uploads);
-    if (!result.ok && result.error === 'limitExceeded') {
+    if (!result.ok && result.error === 'limitExceeded' && states.length > 1) {
       batchSize = Math.ceil(states.length / 2);
       continue;
     }
