@@ -86,6 +86,18 @@ class Simulation {
     this.attachApp(device, await restartApp(device.app));
   }
 
+  /** The first batch that writes a sync state is rolled back and ends the cycle, as a killed process would. */
+  async crashDuringSync(device) {
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const restoreWrites = device.app.services.databaseFile.failWrites();
+    device.store.hasFaults = false;
+    await this.syncDevice(device);
+    device.store.hasFaults = true;
+    restoreWrites();
+    warnSpy.mockRestore();
+    await this.restartDevice(device);
+  }
+
   async removeCloudData() {
     await this.backend.removeData(this.random);
     this.history.savedAtById.clear();
@@ -103,7 +115,8 @@ class Simulation {
       [56, () => this.syncDevice(device)],
       [10, () => (device.isPartitioned = this.random.getBoolean(35))],
       [8, () => (app.services.clock.nowMs += this.random.pickItem(CLOCK_JUMPS_MS))],
-      [6, () => this.restartDevice(device)],
+      [3, () => this.restartDevice(device)],
+      [5, () => this.crashDuringSync(device)],
       [6, () => this.checkServer()],
       [4, () => Promise.all(this.devices.map((each) => this.syncDevice(each)))],
       [2, () => app.tasks.syncEngine.setEnabled(false)],
