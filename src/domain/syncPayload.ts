@@ -17,7 +17,7 @@ export type DecodeError = 'invalid' | 'newerFormat';
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.number(), record: v.unknown() }),
+  v.object({ version: v.number(), record: v.optional(v.unknown()) }),
 );
 
 export function encodePayload(record: AnyRecord): string {
