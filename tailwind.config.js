@@ -18,6 +18,14 @@ module.exports = {
       'on-accent': 'var(--onAccent)',
       danger: 'var(--danger)',
     },
+    fontFamily: { sans: ['Inter'] },
+    fontSize: {
+      title: ['26px', { lineHeight: '32px', letterSpacing: '-0.6px' }],
+      heading: ['18px', { lineHeight: '24px', letterSpacing: '-0.3px' }],
+      body: ['16px', { lineHeight: '22px' }],
+      label: ['14px', { lineHeight: '19px' }],
+      caption: ['12px', { lineHeight: '16px' }],
+    },
     extend: {
       borderRadius: { block: '10px', control: '12px', card: '18px', sheet: '28px' },
     },

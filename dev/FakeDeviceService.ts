@@ -1,10 +1,12 @@
 import type { Weekday } from '../src/domain/dates';
+import type { Settings } from '../src/domain/settings';
 import type { DeviceService, HapticKind } from '../src/services/DeviceService';
 import { Emitter } from './Emitter';
 
 export class FakeDeviceService implements DeviceService {
   hourCycle: 12 | 24 = 24;
   weekStart: Weekday = 1;
+  appearance: Settings['appearance'] = 'system';
   readonly haptics: HapticKind[] = [];
 
   private isForeground = true;
@@ -27,6 +29,10 @@ export class FakeDeviceService implements DeviceService {
 
   isInForeground(): boolean {
     return this.isForeground;
+  }
+
+  setAppearance(appearance: Settings['appearance']): void {
+    this.appearance = appearance;
   }
 
   triggerHaptic(kind: HapticKind): void {

@@ -1,1 +1,3 @@
-export class FakeLinkService {}
+export class FakeLinkService {
+  constructor(_options: { initialUrl?: string } = {}) {}
+}

@@ -1,1 +1,3 @@
-export class FakeNotificationService {}
+export class FakeNotificationService {
+  constructor(_options: { permission?: 'granted' | 'denied' } = {}) {}
+}

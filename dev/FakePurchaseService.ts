@@ -1,1 +1,8 @@
-export class FakePurchaseService {}
+export class FakePurchaseService {
+  constructor(
+    _options: {
+      isOwned?: boolean;
+      purchaseResult?: 'success' | 'cancelled' | 'pending' | 'refused' | 'unavailable';
+    } = {},
+  ) {}
+}

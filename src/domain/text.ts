@@ -37,3 +37,7 @@ export function parseNote(text: string): Result<string, 'noteTooLong'> {
   const note = text.trim();
   return isWithinLength(note, MAX_NOTE_LENGTH) ? succeed(note) : fail('noteTooLong');
 }
+
+export function getFirstCharacter(text: string): string {
+  return text.match(CHARACTER_PATTERN)?.[0] ?? '';
+}

@@ -1,4 +1,5 @@
 import type { Weekday } from '../domain/dates';
+import type { Settings } from '../domain/settings';
 
 export type HapticKind = 'tick' | 'lift' | 'refusal';
 
@@ -11,5 +12,7 @@ export interface DeviceService {
   subscribeToForeground(listener: () => void): () => void;
   subscribeToBackground(listener: () => void): () => void;
   subscribeToReconnect(listener: () => void): () => void;
+  /** Applies `appearance` to system surfaces such as the keyboard and the document picker. */
+  setAppearance(appearance: Settings['appearance']): void;
   triggerHaptic(kind: HapticKind): void;
 }

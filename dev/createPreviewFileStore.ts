@@ -1,0 +1,5 @@
+import type { FileStore } from '../src/services/FileStore';
+
+export function createPreviewFileStore(_options: { isPersistent: boolean }): FileStore {
+  return {};
+}

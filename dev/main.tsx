@@ -1,0 +1,43 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/App';
+import { commit } from '../src/database/commit';
+import { openDatabase, runWriter } from '../src/database/database';
+import type { Services } from '../src/services/Services';
+import { createSettingsStore } from '../src/stores/settingsStore';
+import { readTimeState } from '../src/stores/timeStore';
+import { createPreviewServices } from './createPreviewServices';
+import { createFixture, type FixtureName } from './fixtures/createFixture';
+import { parsePreviewParameters } from './previewParameters';
+
+declare global {
+  interface Window {
+    /** Lets a browser test or the console script the fakes. */
+    previewServices: Services;
+  }
+}
+
+async function storeFixture(services: Services, fixtureName: FixtureName) {
+  const result = await openDatabase(services.databaseFile, services.keyValueStore);
+  if (result.ok) {
+    const records = createFixture(fixtureName, readTimeState(services).today);
+    await runWriter(result.value, () => commit(result.value, records, services.clock.getNowMs()));
+  }
+}
+
+async function startPreview() {
+  const parameters = parsePreviewParameters(location.search);
+  const services = createPreviewServices(parameters);
+  window.previewServices = services;
+  createSettingsStore(services).setState({
+    ...(parameters.fixture && { hasSeenPaintHint: true }),
+    ...(parameters.pro === '1' && { proUnlocked: true }),
+    ...parameters.settings,
+  });
+  if (parameters.fixture) {
+    await storeFixture(services, parameters.fixture);
+  }
+  createRoot(document.getElementById('root')!).render(<App services={services} />);
+}
+
+startPreview();

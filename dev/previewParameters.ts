@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+
+const parametersSchema = v.partial(
+  v.object({
+    fixture: v.picklist(['sample', 'large', 'stress']),
+    now: v.pipe(v.string(), v.isoDateTime()),
+    hourCycle: v.picklist(['12', '24']),
+    pro: v.picklist(['0', '1']),
+    purchaseResult: v.picklist(['success', 'cancelled', 'pending', 'refused', 'unavailable']),
+    syncStatus: v.picklist(['available', 'signedOut', 'offline', 'full']),
+    notificationPermission: v.picklist(['granted', 'denied']),
+    database: v.picklist(['unreadable', 'newer']),
+    link: v.string(),
+    fontScale: v.pipe(v.string(), v.toNumber()),
+    settings: v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.unknown())),
+  }),
+);
+
+export type PreviewParameters = v.InferOutput<typeof parametersSchema>;
+
+export function parsePreviewParameters(search: string): PreviewParameters {
+  return v.parse(parametersSchema, Object.fromEntries(new URLSearchParams(search)));
+}

@@ -1,0 +1,32 @@
+import type { AppInstance } from '../createApp';
+import { LoadError } from './components/LoadError';
+import { ActivitiesContext, useActivitiesQuery } from './hooks/useActivities';
+import { AppInstanceContext } from './hooks/useApp';
+import { Navigator } from './navigation/Navigator';
+import { ToastHost } from './overlays/ToastHost';
+import { PaywallProvider } from './pro/PaywallProvider';
+import { LaunchScreen } from './screens/startup/LaunchScreen';
+
+function AppContent() {
+  const { data: activities, hasFailed, retry } = useActivitiesQuery();
+  if (!activities) {
+    return hasFailed ? <LoadError onRetry={retry} /> : <LaunchScreen />;
+  }
+  return (
+    <ActivitiesContext value={activities}>
+      <PaywallProvider>
+        <Navigator />
+      </PaywallProvider>
+      <ToastHost />
+    </ActivitiesContext>
+  );
+}
+
+/** The user interface of an app whose database is open. */
+export function AppShell({ app }: { app: AppInstance }) {
+  return (
+    <AppInstanceContext value={app}>
+      <AppContent />
+    </AppInstanceContext>
+  );
+}

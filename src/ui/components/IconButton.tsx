@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable } from 'react-native';
+
+import { Icon } from './Icon';
+
+const BACKGROUND_CLASSES = { plain: '', secondary: 'bg-surface-muted', primary: 'bg-accent' } as const;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  variant?: keyof typeof BACKGROUND_CLASSES;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({ icon, label, variant = 'plain', isDisabled = false, onPress }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${BACKGROUND_CLASSES[variant]} ${isDisabled ? 'opacity-30' : ''}`}
+      onPress={() => onPress()}
+    >
+      <Icon icon={icon} tone={variant === 'primary' ? 'onAccent' : 'text'} size={22} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,119 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useOverlayStore } from '../overlays/overlayStore';
+import { useDialog } from '../overlays/useDialog';
+import { useTheme } from '../theme/theme';
+import { ThemeScope } from '../theme/ThemeScope';
+
+export interface SheetHandle {
+  ref: RefObject<TrueSheet | null>;
+  scrollRef: RefObject<ScrollView | null>;
+  /** Dismisses the sheet, then calls `onClose`. */
+  close(): Promise<void>;
+  handleDismiss(): void;
+}
+
+/** `onClose` is called once, after the sheet has left the screen. It must unmount the sheet. */
+export function useSheet(onClose: () => void): SheetHandle {
+  const ref = useRef<TrueSheet>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const isClosed = useRef(false);
+
+  function handleDismiss() {
+    if (!isClosed.current) {
+      isClosed.current = true;
+      onClose();
+    }
+  }
+
+  async function close() {
+    Keyboard.dismiss();
+    await ref.current?.dismiss();
+    handleDismiss();
+  }
+
+  return { ref, scrollRef, close, handleDismiss };
+}
+
+const DETENTS = { auto: ['auto' as const], large: [0.92] };
+const MAX_WIDTH = 560;
+const GESTURE_ROOT_STYLE = { flexGrow: 1 };
+
+interface SheetProps {
+  sheet: SheetHandle;
+  /** Announced when the sheet opens. */
+  label: string;
+  size?: keyof typeof DETENTS;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** A swipe or Android Back asks before it discards the input. */
+  isDirty?: boolean;
+  /** A swipe or Android Back is ignored. */
+  isBusy?: boolean;
+  children: ReactNode;
+}
+
+/** A native sheet that is presented on mount. Render a stacked sheet as its sibling, not as its child. */
+export function Sheet({
+  sheet,
+  label,
+  size = 'large',
+  header,
+  isDirty = false,
+  isBusy = false,
+  children,
+}: SheetProps) {
+  const { colors } = useTheme();
+  const overlayStore = useOverlayStore();
+  const showDialog = useDialog();
+
+  useEffect(() => {
+    if (!isDirty && !isBusy) {
+      return undefined;
+    }
+    overlayStore.setState((state) => ({ dirtySheetCount: state.dirtySheetCount + 1 }));
+    return () => overlayStore.setState((state) => ({ dirtySheetCount: state.dirtySheetCount - 1 }));
+  }, [overlayStore, isDirty, isBusy]);
+
+  async function confirmDiscard() {
+    const shouldDiscard = await showDialog({
+      title: 'Discard your changes?',
+      options: [{ value: true, label: 'Discard changes', isDestructive: true }],
+      cancelLabel: 'Keep editing',
+    });
+    if (shouldDiscard) {
+      await sheet.close();
+    }
+  }
+
+  return (
+    <TrueSheet
+      ref={sheet.ref}
+      scrollableRef={sheet.scrollRef}
+      detents={DETENTS[size]}
+      initialDetentIndex={0}
+      cornerRadius={28}
+      maxContentWidth={MAX_WIDTH}
+      backgroundColor={colors.background}
+      backgroundStyle={{ backgroundColor: colors.background }}
+      grabberOptions={{ color: colors.border, adaptive: false }}
+      accessibilityOptions={{ paneTitle: label }}
+      dismissible={!isDirty && !isBusy}
+      header={<ThemeScope className={header ? 'pt-4' : 'pt-6'}>{header}</ThemeScope>}
+      onDismissAttempt={() => !isBusy && confirmDiscard()}
+      onDidDismiss={sheet.handleDismiss}
+    >
+      <ScrollView ref={sheet.scrollRef} keyboardShouldPersistTaps="handled" nestedScrollEnabled>
+        {/* Android presents a sheet outside the app's gesture root. */}
+        <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
+          <ThemeScope>
+            <View className="gap-3 px-4 pb-5 pt-1">{children}</View>
+          </ThemeScope>
+        </GestureHandlerRootView>
+      </ScrollView>
+    </TrueSheet>
+  );
+}

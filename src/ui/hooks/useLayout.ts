@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_TABLET_WIDTH = 700;
+const MIN_TABLET_HEIGHT = 500;
+const MIN_WIDE_TABLET_WIDTH = 1000;
+const MAX_NARROW_WIDTH = 360;
+
+export interface Layout {
+  /** A permanent drawer and a side panel. False in a narrow split view and on a phone in landscape. */
+  isTablet: boolean;
+  /** The permanent drawer has room for full rows; otherwise it is a rail. */
+  isWideTablet: boolean;
+  /** The smallest phones and split views. */
+  isNarrow: boolean;
+  /** The system text size is large enough that rows must stack. */
+  hasLargeText: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
+  return {
+    isTablet,
+    isWideTablet: isTablet && width >= MIN_WIDE_TABLET_WIDTH,
+    isNarrow: width < MAX_NARROW_WIDTH,
+    hasLargeText: fontScale >= 1.4,
+  };
+}

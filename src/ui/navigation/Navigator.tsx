@@ -1,0 +1,82 @@
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useLayout } from '../hooks/useLayout';
+import { ActivitiesScreen } from '../screens/activities/ActivitiesScreen';
+import { DayScreen } from '../screens/day/DayScreen';
+import { MonthScreen } from '../screens/month/MonthScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TemplatesScreen } from '../screens/templates/TemplatesScreen';
+import { WeekScreen } from '../screens/week/WeekScreen';
+import { YearScreen } from '../screens/year/YearScreen';
+import { useTheme } from '../theme/theme';
+import { DrawerContent } from './DrawerContent';
+import type { RouteParams } from './routes';
+import { useExternalNavigation } from './useExternalNavigation';
+
+const Drawer = createDrawerNavigator<RouteParams>();
+
+const DRAWER_WIDTHS = { rail: 96, permanent: 248, overlay: 300 };
+const DOCUMENT_TITLE = { enabled: false };
+
+/** Unmounts a hidden screen, so that it holds no subscription and does no work. */
+function FocusGate({ children }: { children: ReactNode }) {
+  return useIsFocused() ? children : null;
+}
+
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <FocusGate>{children}</FocusGate>;
+}
+
+function renderDrawerContent(props: DrawerContentComponentProps) {
+  return <DrawerContent {...props} />;
+}
+
+export function Navigator() {
+  const { colors, colorScheme } = useTheme();
+  const { isTablet, isWideTablet } = useLayout();
+  const { width } = useWindowDimensions();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  useExternalNavigation(navigationRef);
+
+  const navigationTheme = useMemo(() => {
+    const { accent, background, text, border } = colors;
+    return {
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, primary: accent, background, card: background, text, border },
+    };
+  }, [colors, colorScheme]);
+  const tabletDrawerWidth = isWideTablet ? DRAWER_WIDTHS.permanent : DRAWER_WIDTHS.rail;
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <Drawer.Navigator
+        backBehavior="history"
+        drawerContent={renderDrawerContent}
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isTablet ? 'permanent' : 'front',
+          drawerStyle: { width: isTablet ? tabletDrawerWidth : Math.min(DRAWER_WIDTHS.overlay, width - 56) },
+          overlayAccessibilityLabel: 'Close navigation',
+        }}
+      >
+        <Drawer.Screen name="day" component={DayScreen} />
+        <Drawer.Screen name="week" component={WeekScreen} />
+        <Drawer.Screen name="month" component={MonthScreen} />
+        <Drawer.Screen name="year" component={YearScreen} />
+        <Drawer.Screen name="activities" component={ActivitiesScreen} />
+        <Drawer.Screen name="templates" component={TemplatesScreen} />
+        <Drawer.Screen name="settings" component={SettingsScreen} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function NotifyRow(_props: { isOn: boolean; onChange(isOn: boolean): void }) {
+  return null;
+}

@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { ProBadge } from '../components/ProBadge';
+import { Row } from '../components/Row';
+import { Sheet, useSheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import { useOverlayStore, type Dialog, type DialogOption } from './overlayStore';
+
+function OptionAccessory({ option }: { option: DialogOption }) {
+  if (option.isLocked) {
+    return <ProBadge />;
+  }
+  return option.isSelected ? <Icon icon={Check} tone="accent" /> : null;
+}
+
+function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unknown): void }) {
+  const chosenValue = useRef<unknown>(null);
+  const sheet = useSheet(() => onClose(chosenValue.current));
+
+  function chooseOption(option: DialogOption) {
+    chosenValue.current = option.value;
+    sheet.close();
+  }
+
+  return (
+    <Sheet sheet={sheet} label={dialog.title} size="auto">
+      <View className="gap-1 px-4">
+        <Text variant="heading" role="heading" className="text-center">
+          {dialog.title}
+        </Text>
+        {dialog.message !== undefined && (
+          <Text variant="label" weight="medium" tone="textMuted" className="text-center">
+            {dialog.message}
+          </Text>
+        )}
+      </View>
+      <Card hasDividers>
+        {dialog.options.map((option) => (
+          <Row
+            key={option.label}
+            icon={option.icon}
+            label={option.label}
+            detail={option.detail}
+            tone={option.isDestructive ? 'danger' : 'text'}
+            isDisabled={option.isDisabled}
+            isChecked={option.isSelected}
+            accessory={<OptionAccessory option={option} />}
+            onPress={() => chooseOption(option)}
+          />
+        ))}
+      </Card>
+      <Button label={dialog.cancelLabel ?? 'Cancel'} variant="secondary" onPress={sheet.close} />
+    </Sheet>
+  );
+}
+
+/** Presents the dialogs of `useDialog` as sheets, above any open sheet. */
+export function DialogHost() {
+  const store = useOverlayStore();
+  const dialog = useStore(store, (state) => state.dialog);
+  if (!dialog) {
+    return null;
+  }
+  const closeDialog = (value: unknown) => {
+    store.setState({ dialog: null });
+    dialog.resolve(value);
+  };
+  return <DialogSheet key={dialog.id} dialog={dialog} onClose={closeDialog} />;
+}

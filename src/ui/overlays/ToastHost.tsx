@@ -1,0 +1,80 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { FadeInView } from '../components/FadeInView';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useApp } from '../hooks/useApp';
+import { useSingleFlight } from '../hooks/useSingleFlight';
+import { useUndo } from '../hooks/useUndo';
+import { SHADOWS } from '../theme/theme';
+import { ThemeScope } from '../theme/ThemeScope';
+import { useOverlayStore, type Toast } from './overlayStore';
+
+const TOAST_DURATION_MS = 3000;
+const UNDO_TOAST_DURATION_MS = 6000;
+/** Clears the palette of the Day view. */
+const BOTTOM_OFFSET = 104;
+
+function ToastContent({ toast }: { toast: Toast }) {
+  const undoLatestAction = useSingleFlight(useUndo());
+  const canUndo = useStore(useApp().stores.undo, ({ entries }) => entries.at(-1) === toast.undoEntry);
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 rounded-3xl bg-text px-5" style={SHADOWS.floating}>
+      {toast.isError && <Icon icon={CircleAlert} tone="background" size={18} />}
+      <Text role="alert" variant="label" weight="medium" tone="background" className="shrink py-3">
+        {toast.message}
+      </Text>
+      {canUndo && (
+        <Pressable
+          role="button"
+          className="-mr-3 min-h-12 justify-center px-3 active:opacity-60"
+          onPress={undoLatestAction}
+        >
+          <Text variant="label" weight="bold" tone="background">
+            Undo
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const store = useOverlayStore();
+  const toast = useStore(store, (state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.undoEntry ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timer);
+  }, [store, toast]);
+
+  if (!toast) {
+    return null;
+  }
+  // A toast without a button must not block painting beneath it.
+  const pointerEvents = toast.undoEntry ? 'auto' : 'none';
+  return (
+    <TrueSheetOverlay>
+      <ThemeScope
+        testID="toast"
+        className="absolute max-w-[92%] self-center"
+        style={{ bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents }}
+      >
+        <FadeInView key={toast.message} offsetY={12}>
+          <ToastContent toast={toast} />
+        </FadeInView>
+      </ThemeScope>
+    </TrueSheetOverlay>
+  );
+}

@@ -1,0 +1,24 @@
+import { formatDate, formatDateRange, formatMonth } from '../../../domain/dateLabels';
+import { toDateParts, type DateRange, type DateString } from '../../../domain/dates';
+import type { Period } from '../../../domain/periods';
+import { formatCompactDuration, formatDuration } from '../../../domain/timeLabels';
+
+export function formatPeriodTitle(period: Period, range: DateRange, today: DateString): string {
+  switch (period) {
+    case 'day':
+      return formatDate(range.startDate, today);
+    case 'week':
+      return formatDateRange(range, today);
+    case 'month':
+      return formatMonth(range.startDate);
+    case 'year':
+      return String(toDateParts(range.startDate).year);
+  }
+}
+
+export function formatPlannedTotal(period: Period, totalMin: number): string {
+  if (totalMin === 0) {
+    return 'Nothing planned yet';
+  }
+  return `${period === 'day' ? formatDuration(totalMin) : formatCompactDuration(totalMin)} planned`;
+}

@@ -1,0 +1,50 @@
+const STEP_COUNT = 8;
+
+/** Returns one finger that dispatches real touch input. Points are `{ x, y }` in CSS pixels. */
+export async function createFinger(page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let position;
+  return {
+    dispatchTouch,
+    async press(point) {
+      position = point;
+      await dispatchTouch('touchStart', [point]);
+    },
+    async moveTo(target) {
+      const origin = position;
+      for (let step = 1; step <= STEP_COUNT; step++) {
+        const fraction = step / STEP_COUNT;
+        position = {
+          x: origin.x + (target.x - origin.x) * fraction,
+          y: origin.y + (target.y - origin.y) * fraction,
+        };
+        await dispatchTouch('touchMove', [position]);
+      }
+    },
+    release: () => dispatchTouch('touchEnd', []),
+    cancel: () => dispatchTouch('touchCancel', []),
+  };
+}
+
+/** Presses at `from`, waits `holdMs`, moves to `to` and releases. */
+export async function dragFinger(page, from, to, { holdMs = 0 } = {}) {
+  const finger = await createFinger(page);
+  await finger.press(from);
+  await page.waitForTimeout(holdMs);
+  await finger.moveTo(to);
+  await finger.release();
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns the point of a time such as "9:05" in the time grid, which spans `startHour` to `endHour`. */
+export async function getGridPoint(page, time, { startHour = 6, endHour = 24 } = {}) {
+  const { x, y, width, height } = await page.getByTestId('time-grid').boundingBox();
+  const [hour, minute] = time.split(':').map(Number);
+  return { x: x + width * 0.6, y: y + (height * (hour + minute / 60 - startHour)) / (endHour - startHour) };
+}
