@@ -18,7 +18,6 @@ module.exports = {
       'on-accent': 'var(--onAccent)',
       danger: 'var(--danger)',
     },
-    fontFamily: { sans: ['Inter'] },
     fontSize: {
       title: ['26px', { lineHeight: '32px', letterSpacing: '-0.6px' }],
       heading: ['18px', { lineHeight: '24px', letterSpacing: '-0.3px' }],
@@ -27,6 +26,7 @@ module.exports = {
       caption: ['12px', { lineHeight: '16px' }],
     },
     extend: {
+      fontFamily: { sans: ['Inter'] },
       borderRadius: { block: '10px', control: '12px', card: '18px', sheet: '28px' },
     },
   },

@@ -26,7 +26,8 @@ export class BrowserDatabaseFile implements DatabaseFile {
       ...options,
       dbName: isPersistent ? 'colorblocks' : 'colorblocks-fixture',
       useWebWorker: false,
-      useIncrementalIndexedDB: true,
+      // The incremental adapter logs an error when its first-launch reset races with its own connection.
+      useIncrementalIndexedDB: false,
       extraLokiOptions: { autosave: isPersistent, autosaveInterval: AUTOSAVE_INTERVAL_MS },
     });
     return this.adapter;

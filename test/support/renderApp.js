@@ -42,6 +42,7 @@ export async function selectMenuItem(name) {
 
 /** Opens a screen by its title in the drawer. */
 export async function openScreen(title) {
-  fireEvent.press(screen.getByRole('tab', { name: title, includeHiddenElements: true }));
+  const tabs = screen.getAllByRole('tab', { includeHiddenElements: true });
+  fireEvent.press(tabs.find((tab) => tab.props.accessibilityLabel === title));
   await flushUpdates();
 }

@@ -42,6 +42,7 @@ function DrawerItem({ routeName, isSelected, isRail, onPress }: DrawerItemProps)
   return (
     <Pressable
       role="tab"
+      aria-label={ROUTE_TITLES[routeName]}
       aria-selected={isSelected}
       className={`items-center rounded-2xl active:opacity-60 ${isRail ? 'gap-1 py-2.5' : 'min-h-12 flex-row gap-3.5 px-3.5'} ${isSelected ? 'bg-surface-muted' : ''}`}
       onPress={onPress}
