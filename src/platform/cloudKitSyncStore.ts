@@ -70,7 +70,12 @@ async function sendRequest<Value>(request: () => Promise<string>): Promise<SyncR
 }
 
 function toCloudRecord({ id, recordType, payload, changeTag }: SyncRecord): CloudRecord {
-  return { id, recordType: CLOUD_TYPE_BY_RECORD_TYPE[recordType], payload, changeTag: changeTag ?? undefined };
+  return {
+    id,
+    recordType: CLOUD_TYPE_BY_RECORD_TYPE[recordType],
+    payload,
+    changeTag: changeTag ?? undefined,
+  };
 }
 
 /** A type from a newer app version is passed on as a plan: the engine rejects its payload and reports it. */
@@ -95,7 +100,9 @@ function toSaveOutcome({ id, changeTag, error, serverRecord }: CloudSaveResult):
 /** The user's CloudKit private database. iOS only. Creating the store makes no request. */
 export function createCloudKitSyncStore(nativeModule: Spec | null = NativeCloudSync): SyncStore {
   if (!nativeModule) {
-    throw new Error('Invalid nativeModule: null; expected the NativeCloudSync TurboModule, which is iOS only');
+    throw new Error(
+      'Invalid nativeModule: null; expected the NativeCloudSync TurboModule, which is iOS only',
+    );
   }
   return {
     displayName: 'iCloud',
@@ -126,7 +133,9 @@ export function createCloudKitSyncStore(nativeModule: Spec | null = NativeCloudS
 
     async fetchChanges(token) {
       const result = await sendRequest<CloudChangePage>(() => nativeModule.fetchChanges(token ?? ''));
-      return result.ok ? succeed({ ...result.value, records: result.value.records.map(toSyncRecord) }) : result;
+      return result.ok
+        ? succeed({ ...result.value, records: result.value.records.map(toSyncRecord) })
+        : result;
     },
 
     subscribeToChanges(listener) {

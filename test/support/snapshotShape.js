@@ -28,9 +28,8 @@ function formatField(member) {
   return [member.name.text, `${formatType(member.type)}${member.questionToken ? '?' : ''}`];
 }
 
-/** Returns the shape of the interfaces in `widgetSnapshotTypes.ts`. */
-export function readSnapshotShape() {
-  const fileName = 'src/domain/widgetSnapshotTypes.ts';
+/** Returns the shape of the interfaces in a TypeScript file. */
+export function readTypeScriptShape(fileName) {
   const source = ts.createSourceFile(fileName, readProjectFile(fileName), ts.ScriptTarget.Latest, true);
   return Object.fromEntries(
     source.statements
@@ -40,6 +39,10 @@ export function readSnapshotShape() {
         Object.fromEntries(declaration.members.map(formatField)),
       ]),
   );
+}
+
+export function readSnapshotShape() {
+  return readTypeScriptShape('src/domain/widgetSnapshotTypes.ts');
 }
 
 const SHAPE_TYPE_BY_NATIVE_TYPE = {
