@@ -48,8 +48,16 @@ export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; s
       </View>
       {problem === 'accountChanged' && (
         <View className="gap-2 pb-1">
-          <Button label="Merge with this account" isBusy={status.isSyncing} onPress={tasks.syncEngine.confirmAccountChange} />
-          <Button label="Turn sync off" variant="secondary" onPress={() => tasks.syncEngine.setEnabled(false)} />
+          <Button
+            label="Merge with this account"
+            isBusy={status.isSyncing}
+            onPress={tasks.syncEngine.confirmAccountChange}
+          />
+          <Button
+            label="Turn sync off"
+            variant="secondary"
+            onPress={() => tasks.syncEngine.setEnabled(false)}
+          />
         </View>
       )}
     </View>
