@@ -1,3 +1,64 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useApp, useSetting } from '../../hooks/useApp';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { useToast } from '../../overlays/useToast';
+import { PURCHASE_NOTICES } from '../../pro/purchaseNotices';
+import { useRequirePro } from '../../pro/useRequirePro';
+import { useTheme } from '../../theme/theme';
+
 export function ProSection() {
-  return null;
+  const { purchaseMonitor } = useApp().tasks;
+  const { colors } = useTheme();
+  const toast = useToast();
+  const requirePro = useRequirePro();
+  const isUnlocked = useSetting('proUnlocked');
+  const isPending = useStore(purchaseMonitor.status, (status) => status.isPending);
+  const [isRestoring, setIsRestoring] = useState(false);
+
+  const restorePro = useSingleFlight(async () => {
+    setIsRestoring(true);
+    const result = await purchaseMonitor.restorePro();
+    setIsRestoring(false);
+    const notice = PURCHASE_NOTICES[result];
+    if (result === 'owned') {
+      toast.show('Pro is restored');
+    } else if (notice?.isError) {
+      toast.showError(notice.title);
+    } else if (notice) {
+      toast.show(notice.title);
+    }
+  });
+
+  return (
+    <Section title="Pro">
+      <Card hasDividers>
+        {isUnlocked ? (
+          <Row icon={BadgeCheck} label="Pro is unlocked" detail="Repeats and templates are yours to keep" />
+        ) : (
+          <Row
+            icon={Sparkles}
+            label="Buy Pro"
+            detail={isPending ? PURCHASE_NOTICES.pending.title : 'Repeats and templates, in one purchase'}
+            tone="accent"
+            onPress={requirePro}
+          />
+        )}
+        <Row
+          icon={RotateCcw}
+          label="Restore purchases"
+          accessory={isRestoring ? <ActivityIndicator color={colors.textMuted} /> : undefined}
+          onPress={restorePro}
+        />
+      </Card>
+    </Section>
+  );
 }

@@ -1,0 +1,136 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Check from 'lucide-react-native/icons/check';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { Sheet, useSheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import { useSetting } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
+import { ProIllustration } from './ProIllustration';
+import type { PurchaseNotice } from './purchaseNotices';
+import { usePaywall, type Paywall } from './usePaywall';
+
+/** In a shorter window the illustration would push the Buy button out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
+const FEATURES = [
+  { icon: Repeat, title: 'Repeating plans', detail: 'Daily, weekly or monthly, at any interval.' },
+  { icon: LayoutTemplate, title: 'Day templates', detail: 'Save a good day and use it again.' },
+  { icon: CalendarRange, title: 'Week templates', detail: 'Lay out a whole week in two taps.' },
+];
+
+function FeatureRow({ icon, title, detail }: (typeof FEATURES)[number]) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="h-11 w-11 items-center justify-center rounded-control bg-surface-muted">
+        <Icon icon={icon} tone="accent" />
+      </View>
+      <View className="flex-1">
+        <Text weight="bold">{title}</Text>
+        <Text variant="label" weight="medium" tone="textMuted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function NoticeCard({ notice }: { notice: PurchaseNotice }) {
+  return (
+    <Card className="flex-row items-center gap-3 px-4 py-3">
+      <Icon icon={notice.icon} tone={notice.isError ? 'danger' : 'accent'} />
+      <View className="flex-1">
+        <Text role="alert" variant="label" tone={notice.isError ? 'danger' : 'text'}>
+          {notice.title}
+        </Text>
+        <Text variant="caption" tone="textMuted">
+          {notice.detail}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function BuyButton({ paywall, isUnlocked }: { paywall: Paywall; isUnlocked: boolean }) {
+  const { product, request, loadProduct, buyPro } = paywall;
+  if (isUnlocked) {
+    return <Button label="Pro unlocked" icon={Check} isDisabled onPress={buyPro} />;
+  }
+  if (request === 'load') {
+    return <Button label="Getting the price…" isBusy onPress={loadProduct} />;
+  }
+  if (!product) {
+    return <Button label="Try again" isDisabled={request !== null} onPress={loadProduct} />;
+  }
+  return (
+    <Button
+      label={request === 'buy' ? 'Waiting for the store…' : `Buy Pro for ${product.displayPrice}`}
+      isBusy={request === 'buy'}
+      isDisabled={request === 'restore'}
+      onPress={buyPro}
+    />
+  );
+}
+
+/** Closes itself when Pro unlocks, whether by a purchase, a restore or a late approval. */
+export function PaywallSheet({ onClose }: { onClose(): void }) {
+  const sheet = useSheet(onClose);
+  const paywall = usePaywall();
+  const { request, notice } = paywall;
+  const isUnlocked = useSetting('proUnlocked');
+  const { hasLargeText } = useLayout();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT && !hasLargeText;
+
+  const closeSheet = useEffectEvent(sheet.close);
+  useEffect(() => {
+    if (isUnlocked) {
+      closeSheet();
+    }
+  }, [isUnlocked]);
+
+  useEffect(() => {
+    if (notice) {
+      AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.detail}`);
+    }
+  }, [notice]);
+
+  return (
+    <Sheet sheet={sheet} label="Color Blocks Pro" size="auto">
+      <View className="gap-4 px-2 pb-2">
+        {hasIllustration && <ProIllustration />}
+        <View className="gap-1">
+          <Text variant="title" role="heading">
+            Plan it once with Pro
+          </Text>
+          <Text variant="label" weight="medium" tone="textMuted">
+            One purchase, yours to keep. No subscription.
+          </Text>
+        </View>
+        {FEATURES.map((feature) => (
+          <FeatureRow key={feature.title} {...feature} />
+        ))}
+      </View>
+      <View className="gap-2 px-2">
+        {notice && <NoticeCard notice={notice} />}
+        <BuyButton paywall={paywall} isUnlocked={isUnlocked} />
+        <View className="flex-row flex-wrap justify-evenly">
+          <Button
+            label="Restore purchases"
+            variant="link"
+            size="pill"
+            isBusy={request === 'restore'}
+            isDisabled={request === 'load' || request === 'buy'}
+            onPress={paywall.restorePro}
+          />
+          <Button label="Not now" variant="link" size="pill" onPress={sheet.close} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
