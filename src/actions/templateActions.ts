@@ -1,0 +1,108 @@
+import { getPlans } from '../database/planQueries';
+import { getLiveTemplate } from '../database/templateQueries';
+import { resolveTarget, type ApplyTarget } from '../domain/applyTargets';
+import { getPeriodRange } from '../domain/periods';
+import { createStandalonePlan } from '../domain/plans';
+import type { Template } from '../domain/records';
+import { fail } from '../domain/result';
+import {
+  createLayout,
+  createTemplateBlock,
+  placeLayout,
+  type Layout,
+  type LayoutSource,
+} from '../domain/templates';
+import { parseName } from '../domain/text';
+import type { AppContext } from './AppContext';
+import { createDraft, runAction } from './runAction';
+import { runProAction } from './runProAction';
+
+/** Returns null if `source` is a template that has been deleted. */
+async function getLayout({ database, stores }: AppContext, source: LayoutSource): Promise<Layout | null> {
+  switch (source.type) {
+    case 'template': {
+      const stored = await getLiveTemplate(database, source.templateId);
+      return stored && { kind: stored.template.kind, blocks: stored.blocks };
+    }
+    case 'period': {
+      const range = getPeriodRange(source.kind, source.date, stores.settings.getState().weekStart);
+      return createLayout(source.kind, await getPlans(database, range));
+    }
+    case 'empty':
+      return { kind: source.kind, blocks: [] };
+  }
+}
+
+/** Saves a day or a week, duplicates a template, or creates an empty one, depending on `source`. */
+export function createTemplate(context: AppContext, nameText: string, source: LayoutSource) {
+  return runProAction(context, async () => {
+    const name = parseName(nameText);
+    if (!name.ok) {
+      return name;
+    }
+    const layout = await getLayout(context, source);
+    if (!layout) {
+      return fail('templateNotFound');
+    }
+    const { createId } = context.services;
+    const template: Template = {
+      type: 'template',
+      id: createId(),
+      name: name.value,
+      kind: layout.kind,
+      updatedAt: 0,
+      deleted: false,
+    };
+    const blocks = layout.blocks.map((block) => createTemplateBlock(createId(), template.id, block));
+    return createDraft([template, ...blocks], template);
+  });
+}
+
+export function renameTemplate(context: AppContext, templateId: string, nameText: string) {
+  return runProAction(context, async () => {
+    const name = parseName(nameText);
+    if (!name.ok) {
+      return name;
+    }
+    const stored = await getLiveTemplate(context.database, templateId);
+    return stored ? createDraft([{ ...stored.template, name: name.value }]) : fail('templateNotFound');
+  });
+}
+
+/** Does not require Pro: a template keeps its activities in use, and users can always remove their data. */
+export function deleteTemplate(context: AppContext, templateId: string) {
+  return runAction(context, async () => {
+    const stored = await getLiveTemplate(context.database, templateId);
+    if (!stored) {
+      return fail('templateNotFound');
+    }
+    return createDraft([stored.template, ...stored.blocks].map((record) => ({ ...record, deleted: true })));
+  });
+}
+
+/** Applies a template, or copies a day or a week, into the free time of `target` as standalone plans. */
+export function applyLayout(context: AppContext, source: LayoutSource, target: ApplyTarget) {
+  return runProAction(context, async () => {
+    const layout = await getLayout(context, source);
+    if (!layout) {
+      return fail('templateNotFound');
+    }
+    if (layout.blocks.length === 0) {
+      return fail('layoutEmpty');
+    }
+    const resolved = resolveTarget(layout.kind, target, context.stores.settings.getState().weekStart);
+    if (!resolved.ok) {
+      return resolved;
+    }
+    const { dates, range } = resolved.value;
+    const { placedBlocks, skippedCount } = placeLayout(
+      layout,
+      dates,
+      await getPlans(context.database, range),
+    );
+    const plans = placedBlocks.map(({ date, block }) =>
+      createStandalonePlan(context.services.createId(), date, block),
+    );
+    return createDraft(plans, { addedCount: plans.length, skippedCount });
+  });
+}

@@ -1,0 +1,77 @@
+import { addMonths, listDates, type DateRange, type DateString, type Weekday } from './dates';
+import { getPeriodRange } from './periods';
+import { MAX_REPEAT_INTERVAL } from './recordSchema';
+import { fail, succeed, type Result } from './result';
+import type { TemplateKind } from './templates';
+
+export const MAX_APPLY_YEARS = 2;
+
+/** Where a layout is applied. For a week layout, a date stands for the week that contains it. */
+export type ApplyTarget =
+  | { type: 'dates'; dates: readonly DateString[] }
+  | { type: 'interval'; startDate: DateString; intervalWeeks: number; untilDate: DateString };
+
+export type TargetError = 'noDates' | 'intervalInvalid' | 'untilBeforeStart' | 'rangeTooLong';
+
+export interface ResolvedTarget {
+  /** Every date that receives blocks, distinct and in ascending order. */
+  dates: DateString[];
+  range: DateRange;
+}
+
+function isRangeTooLong(startDate: DateString, endDate: DateString): boolean {
+  return endDate > addMonths(startDate, MAX_APPLY_YEARS * 12);
+}
+
+function resolvePickedDates(
+  kind: TemplateKind,
+  pickedDates: readonly DateString[],
+  weekStart: Weekday,
+): Result<ResolvedTarget, TargetError> {
+  const sortedDates = [...pickedDates].sort();
+  const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
+  if (firstDate === undefined || lastDate === undefined) {
+    return fail('noDates');
+  }
+  if (isRangeTooLong(firstDate, lastDate)) {
+    return fail('rangeTooLong');
+  }
+  const getRange = (date: DateString) => getPeriodRange(kind, date, weekStart);
+  return succeed({
+    dates: [...new Set(sortedDates.flatMap((date) => listDates(getRange(date))))],
+    range: { startDate: getRange(firstDate).startDate, endDate: getRange(lastDate).endDate },
+  });
+}
+
+/** `untilDate` is inclusive and cuts the last week short. */
+function resolveInterval(
+  kind: TemplateKind,
+  target: Extract<ApplyTarget, { type: 'interval' }>,
+  weekStart: Weekday,
+): Result<ResolvedTarget, TargetError> {
+  const { intervalWeeks, untilDate } = target;
+  const { startDate } = getPeriodRange(kind, target.startDate, weekStart);
+  if (!Number.isInteger(intervalWeeks) || intervalWeeks < 1 || intervalWeeks > MAX_REPEAT_INTERVAL) {
+    return fail('intervalInvalid');
+  }
+  if (untilDate < startDate) {
+    return fail('untilBeforeStart');
+  }
+  if (isRangeTooLong(target.startDate, untilDate)) {
+    return fail('rangeTooLong');
+  }
+  const range = { startDate, endDate: untilDate };
+  const layoutDayCount = kind === 'week' ? 7 : 1;
+  const dates = listDates(range).filter((_, dayIndex) => dayIndex % (intervalWeeks * 7) < layoutDayCount);
+  return succeed({ dates, range });
+}
+
+export function resolveTarget(
+  kind: TemplateKind,
+  target: ApplyTarget,
+  weekStart: Weekday,
+): Result<ResolvedTarget, TargetError> {
+  return target.type === 'dates'
+    ? resolvePickedDates(kind, target.dates, weekStart)
+    : resolveInterval(kind, target, weekStart);
+}
