@@ -41,7 +41,9 @@ export function createSyncEngine({ database, services, stores }: AppContext): Sy
     database,
     store: syncStore,
     isCancelled: () => isStopped || !stores.settings.getState().syncOn,
-    reportProgress: (progress) => status.setState({ isSyncing: true, progress }),
+    // A transferred page shows that the previous cycle's failure has ended.
+    reportProgress: (progress) =>
+      status.setState({ isSyncing: true, progress, ...(progress.doneCount > 0 && { failure: null }) }),
   };
 
   function requestCycle(): Promise<void> {

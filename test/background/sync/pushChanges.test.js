@@ -70,6 +70,19 @@ it('reports the upload progress before each batch', async () => {
   );
 });
 
+it('clears the previous failure after the first saved batch', async () => {
+  const app = await createSyncedApp({ maxBatchSize: 2 });
+  await insertDailyPlans(app, 4);
+  app.services.syncStore.failNext('saveRecords', { error: 'offline' });
+  await syncApps(app);
+  const statuses = [];
+  app.tasks.syncEngine.status.subscribe((status) => statuses.push(status));
+
+  await syncApps(app);
+
+  expect(statuses.find(({ progress }) => progress?.doneCount === 2).failure).toBeNull();
+});
+
 it('keeps a record pending if it is edited while its save is in progress', async () => {
   const app = await createSyncedApp();
   const plan = await insertPlan(app);

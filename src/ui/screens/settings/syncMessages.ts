@@ -51,7 +51,7 @@ export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudNa
     },
     signedOut: {
       title: 'Not signed in to the cloud storage',
-      message: `Sign in to ${cloudName} on this device, then turn sync off and on again. Your plans stay here meanwhile.`,
+      message: `Sign in to ${cloudName} on this device. If sync doesn’t resume, turn it off and on again.`,
     },
     storageFull: {
       title: `${cloudName} storage is full`,
@@ -59,7 +59,8 @@ export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudNa
     },
     accountChanged: {
       title: `Your ${cloudName} account changed`,
-      message: 'Sync is paused. Merge the plans on this device with the new account, or keep them here only.',
+      message:
+        'Nothing has been uploaded to it. Merge the plans on this device with the new account, or keep them here only.',
     },
     erased: {
       title: `Your ${cloudName} data was erased`,
