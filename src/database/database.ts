@@ -25,6 +25,12 @@ export interface Database {
 export type OpenError = 'newerVersion' | 'openFailed';
 
 const OPENED_VERSION_KEY = 'database.highestOpenedVersion';
+const INTEGRITY_CHECK_KEY = 'database.isIntegrityCheckRequested';
+
+/** Makes the next `openDatabase` verify the whole file, and fail if it is corrupt. */
+export function requestIntegrityCheck(keyValueStore: KeyValueStore): void {
+  keyValueStore.setString(INTEGRITY_CHECK_KEY, 'true');
+}
 
 /**
  * Opens the database, unless a newer app version has opened it: WatermelonDB would erase it.
@@ -35,15 +41,14 @@ export async function openDatabase(
   keyValueStore: KeyValueStore,
 ): Promise<Result<Database, OpenError>> {
   try {
-    const openedVersion = Math.max(
-      Number(keyValueStore.getString(OPENED_VERSION_KEY) ?? 0),
-      await file.readVersion(),
-    );
-    if (openedVersion > schema.version) {
+    const recordedVersion = Number(keyValueStore.getString(OPENED_VERSION_KEY) ?? 0);
+    if (recordedVersion > schema.version || (await file.readVersion()) > schema.version) {
       return fail('newerVersion');
     }
     keyValueStore.setString(OPENED_VERSION_KEY, String(schema.version));
-    const adapter = await file.open({ schema, migrations });
+    const shouldCheckIntegrity = keyValueStore.getString(INTEGRITY_CHECK_KEY) === 'true';
+    const adapter = await file.open({ schema, migrations, shouldCheckIntegrity });
+    keyValueStore.setString(INTEGRITY_CHECK_KEY, 'false');
     const modelClasses = Object.keys(schema.tables).map(
       (tableName) =>
         class extends Model {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -29,8 +29,8 @@ export class TestDatabaseFile {
     }
   }
 
-  async open(options) {
-    const adapter = new SQLiteAdapter({ ...options, dbName: this.filePath, jsi: false });
+  async open({ schema, migrations }) {
+    const adapter = new SQLiteAdapter({ schema, migrations, dbName: this.filePath, jsi: false });
     await adapter.initializingPromise;
     /** The better-sqlite3 connection of the latest `open`. */
     this.connection = nodeBridge.connections[adapter._tag].driver.database.instance;
@@ -41,6 +41,14 @@ export class TestDatabaseFile {
       delete nodeBridge.connections[adapter._tag];
     });
     return adapter;
+  }
+
+  async archive(archiveName) {
+    /** The path of the latest archived file. */
+    this.archivePath = `${this.filePath}.${archiveName}`;
+    const { archivePath } = this;
+    renameSync(this.filePath, archivePath);
+    registerCleanup(() => rmSync(archivePath, { force: true }));
   }
 
   /** Makes each batch fail after its record rows are written, until the returned function is called. */
