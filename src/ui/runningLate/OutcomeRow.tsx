@@ -1,0 +1,135 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pin from 'lucide-react-native/icons/pin';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { Pressable, View } from 'react-native';
+
+import { resolveActivity } from '../../domain/activities';
+import { getTextColor, mixColors } from '../../domain/colors';
+import type { DelayOutcome } from '../../domain/runningLate';
+import { formatBlockLabel, formatTime, formatTimeRange } from '../../domain/timeLabels';
+import { ActivitySwatch } from '../components/ActivitySwatch';
+import { Text } from '../components/Text';
+import { useActivities } from '../hooks/useActivities';
+import { useTime } from '../hooks/useApp';
+import { getFillStyle } from '../theme/fillStyle';
+import { useTheme } from '../theme/theme';
+import { formatOutcomeNote } from './delayLabels';
+
+const STATUS_LABELS = { unchanged: 'No change', fixed: 'Fixed' } as const;
+
+interface FixedSwitchProps {
+  label: string;
+  isOn: boolean;
+  /** The row's text color and background color. */
+  color: string;
+  fill: string;
+  onPress(): void;
+}
+
+function FixedSwitch({ label, isOn, color, fill, onPress }: FixedSwitchProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      className="h-11 w-11 items-center justify-center active:opacity-60"
+      onPress={onPress}
+    >
+      <View
+        className="h-9 w-9 items-center justify-center rounded-full"
+        style={{ backgroundColor: isOn ? colors.accent : mixColors(fill, color, 0.1) }}
+      >
+        <Pin size={17} color={isOn ? colors.onAccent : color} fill={isOn ? colors.onAccent : 'none'} />
+      </View>
+    </Pressable>
+  );
+}
+
+interface OutcomeRowProps {
+  outcome: DelayOutcome;
+  /** Undefined for the first plan, which cannot be fixed. */
+  onToggleFixed?(): void;
+}
+
+/** A plan that moves is filled with its activity's color; a plan that does not is outlined. */
+export function OutcomeRow({ outcome, onToggleFixed }: OutcomeRowProps) {
+  const { colors } = useTheme();
+  const activities = useActivities();
+  const uses24HourClock = useTime('uses24HourClock');
+
+  const { kind, plan } = outcome;
+  const activity = resolveActivity(activities, plan.activityId);
+  const range = 'range' in outcome ? outcome.range : null;
+  const fill = range ? activity.color : colors.surface;
+  const color = range ? getTextColor(fill) : colors.text;
+  const outlineColor = kind === 'noTimeLeft' ? colors.danger : colors.border;
+  const noteColor = kind === 'noTimeLeft' ? colors.danger : color;
+  const NoteIcon = kind === 'noTimeLeft' ? CircleAlert : Scissors;
+
+  const status = kind === 'unchanged' || kind === 'fixed' ? STATUS_LABELS[kind] : null;
+  const note = formatOutcomeNote(outcome, activities);
+  const planLabel = formatBlockLabel(activity.name, plan, uses24HourClock);
+  const moveLabel =
+    range &&
+    `New time ${formatTime(range.startMin, uses24HourClock)} to ${formatTime(range.endMin, uses24HourClock)}`;
+
+  return (
+    <View
+      className="min-h-16 flex-row items-center gap-2 rounded-2xl border py-2 pl-2.5 pr-2"
+      style={
+        range
+          ? [getFillStyle(fill, colors), { borderColor: fill }]
+          : { backgroundColor: fill, borderColor: outlineColor }
+      }
+    >
+      <ActivitySwatch activity={activity} size={34} />
+      <View
+        accessible
+        aria-label={[planLabel, moveLabel, status, note].filter(Boolean).join('. ')}
+        className="flex-1 gap-0.5"
+      >
+        <Text weight="semibold" numberOfLines={1} style={{ color }}>
+          {activity.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text
+            variant="label"
+            weight="medium"
+            isNumeric
+            style={status ? { color: colors.textMuted } : { color, textDecorationLine: 'line-through' }}
+          >
+            {formatTimeRange(plan, uses24HourClock)}
+            {status && ` · ${status}`}
+          </Text>
+          {range && (
+            <View className="shrink flex-row items-center gap-1.5">
+              <ArrowRight size={14} color={color} />
+              <Text variant="label" weight="bold" isNumeric className="shrink" style={{ color }}>
+                {formatTimeRange(range, uses24HourClock)}
+              </Text>
+            </View>
+          )}
+        </View>
+        {note && (
+          <View className="flex-row items-center gap-1.5">
+            <NoteIcon size={13} color={noteColor} />
+            <Text variant="caption" weight="semibold" className="flex-1" style={{ color: noteColor }}>
+              {note}
+            </Text>
+          </View>
+        )}
+      </View>
+      {onToggleFixed && (
+        <FixedSwitch
+          label={`Keep fixed: ${planLabel}`}
+          isOn={kind === 'fixed'}
+          color={color}
+          fill={fill}
+          onPress={onToggleFixed}
+        />
+      )}
+    </View>
+  );
+}
