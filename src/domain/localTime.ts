@@ -1,4 +1,8 @@
-import { fromDateParts, type DateString } from './dates';
+import { fromDateParts, toDayNumber, type DateString } from './dates';
+import { MINUTES_PER_DAY } from './timeRange';
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 export interface LocalTime {
   date: DateString;
@@ -35,4 +39,28 @@ export function toLocalTime(instantMs: number, timeZone: string): LocalTime {
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
   // With `hour12: false`, the en-US locale formats the hour after midnight as 24.
   return { date: fromDateParts({ year, month, day }), minuteOfDay: (hour % 24) * 60 + minute };
+}
+
+/** Returns the instant at which a UTC clock reads `localTime`. */
+function toUtcMs({ date, minuteOfDay }: LocalTime): number {
+  return toDayNumber(date) * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
+}
+
+/** `instantMs` must be a whole minute. */
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return toUtcMs(toLocalTime(instantMs, timeZone)) - instantMs;
+}
+
+/**
+ * Converts wall-clock time in `timeZone` to an instant. A time that a daylight-saving transition
+ * repeats gives its first instant. A skipped time moves forward by the gap: 2:30 becomes 3:30.
+ */
+export function toInstantMs(localTime: LocalTime, timeZone: string): number {
+  const utcMs = toUtcMs(localTime);
+  const offsetBeforeMs = getOffsetMs(utcMs - MS_PER_DAY, timeZone);
+  const offsetAfterMs = getOffsetMs(utcMs + MS_PER_DAY, timeZone);
+  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (offsetMs) => getOffsetMs(utcMs - offsetMs, timeZone) === offsetMs,
+  );
+  return utcMs - (validOffsetMs ?? offsetBeforeMs);
 }
