@@ -42,6 +42,18 @@ export function listSegmentSpans(seriesRecords: readonly RepeatSeries[]): Segmen
   );
 }
 
+export function listSpanDates(
+  { segment, lastDate }: SegmentSpan,
+  startDate: DateString,
+  endDate: DateString,
+): DateString[] {
+  return listOccurrenceDates(
+    segment,
+    startDate,
+    lastDate !== null && lastDate < endDate ? lastDate : endDate,
+  );
+}
+
 export function createOccurrence(segment: RepeatSeries, date: DateString): Plan {
   return {
     type: 'plan',
@@ -73,10 +85,9 @@ export function computeSchedule(
   const plansByDate = groupBy(plans, (plan) => plan.date);
   const skippedOccurrences: Plan[] = [];
 
-  for (const { segment, lastDate } of spans) {
-    const endDate = lastDate !== null && lastDate < range.endDate ? lastDate : range.endDate;
-    for (const date of listOccurrenceDates(segment, range.startDate, endDate)) {
-      const occurrence = createOccurrence(segment, date);
+  for (const span of spans) {
+    for (const date of listSpanDates(span, range.startDate, range.endDate)) {
+      const occurrence = createOccurrence(span.segment, date);
       if (exceptionIds.has(occurrence.id)) {
         continue;
       }

@@ -1,0 +1,39 @@
+import type { Database } from '../database/database';
+import { getDatePlans } from '../database/planQueries';
+import { getDraftSchedule } from '../database/seriesQueries';
+import { toSingleDateRange, type DateString } from '../domain/dates';
+import type { Plan, RepeatSeries } from '../domain/records';
+import { fail, type Failure } from '../domain/result';
+import { addsOverlap } from '../domain/timeRange';
+
+export interface OverlapFailure extends Failure<'overlap'> {
+  date: DateString;
+}
+
+/**
+ * Returns a failure for the first of `plans` that adds an overlap on its date, or null. `plans` replace
+ * `replacedPlan`. The occurrences of the series in `draftSeries` are taken as those records define them.
+ */
+export async function findOverlap(
+  database: Database,
+  plans: readonly Plan[],
+  replacedPlan: Plan | null,
+  draftSeries: readonly RepeatSeries[] = [],
+): Promise<OverlapFailure | null> {
+  const isDraftOccurrence = (plan: Plan) =>
+    !plan.isException && draftSeries.some(({ seriesId }) => seriesId === plan.seriesId);
+  const isReplaced = ({ id }: Plan) => id === replacedPlan?.id || plans.some((plan) => plan.id === id);
+
+  for (const plan of plans) {
+    const currentPlans = await getDatePlans(database, plan.date);
+    const draftSchedule = await getDraftSchedule(database, toSingleDateRange(plan.date), draftSeries);
+    const others = [
+      ...currentPlans.filter((other) => !isDraftOccurrence(other)),
+      ...draftSchedule.plans.filter(isDraftOccurrence),
+    ].filter((other) => !isReplaced(other));
+    if (addsOverlap(plan, replacedPlan?.date === plan.date ? replacedPlan : null, others)) {
+      return { ...fail('overlap'), date: plan.date };
+    }
+  }
+  return null;
+}

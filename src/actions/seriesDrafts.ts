@@ -1,0 +1,124 @@
+import type { Database } from '../database/database';
+import { getSchedule } from '../database/planQueries';
+import { getDraftSchedule } from '../database/seriesQueries';
+import { addDays, toSingleDateRange, type DateString } from '../domain/dates';
+import { createSecondSeries } from '../domain/overnightSeries';
+import { hasEqualBlockFields, type PlanParts } from '../domain/planInput';
+import { revisePlan } from '../domain/plans';
+import type { Plan, RepeatSeries } from '../domain/records';
+import { fail, succeed } from '../domain/result';
+import { createOccurrence } from '../domain/schedule';
+import { findMatchingSegment, type OpenedSeries } from '../domain/series';
+import { getOriginalDate } from '../domain/seriesIds';
+import type { AppContext } from './AppContext';
+
+/** Skipped occurrences are counted up to this many days after today or the edited date, whichever is later. */
+const SKIP_CHECK_DAY_COUNT = 365;
+
+export type DraftRecord = Plan | RepeatSeries;
+
+/** The user's answers to the `unmatchedExceptions` and `datesSkipped` failures of an earlier attempt. */
+export interface SeriesConfirmations {
+  unmatchedExceptions?: 'keep' | 'delete';
+  acceptsSkippedDates?: boolean;
+}
+
+/** Returns the segments of the series after midnight, or none if `parts` has no second part. */
+export function draftSecondSeries(
+  context: AppContext,
+  records: readonly RepeatSeries[],
+  { second }: PlanParts,
+  options: { startDate: DateString; scheduleUpdatedAt: number },
+) {
+  return second
+    ? createSecondSeries(records, {
+        ...options,
+        seriesId: context.services.createId(),
+        endMin: second.endMin,
+      })
+    : succeed<RepeatSeries[]>([]);
+}
+
+/** Returns `parts` as the occurrences of `originalDate`, or none if that date does not match `records`. */
+export function createPartOccurrences(
+  records: readonly RepeatSeries[],
+  secondSegments: readonly RepeatSeries[],
+  originalDate: DateString,
+  { first, second }: PlanParts,
+): Plan[] {
+  const segment = findMatchingSegment(records, originalDate);
+  if (!segment) {
+    return [];
+  }
+  const nextDate = addDays(originalDate, 1);
+  const secondSegment = findMatchingSegment(secondSegments, nextDate);
+  const firstOccurrence = { ...createOccurrence(segment, originalDate), ...first };
+  return second && secondSegment
+    ? [firstOccurrence, { ...createOccurrence(secondSegment, nextDate), ...second }]
+    : [firstOccurrence];
+}
+
+/**
+ * Returns the plan records that make each of `occurrences` display as given once `records` are committed.
+ * An occurrence that its series produces anyway gets no exception, and loses one that it has in `exceptions`.
+ */
+export async function draftOccurrenceRecords(
+  database: Database,
+  occurrences: readonly Plan[],
+  records: readonly DraftRecord[],
+  exceptions: readonly Plan[],
+): Promise<Plan[]> {
+  const planRecords: Plan[] = [];
+  for (const occurrence of occurrences) {
+    const range = toSingleDateRange(occurrence.date);
+    const { plans } = await getDraftSchedule(database, range, [...records, occurrence]);
+    if (!plans.some((plan) => plan.id === occurrence.id && hasEqualBlockFields(plan, occurrence))) {
+      planRecords.push(revisePlan(occurrence, {}));
+    } else if (exceptions.some(({ id }) => id === occurrence.id)) {
+      planRecords.push(occurrence);
+    }
+  }
+  return planRecords;
+}
+
+/** Returns the live exceptions whose original date matches `series` and does not match `nextRecords`. */
+export function listUnmatchedExceptions(series: OpenedSeries, nextRecords: readonly RepeatSeries[]): Plan[] {
+  return series.exceptions.filter((exception) => {
+    const date = getOriginalDate(exception.id) ?? exception.date;
+    return (
+      !exception.deleted &&
+      findMatchingSegment(series.records, date) &&
+      !findMatchingSegment(nextRecords, date)
+    );
+  });
+}
+
+/** Returns the tombstones that the user chose for `exceptions`, or a failure that asks for the choice. */
+export function resolveUnmatchedExceptions(exceptions: readonly Plan[], confirmations: SeriesConfirmations) {
+  const choice = confirmations.unmatchedExceptions;
+  if (exceptions.length > 0 && choice === undefined) {
+    return { ...fail('unmatchedExceptions'), dates: exceptions.map(({ date }) => date).sort() };
+  }
+  return succeed(choice === 'delete' ? exceptions.map((plan) => revisePlan(plan, { deleted: true })) : []);
+}
+
+/** Returns the dates, from `startDate` on, on which committing `records` skips a further occurrence. */
+export async function listNewlySkippedDates(
+  { database, stores }: AppContext,
+  records: readonly DraftRecord[],
+  startDate: DateString,
+  editedDate: DateString,
+): Promise<DateString[]> {
+  const { today } = stores.time.getState();
+  const range = {
+    startDate,
+    endDate: addDays(editedDate > today ? editedDate : today, SKIP_CHECK_DAY_COUNT),
+  };
+  const [current, draft] = await Promise.all([
+    getSchedule(database, range),
+    getDraftSchedule(database, range, records),
+  ]);
+  const skippedIds = new Set(current.skippedOccurrences.map(({ id }) => id));
+  const dates = draft.skippedOccurrences.filter(({ id }) => !skippedIds.has(id)).map(({ date }) => date);
+  return [...new Set(dates)].sort();
+}

@@ -1,0 +1,75 @@
+import { addDays, type DateString } from './dates';
+import { pickBlockFields, type BlockFields } from './records';
+import { fail, succeed, type Result } from './result';
+import { parseNote } from './text';
+import {
+  compareByStart,
+  getDurationMin,
+  isValidTimeRange,
+  MINUTES_PER_DAY,
+  type TimeRange,
+} from './timeRange';
+
+/** The fields of a plan that the user edits. */
+export interface PlanFields extends BlockFields {
+  date: DateString;
+}
+
+export interface PlanInput extends PlanFields {
+  /** `endMin`, which must then be below `startMin`, is on the next date. */
+  endsNextDay?: boolean;
+}
+
+export interface PlanParts {
+  first: PlanFields;
+  /** The part after midnight of an input that ends on the next date. */
+  second: PlanFields | null;
+}
+
+export function pickPlanFields(fields: PlanFields): PlanFields {
+  return { ...pickBlockFields(fields), date: fields.date };
+}
+
+export function hasEqualBlockFields(first: BlockFields, second: BlockFields): boolean {
+  return Object.keys(getChangedFields(first, second)).length === 0;
+}
+
+/** The times are one field, so that applying the result to another block keeps its start before its end. */
+export function getChangedFields(previous: BlockFields, next: BlockFields): Partial<BlockFields> {
+  const hasChangedTimes = previous.startMin !== next.startMin || previous.endMin !== next.endMin;
+  return {
+    ...(hasChangedTimes && { startMin: next.startMin, endMin: next.endMin }),
+    ...(previous.activityId !== next.activityId && { activityId: next.activityId }),
+    ...(previous.note !== next.note && { note: next.note }),
+    ...(previous.notify !== next.notify && { notify: next.notify }),
+  };
+}
+
+/** Validates `input` and splits it at midnight if it ends on the next date. Only the first part notifies. */
+export function parsePlanInput(input: PlanInput): Result<PlanParts, 'endNotAfterStart' | 'noteTooLong'> {
+  const note = parseNote(input.note);
+  if (!note.ok) {
+    return note;
+  }
+  const fields = { ...pickPlanFields(input), note: note.value };
+  if (!input.endsNextDay || input.endMin >= input.startMin) {
+    return isValidTimeRange(fields) ? succeed({ first: fields, second: null }) : fail('endNotAfterStart');
+  }
+  const first = { ...fields, endMin: MINUTES_PER_DAY };
+  const second = { ...fields, date: addDays(fields.date, 1), startMin: 0, notify: false };
+  return isValidTimeRange(first) && isValidTimeRange(second)
+    ? succeed({ first, second })
+    : fail('endNotAfterStart');
+}
+
+/** Returns the first range after `range`, of the same duration, that overlaps none of `others`, or null. */
+export function findNextFreeRange(range: TimeRange, others: readonly TimeRange[]): TimeRange | null {
+  const durationMin = getDurationMin(range);
+  let startMin = range.endMin;
+  for (const other of [...others].sort(compareByStart)) {
+    if (other.endMin > startMin && other.startMin < startMin + durationMin) {
+      startMin = other.endMin;
+    }
+  }
+  return startMin + durationMin <= MINUTES_PER_DAY ? { startMin, endMin: startMin + durationMin } : null;
+}
