@@ -1,37 +1,14 @@
 import { getPlans } from '../database/planQueries';
-import { getLiveTemplate } from '../database/templateQueries';
+import { getLayout, getLiveTemplate } from '../database/templateQueries';
 import { resolveTarget, type ApplyTarget } from '../domain/applyTargets';
-import { getPeriodRange } from '../domain/periods';
 import { createStandalonePlan } from '../domain/plans';
 import type { Template } from '../domain/records';
 import { fail } from '../domain/result';
-import {
-  createLayout,
-  createTemplateBlock,
-  placeLayout,
-  type Layout,
-  type LayoutSource,
-} from '../domain/templates';
+import { createTemplateBlock, placeLayout, type LayoutSource } from '../domain/templates';
 import { parseName } from '../domain/text';
 import type { AppContext } from './AppContext';
 import { createDraft, runAction } from './runAction';
 import { runProAction } from './runProAction';
-
-/** Returns null if `source` is a template that has been deleted. */
-async function getLayout({ database, stores }: AppContext, source: LayoutSource): Promise<Layout | null> {
-  switch (source.type) {
-    case 'template': {
-      const stored = await getLiveTemplate(database, source.templateId);
-      return stored && { kind: stored.template.kind, blocks: stored.blocks };
-    }
-    case 'period': {
-      const range = getPeriodRange(source.kind, source.date, stores.settings.getState().weekStart);
-      return createLayout(source.kind, await getPlans(database, range));
-    }
-    case 'empty':
-      return { kind: source.kind, blocks: [] };
-  }
-}
 
 /** Saves a day or a week, duplicates a template, or creates an empty one, depending on `source`. */
 export function createTemplate(context: AppContext, nameText: string, source: LayoutSource) {
@@ -40,7 +17,8 @@ export function createTemplate(context: AppContext, nameText: string, source: La
     if (!name.ok) {
       return name;
     }
-    const layout = await getLayout(context, source);
+    const { weekStart } = context.stores.settings.getState();
+    const layout = await getLayout(context.database, source, weekStart);
     if (!layout) {
       return fail('templateNotFound');
     }
@@ -65,7 +43,11 @@ export function renameTemplate(context: AppContext, templateId: string, nameText
       return name;
     }
     const stored = await getLiveTemplate(context.database, templateId);
-    return stored ? createDraft([{ ...stored.template, name: name.value }]) : fail('templateNotFound');
+    if (!stored) {
+      return fail('templateNotFound');
+    }
+    const template = { ...stored.template, name: name.value };
+    return createDraft([template], template);
   });
 }
 
@@ -83,14 +65,15 @@ export function deleteTemplate(context: AppContext, templateId: string) {
 /** Applies a template, or copies a day or a week, into the free time of `target` as standalone plans. */
 export function applyLayout(context: AppContext, source: LayoutSource, target: ApplyTarget) {
   return runProAction(context, async () => {
-    const layout = await getLayout(context, source);
+    const { weekStart } = context.stores.settings.getState();
+    const layout = await getLayout(context.database, source, weekStart);
     if (!layout) {
       return fail('templateNotFound');
     }
     if (layout.blocks.length === 0) {
       return fail('layoutEmpty');
     }
-    const resolved = resolveTarget(layout.kind, target, context.stores.settings.getState().weekStart);
+    const resolved = resolveTarget(layout.kind, target, weekStart);
     if (!resolved.ok) {
       return resolved;
     }

@@ -27,7 +27,7 @@ async function getDayBlocks({ database }: AppContext, day: TemplateDay): Promise
 
 function validateBlock(block: TemplateBlock, previous: TemplateBlock | null, others: TemplateBlock[]) {
   if (!isValidTimeRange(block)) {
-    return fail('endBeforeStart');
+    return fail('endNotAfterStart');
   }
   const note = parseNote(block.note);
   if (!note.ok) {

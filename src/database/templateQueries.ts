@@ -1,10 +1,13 @@
 import { Q } from '@nozbe/watermelondb';
 
 import { compareStrings, groupBy } from '../domain/collections';
+import type { Weekday } from '../domain/dates';
+import { getPeriodRange } from '../domain/periods';
 import type { TemplateBlock } from '../domain/records';
-import type { TemplateWithBlocks } from '../domain/templates';
+import { createLayout, type Layout, type LayoutSource, type TemplateWithBlocks } from '../domain/templates';
 import { compareByStart } from '../domain/timeRange';
 import type { Database, DatabaseChange } from './database';
+import { getPlans } from './planQueries';
 import { getRecord, getRecords } from './reads';
 
 async function getLiveBlocks(database: Database, ...clauses: Q.Clause[]): Promise<TemplateBlock[]> {
@@ -31,6 +34,26 @@ export async function getLiveTemplate(database: Database, templateId: string) {
     return null;
   }
   return { template, blocks: await getLiveBlocks(database, Q.where('template_id', templateId)) };
+}
+
+/** Returns null if `source` is a template that has been deleted. */
+export async function getLayout(
+  database: Database,
+  source: LayoutSource,
+  weekStart: Weekday,
+): Promise<Layout | null> {
+  switch (source.type) {
+    case 'template': {
+      const stored = await getLiveTemplate(database, source.templateId);
+      return stored && { kind: stored.template.kind, blocks: stored.blocks };
+    }
+    case 'period': {
+      const plans = await getPlans(database, getPeriodRange(source.kind, source.date, weekStart));
+      return createLayout(source.kind, plans);
+    }
+    case 'empty':
+      return { kind: source.kind, blocks: [] };
+  }
 }
 
 export function affectsTemplates(change: DatabaseChange): boolean {

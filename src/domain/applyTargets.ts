@@ -1,6 +1,6 @@
 import { addMonths, listDates, type DateRange, type DateString, type Weekday } from './dates';
+import { isValidInterval } from './intervals';
 import { getPeriodRange } from './periods';
-import { MAX_REPEAT_INTERVAL } from './recordSchema';
 import { fail, succeed, type Result } from './result';
 import type { TemplateKind } from './templates';
 
@@ -51,7 +51,7 @@ function resolveInterval(
 ): Result<ResolvedTarget, TargetError> {
   const { intervalWeeks, untilDate } = target;
   const { startDate } = getPeriodRange(kind, target.startDate, weekStart);
-  if (!Number.isInteger(intervalWeeks) || intervalWeeks < 1 || intervalWeeks > MAX_REPEAT_INTERVAL) {
+  if (!isValidInterval(intervalWeeks)) {
     return fail('intervalInvalid');
   }
   if (untilDate < startDate) {

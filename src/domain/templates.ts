@@ -31,7 +31,7 @@ export interface Placement {
 }
 
 /** A week layout is keyed by weekday, so it does not depend on the week start. */
-export function getDayOffset(kind: TemplateKind, date: DateString): Weekday {
+function getDayOffset(kind: TemplateKind, date: DateString): Weekday {
   return kind === 'week' ? getWeekday(date) : 0;
 }
 

@@ -1,0 +1,33 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { deleteTemplate } from '../../../actions/templateActions';
+import type { Template } from '../../../domain/records';
+import type { MenuItem } from '../../components/MenuButton';
+import { useApp, useSetting } from '../../hooks/useApp';
+import { useToast } from '../../overlays/useToast';
+import { TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
+import type { TemplateSheets } from '../../templates/useTemplateSheets';
+
+/** Returns the menu items that the list and the editor share. Delete is available without Pro. */
+export function useTemplateItems(template: Template, templateSheets: TemplateSheets): MenuItem[] {
+  const app = useApp();
+  const toast = useToast();
+  const isLocked = !useSetting('proUnlocked');
+
+  async function deleteWithUndo() {
+    const result = await deleteTemplate(app, template.id);
+    if (result.ok) {
+      toast.showWithUndo('Template deleted');
+    } else {
+      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
+    }
+  }
+
+  return [
+    { label: 'Rename', icon: TextCursorInput, isLocked, onSelect: () => templateSheets.openRename(template) },
+    { label: 'Duplicate', icon: CopyPlus, isLocked, onSelect: () => templateSheets.openDuplicate(template) },
+    { label: 'Delete template', icon: Trash, isDestructive: true, onSelect: deleteWithUndo },
+  ];
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import type { Result } from '../../domain/result';
+import { countCharacters, MAX_NAME_LENGTH } from '../../domain/text';
+import { Card } from '../components/Card';
+import { FieldError } from '../components/FieldError';
+import { Sheet, useSheet } from '../components/Sheet';
+import { SheetHeader } from '../components/SheetHeader';
+import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
+import { TextField } from '../components/TextField';
+import { useSingleFlight } from '../hooks/useSingleFlight';
+import { useRequirePro } from '../pro/useRequirePro';
+import { TEMPLATE_ERROR_MESSAGES, type TemplateError } from './templateMessages';
+
+export interface NameRequest {
+  title: string;
+  initialName: string;
+  /** Shown under the field. */
+  hint?: string;
+  /** Stores the name and returns the template's id. */
+  saveName(name: string): Promise<Result<{ id: string }, TemplateError>>;
+  /** Called after the sheet has closed. */
+  onSaved?(templateId: string): void;
+}
+
+export function TemplateNameSheet({ request, onClose }: { request: NameRequest; onClose(): void }) {
+  const sheet = useSheet(onClose);
+  const requirePro = useRequirePro();
+  const [name, setName] = useState(request.initialName);
+  const [error, setError] = useState<TemplateError | null>(null);
+
+  function changeName(text: string) {
+    setName(text);
+    setError(null);
+  }
+
+  const submitName = useSingleFlight(async () => {
+    if (!(await requirePro())) {
+      return;
+    }
+    const result = await request.saveName(name);
+    if (result.ok) {
+      await sheet.close();
+      request.onSaved?.(result.value.id);
+    } else {
+      setError(result.error);
+    }
+  });
+
+  const nameLength = countCharacters(name.trim());
+  return (
+    <Sheet
+      sheet={sheet}
+      label={request.title}
+      size="auto"
+      isDirty={name !== request.initialName}
+      header={<SheetHeader title={request.title} onCancel={sheet.close} onConfirm={submitName} />}
+    >
+      <Card className="flex-row items-center gap-3 px-4 py-2">
+        <TextField
+          label="Name"
+          placeholder="Name"
+          variant="heading"
+          value={name}
+          autoFocus
+          selectTextOnFocus
+          returnKeyType="done"
+          className="flex-1"
+          onChangeText={changeName}
+          onSubmitEditing={submitName}
+        />
+        <Text
+          variant="caption"
+          tone={nameLength > MAX_NAME_LENGTH ? 'danger' : 'textMuted'}
+          isNumeric
+          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+        >
+          {`${nameLength}/${MAX_NAME_LENGTH}`}
+        </Text>
+      </Card>
+      <FieldError message={error && TEMPLATE_ERROR_MESSAGES[error]} />
+      {request.hint !== undefined && (
+        <Text variant="caption" tone="textMuted" className="px-4">
+          {request.hint}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { MAX_APPLY_YEARS } from '../../domain/applyTargets';
+import { formatCount } from '../../domain/countLabels';
+import { MAX_REPEAT_INTERVAL } from '../../domain/recordSchema';
+import type { Layout } from '../../domain/templates';
+import { formatDuration } from '../../domain/timeLabels';
+import { sumDurationMin } from '../../domain/timeRange';
+import { ERROR_MESSAGES } from '../errorMessages';
+import type { ToastApi } from '../overlays/useToast';
+
+export const TEMPLATE_ERROR_MESSAGES = {
+  ...ERROR_MESSAGES,
+  proRequired: 'Templates need Pro',
+  templateNotFound: 'This template was deleted',
+  blockNotFound: 'This block was deleted',
+  endNotAfterStart: 'End must be after start',
+  layoutEmpty: 'There are no blocks to apply. Add some first.',
+  noDates: 'Pick at least one date',
+  intervalInvalid: `Enter a number from 1 to ${MAX_REPEAT_INTERVAL}`,
+  untilBeforeStart: 'The end date can’t be before the start',
+  rangeTooLong: `Choose dates within ${MAX_APPLY_YEARS} years of each other`,
+} as const;
+
+export type TemplateError = keyof typeof TEMPLATE_ERROR_MESSAGES;
+
+/** "6 blocks · 10 h 30 min". */
+export function formatBlockSummary(blocks: Layout['blocks']): string {
+  if (blocks.length === 0) {
+    return 'No blocks yet';
+  }
+  return `${formatCount(blocks.length, 'block')} · ${formatDuration(sumDurationMin(blocks))}`;
+}
+
+export interface PlacementCounts {
+  addedCount: number;
+  skippedCount: number;
+}
+
+/** Offers Undo only if blocks were added; otherwise it would revert an earlier action. */
+export function showPlacementToast(toast: ToastApi, { addedCount, skippedCount }: PlacementCounts): void {
+  const message =
+    skippedCount > 0
+      ? `${formatCount(skippedCount, 'block')} skipped due to overlap`
+      : `${formatCount(addedCount, 'block')} added`;
+  if (addedCount > 0) {
+    toast.showWithUndo(message);
+  } else {
+    toast.show(message);
+  }
+}
