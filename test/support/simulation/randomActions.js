@@ -111,6 +111,24 @@ async function createArguments(app, random) {
   };
 }
 
+/** Stores two series, a plan and a template of them, so that the first random actions have records to edit. */
+export async function createInitialRecords(app) {
+  const { value: activity } = await createActivity(app, { name: 'Deep work', color: '#88A8FF', icon: null });
+  const createInput = (hour) => ({
+    activityId: activity.id,
+    date: TODAY,
+    startMin: hour * 60,
+    endMin: hour * 60 + 30,
+    note: '',
+    notify: false,
+  });
+  const repeat = { freq: 'daily', interval: 1, weekdays: [], untilDate: null };
+  await startRepeat(app, null, createInput(9), repeat);
+  await startRepeat(app, null, createInput(11), repeat);
+  await savePlan(app, null, createInput(13));
+  await createTemplate(app, 'Workday', { type: 'period', kind: 'day', date: TODAY });
+}
+
 async function getDisplayedIds(app) {
   return (await getPlans(app.database, CHECKED_RANGE)).map(({ id }) => id);
 }

@@ -9,7 +9,7 @@ import {
   assertUnsentVersionsArePending,
 } from './invariants';
 import { Random } from './Random';
-import { runRandomAction } from './randomActions';
+import { createInitialRecords, runRandomAction } from './randomActions';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 120;
@@ -152,6 +152,10 @@ export async function runSyncSimulation(seed, backend) {
   const simulation = new Simulation(seed, backend);
   for (let deviceIndex = 0; deviceIndex < DEVICE_COUNT; deviceIndex++) {
     await simulation.addDevice();
+  }
+  await createInitialRecords(simulation.devices[0].app);
+  for (const device of simulation.devices) {
+    await simulation.syncDevice(device);
   }
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     await simulation.runStep();
