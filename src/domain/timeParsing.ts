@@ -19,11 +19,14 @@ export interface TimeParsingContext {
   startMin: number;
 }
 
+/** Converts the full-width, Arabic and Persian digits of other keyboards to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text.normalize('NFKC').replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 function normalizeTimeText(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeDigits(text)
     .toLowerCase()
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^(12 )?noon$/, '12 pm')

@@ -1,4 +1,5 @@
 import type { TimeInputError } from '../../domain/timeInput';
+import { EDITOR_MESSAGES } from './editorMessages';
 
 export function getTimeExample(uses24HourClock: boolean): string {
   return uses24HourClock ? '9:30 or 1745' : '9:30 AM or 545p';
@@ -13,6 +14,6 @@ export function getTimeErrorMessage(error: TimeInputError, uses24HourClock: bool
     case 'startAtEndOfDay':
       return 'The day ends at 24:00. To start at midnight, enter 0:00.';
     case 'endNotAfterStart':
-      return 'End must be after start';
+      return EDITOR_MESSAGES.endNotAfterStart;
   }
 }

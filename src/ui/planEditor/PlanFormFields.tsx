@@ -1,0 +1,72 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+
+import { resolveActivity } from '../../domain/activities';
+import { formatDate } from '../../domain/dateLabels';
+import { formatRepeat, formatShortDate } from '../../domain/repeatLabels';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { FieldError } from '../components/FieldError';
+import { ProBadge } from '../components/ProBadge';
+import { Row } from '../components/Row';
+import { useActivities } from '../hooks/useActivities';
+import { useSetting, useTime } from '../hooks/useApp';
+import { NotifyRow } from '../notifications/NotifyRow';
+import { ActivityChips } from './ActivityChips';
+import { NoteField } from './NoteField';
+import { TimeCard } from './TimeCard';
+import type { PlanEditor } from './usePlanEditor';
+
+interface PlanFormFieldsProps {
+  editor: PlanEditor;
+  onPressDate(): void;
+  onPressRepeat(): void;
+}
+
+export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormFieldsProps) {
+  const { form, errors, opened, updateForm } = editor;
+  const activities = useActivities();
+  const today = useTime('today');
+  const weekStart = useSetting('weekStart');
+  const isPro = useSetting('proUnlocked');
+  const anchorDate = opened?.series?.originalDate ?? form.date;
+  const repeatLabel = form.repeat ? formatRepeat(form.repeat, anchorDate, weekStart) : 'Never';
+  const untilDate = form.repeat?.untilDate;
+
+  return (
+    <>
+      <TimeCard
+        activity={resolveActivity(activities, form.activityId)}
+        value={form.times}
+        error={errors.times ?? null}
+        canEndNextDay={form.canEndNextDay}
+        onChange={(times) => updateForm({ times })}
+      />
+      {errors.times === 'endNotAfterStart' && form.times.endMin < form.times.startMin && (
+        <Button
+          label="Ends next day"
+          icon={MoonStar}
+          variant="tonal"
+          onPress={() => editor.saveForm({ canEndNextDay: true })}
+        />
+      )}
+      <FieldError message={errors.save} />
+      <ActivityChips activityId={form.activityId} onChange={(activityId) => updateForm({ activityId })} />
+      <Card hasDividers>
+        <Row icon={CalendarIcon} label="Date" value={formatDate(form.date, today)} onPress={onPressDate} />
+        <Row
+          icon={RepeatIcon}
+          label="Repeat"
+          value={editor.isLoaded ? repeatLabel : undefined}
+          detail={untilDate ? `Until ${formatShortDate(untilDate, today)}` : undefined}
+          accessory={isPro || form.repeat ? undefined : <ProBadge />}
+          onPress={onPressRepeat}
+        />
+        <NotifyRow isOn={form.notify} onChange={(notify) => updateForm({ notify })} />
+      </Card>
+      <FieldError message={errors.repeat} />
+      <NoteField value={form.note} onChange={(note) => updateForm({ note })} />
+    </>
+  );
+}

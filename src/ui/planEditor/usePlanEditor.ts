@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { duplicatePlan } from '../../actions/planActions';
+import { listActiveActivities } from '../../domain/activities';
+import { formatDate } from '../../domain/dateLabels';
+import type { DateString } from '../../domain/dates';
+import type { PlanFields } from '../../domain/planInput';
+import type { Plan } from '../../domain/records';
+import { getRepeat } from '../../domain/series';
+import { parseNote } from '../../domain/text';
+import { applyTypedTimes, type TimeInputError } from '../../domain/timeInput';
+import { formatTimeRange } from '../../domain/timeLabels';
+import type { TimeRange } from '../../domain/timeRange';
+import type { SheetHandle } from '../components/Sheet';
+import { useActivities } from '../hooks/useActivities';
+import { useApp, useTime } from '../hooks/useApp';
+import { useOpenedPlan } from '../hooks/useOpenedPlan';
+import { useToast } from '../overlays/useToast';
+import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
+import { createPlanForm, isFormChanged, parsePlanForm, type PlanForm } from './planForm';
+import { useDeletePlan } from './useDeletePlan';
+import { useSavePlan } from './useSavePlan';
+
+export type PlanEditorTarget =
+  { kind: 'existing'; plan: Plan } | { kind: 'new'; date: DateString; range: TimeRange };
+
+/** The current error, under the name of the part of the form that shows it. */
+interface EditorErrors {
+  times?: TimeInputError;
+  save?: string;
+  repeat?: string;
+  actions?: string;
+}
+
+export type PlanEditor = ReturnType<typeof usePlanEditor>;
+
+/** Returns the fields that the editor opened with. `activityId` is empty if no activity can be preselected. */
+function useInitialFields(target: PlanEditorTarget): PlanFields {
+  const { stores } = useApp();
+  const activities = listActiveActivities(useActivities());
+  if (target.kind === 'existing') {
+    return target.plan;
+  }
+  const { selectedActivityId } = stores.view.getState();
+  const activity = activities.find(({ id }) => id === selectedActivityId) ?? activities[0];
+  const notify = stores.settings.getState().notifyByDefault;
+  return { ...target.range, date: target.date, activityId: activity?.id ?? '', note: '', notify };
+}
+
+/**
+ * The state and commands of the plan editor. The form is the stored plan with the user's edits on top, so
+ * a change from sync updates the fields that the user has not touched and keeps the others.
+ */
+export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
+  const app = useApp();
+  const toast = useToast();
+  const today = useTime('today');
+  const uses24HourClock = useTime('uses24HourClock');
+  const [initialPlan] = useState(target.kind === 'existing' ? target.plan : null);
+  const query = useOpenedPlan(initialPlan);
+  const initialFields = useInitialFields(target);
+  const [edits, setEdits] = useState<Partial<PlanForm>>({});
+  const [errors, setErrors] = useState<EditorErrors>({});
+  const savePlan = useSavePlan();
+  const deletePlan = useDeletePlan((message) => showErrors({ actions: message }));
+
+  const { opened: latest = null, remoteChange = null } = query.data ?? {};
+  const opened = remoteChange === 'deleted' ? null : latest;
+  const baseForm = createPlanForm(
+    latest?.plan ?? initialFields,
+    latest?.series ? getRepeat(latest.series) : null,
+  );
+  const form = { ...baseForm, ...edits };
+
+  function showErrors(nextErrors: EditorErrors) {
+    setErrors(nextErrors);
+    app.services.device.triggerHaptic('refusal');
+    if (nextErrors.times || nextErrors.save) {
+      sheet.scrollRef.current?.scrollTo({ y: 0 });
+    } else {
+      sheet.scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  function updateForm(changes: Partial<PlanForm>) {
+    setEdits((previous) => ({ ...previous, ...changes }));
+    setErrors({});
+  }
+
+  async function saveForm(changes: Partial<PlanForm> = {}) {
+    Keyboard.dismiss();
+    const input = parsePlanForm({ ...form, ...changes }, uses24HourClock);
+    updateForm({ ...changes, ...(edits.times && { times: applyTypedTimes(edits.times, uses24HourClock) }) });
+    if (!input.ok) {
+      return showErrors({ times: input.error });
+    }
+    if (!parseNote(form.note).ok) {
+      // The note field shows its own message.
+      return showErrors({});
+    }
+    const outcome = await savePlan(opened, input.value, form.repeat);
+    if (!outcome || outcome.ok) {
+      return outcome ? sheet.close() : undefined;
+    }
+    const message = EDITOR_MESSAGES[outcome.error];
+    if (outcome.error === 'overlap' && input.value.endsNextDay) {
+      return showErrors({ save: `${message} on ${formatDate(outcome.date, today)}` });
+    }
+    return showErrors(outcome.error in REPEAT_MESSAGES ? { repeat: message } : { save: message });
+  }
+
+  async function duplicateAndClose(plan: Plan) {
+    const result = await duplicatePlan(app, plan.id);
+    if (result.ok) {
+      toast.showWithUndo(`Copied to ${formatTimeRange(result.value, uses24HourClock)}`);
+      await sheet.close();
+    } else {
+      showErrors({ actions: EDITOR_MESSAGES[result.error] });
+    }
+  }
+
+  async function deleteAndClose(plan: Plan) {
+    if (await deletePlan(plan)) {
+      await sheet.close();
+    }
+  }
+
+  return {
+    form,
+    errors,
+    /** Null for a new plan, for one that sync has deleted, and until the query has loaded. */
+    opened,
+    remoteChange,
+    isLoaded: initialPlan === null || query.data !== null,
+    hasLoadFailed: query.hasFailed,
+    isDirty: isFormChanged(form, baseForm, uses24HourClock),
+    retryLoad: query.retry,
+    updateForm,
+    saveForm,
+    duplicateAndClose,
+    deleteAndClose,
+  };
+}
