@@ -18,6 +18,7 @@ import type { AppContext } from './AppContext';
 import { createPartPlans } from './planActions';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
+import { runProAction } from './runProAction';
 import {
   createPartOccurrences,
   draftOccurrenceRecords,
@@ -50,16 +51,12 @@ async function chooseSeriesId(
  */
 export function startRepeat(context: AppContext, planId: string | null, input: PlanInput, repeat: Repeat) {
   const { database, services, stores } = context;
-  return runAction(context, async () => {
-    const { proUnlocked, weekStart } = stores.settings.getState();
-    if (!proUnlocked) {
-      return fail('proRequired');
-    }
+  return runProAction(context, async () => {
     const parts = parsePlanInput(input);
     if (!parts.ok) {
       return parts;
     }
-    const rule = { ...repeat, anchorDate: input.date, weekStart };
+    const rule = { ...repeat, anchorDate: input.date, weekStart: stores.settings.getState().weekStart };
     const repeatError = findRepeatError(rule);
     if (repeatError) {
       return fail(repeatError);
@@ -107,12 +104,9 @@ export interface SeriesEditRequest extends SeriesConfirmations {
  * questions: repeat the call with the answer.
  */
 export function editSeries(context: AppContext, planId: string, request: SeriesEditRequest) {
-  const { database, services, stores } = context;
+  const { database, services } = context;
   const { scope, input, repeat } = request;
-  return runAction(context, async () => {
-    if (!stores.settings.getState().proUnlocked) {
-      return fail('proRequired');
-    }
+  return runProAction(context, async () => {
     const parts = parsePlanInput(input);
     if (!parts.ok) {
       return parts;

@@ -1,9 +1,9 @@
 import { getMonthName, getWeekdayName } from './dateLabels';
 import { listWeekdays, toDateParts, type DateString, type Weekday } from './dates';
-import type { Frequency } from './records';
 import type { Repeat } from './series';
 
-const UNIT_NAMES: Record<Frequency, string> = { daily: 'day', weekly: 'week', monthly: 'month' };
+export const INTERVAL_UNITS = { daily: 'day', weekly: 'week', monthly: 'month' } as const;
+
 const ORDINAL_SUFFIXES: Record<number, string> = {
   1: 'st',
   2: 'nd',
@@ -13,11 +13,6 @@ const ORDINAL_SUFFIXES: Record<number, string> = {
   23: 'rd',
   31: 'st',
 };
-
-/** "week" or "weeks". */
-export function formatIntervalUnit(freq: Frequency, interval: number): string {
-  return interval === 1 ? UNIT_NAMES[freq] : `${UNIT_NAMES[freq]}s`;
-}
 
 /** "9th" or "31st". */
 export function formatDayOfMonth(date: DateString): string {
@@ -44,7 +39,8 @@ export function formatRepeat(
   anchorDate: DateString,
   weekStart: Weekday,
 ): string {
-  const cycle = `Every ${interval === 1 ? '' : `${interval} `}${formatIntervalUnit(freq, interval)}`;
+  const cycle =
+    interval === 1 ? `Every ${INTERVAL_UNITS[freq]}` : `Every ${interval} ${INTERVAL_UNITS[freq]}s`;
   switch (freq) {
     case 'daily':
       return cycle;

@@ -1,5 +1,5 @@
 import { addDays, getWeekday, type DateString } from './dates';
-import { MAX_REPEAT_INTERVAL } from './recordSchema';
+import { isValidInterval } from './intervals';
 import type { Plan, RecurrenceRule, RepeatSeries } from './records';
 import { listOccurrenceDates } from './recurrence';
 import { listSegmentSpans, listSpanDates } from './schedule';
@@ -77,7 +77,7 @@ export function isEqualRepeat(first: Repeat | null, second: Repeat | null): bool
 }
 
 export function findRepeatError(rule: RecurrenceRule): RepeatError | null {
-  if (!Number.isInteger(rule.interval) || rule.interval < 1 || rule.interval > MAX_REPEAT_INTERVAL) {
+  if (!isValidInterval(rule.interval)) {
     return 'intervalInvalid';
   }
   if (rule.freq === 'weekly' && rule.weekdays.length === 0) {

@@ -89,6 +89,7 @@ describe('random operations on one series', () => {
             indexes[operation.targetIndex % indexes.length],
             operation,
           );
+          // The model has no refusal for a rule whose first date is after the end date.
           if (result.error === 'noOccurrences') {
             return;
           }

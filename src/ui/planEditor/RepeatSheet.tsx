@@ -1,3 +1,4 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useMemo, useState } from 'react';
@@ -5,8 +6,10 @@ import { Keyboard, View } from 'react-native';
 
 import { formatDate } from '../../domain/dateLabels';
 import { addMonths, getWeekday, type DateString, type Weekday } from '../../domain/dates';
+import { parseInterval } from '../../domain/intervals';
 import type { PlanFields } from '../../domain/planInput';
 import type { Frequency } from '../../domain/records';
+import { INTERVAL_UNITS } from '../../domain/repeatLabels';
 import {
   findRepeatError,
   isEqualRepeat,
@@ -20,6 +23,7 @@ import { MINUTES_PER_DAY } from '../../domain/timeRange';
 import { Card } from '../components/Card';
 import { DatePickerSheet } from '../components/DatePickerSheet';
 import { FieldError } from '../components/FieldError';
+import { IntervalRow } from '../components/IntervalRow';
 import { Row } from '../components/Row';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Sheet, useSheet } from '../components/Sheet';
@@ -30,8 +34,8 @@ import { useApp, useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
 import { REPEAT_MESSAGES } from './editorMessages';
 import type { PlanForm } from './planForm';
-import { IntervalField, parseInterval, WeekdayPicker } from './RepeatControls';
 import { RepeatSummary } from './RepeatSummary';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -152,10 +156,9 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
         {freq !== null && (
           <Card hasDividers>
             <View>
-              <IntervalField
-                freq={freq}
+              <IntervalRow
                 text={intervalText}
-                isInvalid={error === 'intervalInvalid'}
+                unit={INTERVAL_UNITS[freq]}
                 onChangeText={(text) => updateForm({ intervalText: text })}
               />
               {error === 'intervalInvalid' && <RepeatFieldError error={error} />}
@@ -167,6 +170,7 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
               </View>
             )}
             <SwitchRow
+              icon={CalendarOff}
               label="End date"
               isOn={untilDate !== null}
               onChange={(isOn) =>
@@ -175,7 +179,12 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
             />
             {untilDate !== null && (
               <View>
-                <Row label="Until" value={formatDate(untilDate, today)} onPress={openDatePicker} />
+                <Row
+                  icon={CalendarIcon}
+                  label="Until"
+                  value={formatDate(untilDate, today)}
+                  onPress={openDatePicker}
+                />
                 {(error === 'untilBeforeStart' || error === 'noOccurrences') && (
                   <RepeatFieldError error={error} />
                 )}

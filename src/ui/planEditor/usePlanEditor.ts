@@ -5,7 +5,7 @@ import { duplicatePlan } from '../../actions/planActions';
 import { listActiveActivities } from '../../domain/activities';
 import { formatDate } from '../../domain/dateLabels';
 import type { DateString } from '../../domain/dates';
-import type { PlanFields } from '../../domain/planInput';
+import type { PlanFields, PlanInput } from '../../domain/planInput';
 import type { Plan } from '../../domain/records';
 import { getRepeat } from '../../domain/series';
 import { parseNote } from '../../domain/text';
@@ -16,11 +16,12 @@ import type { SheetHandle } from '../components/Sheet';
 import { useActivities } from '../hooks/useActivities';
 import { useApp, useTime } from '../hooks/useApp';
 import { useOpenedPlan } from '../hooks/useOpenedPlan';
+import { usePermissionHint } from '../notifications/usePermissionHint';
 import { useToast } from '../overlays/useToast';
 import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
 import { createPlanForm, isFormChanged, parsePlanForm, type PlanForm } from './planForm';
 import { useDeletePlan } from './useDeletePlan';
-import { useSavePlan } from './useSavePlan';
+import { useSavePlan, type SaveFailure } from './useSavePlan';
 
 export type PlanEditorTarget =
   { kind: 'existing'; plan: Plan } | { kind: 'new'; date: DateString; range: TimeRange };
@@ -34,6 +35,14 @@ interface EditorErrors {
 }
 
 export type PlanEditor = ReturnType<typeof usePlanEditor>;
+
+function toEditorErrors(failure: SaveFailure, input: PlanInput, today: DateString): EditorErrors {
+  const message = EDITOR_MESSAGES[failure.error];
+  if (failure.error === 'overlap' && input.endsNextDay) {
+    return { save: `${message} on ${formatDate(failure.date, today)}` };
+  }
+  return failure.error in REPEAT_MESSAGES ? { repeat: message } : { save: message };
+}
 
 /** Returns the fields that the editor opened with. `activityId` is empty if no activity can be preselected. */
 function useInitialFields(target: PlanEditorTarget): PlanFields {
@@ -62,6 +71,7 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
   const initialFields = useInitialFields(target);
   const [edits, setEdits] = useState<Partial<PlanForm>>({});
   const [errors, setErrors] = useState<EditorErrors>({});
+  const showPermissionHint = usePermissionHint();
   const savePlan = useSavePlan();
   const deletePlan = useDeletePlan((message) => showErrors({ actions: message }));
 
@@ -93,21 +103,26 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
     const input = parsePlanForm({ ...form, ...changes }, uses24HourClock);
     updateForm({ ...changes, ...(edits.times && { times: applyTypedTimes(edits.times, uses24HourClock) }) });
     if (!input.ok) {
-      return showErrors({ times: input.error });
+      showErrors({ times: input.error });
+      return;
     }
     if (!parseNote(form.note).ok) {
       // The note field shows its own message.
-      return showErrors({});
+      showErrors({});
+      return;
     }
     const outcome = await savePlan(opened, input.value, form.repeat);
-    if (!outcome || outcome.ok) {
-      return outcome ? sheet.close() : undefined;
+    if (outcome === null) {
+      return;
     }
-    const message = EDITOR_MESSAGES[outcome.error];
-    if (outcome.error === 'overlap' && input.value.endsNextDay) {
-      return showErrors({ save: `${message} on ${formatDate(outcome.date, today)}` });
+    if (!outcome.ok) {
+      showErrors(toEditorErrors(outcome, input.value, today));
+      return;
     }
-    return showErrors(outcome.error in REPEAT_MESSAGES ? { repeat: message } : { save: message });
+    if (form.notify) {
+      showPermissionHint();
+    }
+    await sheet.close();
   }
 
   async function duplicateAndClose(plan: Plan) {

@@ -17,8 +17,10 @@ type SaveResult = Awaited<
 /** The failures that are answered by a dialog or by the paywall. */
 type Question = { error: 'proRequired' | 'unmatchedExceptions' | 'datesSkipped' };
 
+export type SaveFailure = Exclude<SaveResult, Question | { ok: true }>;
+
 /** Null if the user cancelled a dialog or the paywall. */
-export type SaveOutcome = Exclude<SaveResult, Question> | null;
+type SaveOutcome = SaveFailure | { ok: true } | null;
 
 /** Returns the function that asks any needed questions and runs the action that fits the change. */
 export function useSavePlan() {
