@@ -1,8 +1,9 @@
 import { MAX_REPEAT_INTERVAL } from './recordSchema';
+import { normalizeDigits } from './timeParsing';
 
-/** Returns the whole number in `text`, which may have full-width digits, or NaN. It does not check the range. */
+/** Returns the whole number in `text`, in the digits of any supported keypad, or NaN. It does not check the range. */
 export function parseInterval(text: string): number {
-  const digits = text.normalize('NFKC').trim();
+  const digits = normalizeDigits(text).trim();
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

@@ -1,21 +1,17 @@
 import { MAX_APPLY_YEARS } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
-import { MAX_REPEAT_INTERVAL } from '../../domain/recordSchema';
 import type { Layout } from '../../domain/templates';
 import { formatDuration } from '../../domain/timeLabels';
 import { sumDurationMin } from '../../domain/timeRange';
-import { ERROR_MESSAGES } from '../errorMessages';
 import type { ToastApi } from '../overlays/useToast';
+import { EDITOR_MESSAGES } from '../planEditor/editorMessages';
 
 export const TEMPLATE_ERROR_MESSAGES = {
-  ...ERROR_MESSAGES,
-  proRequired: 'Templates need Pro',
+  ...EDITOR_MESSAGES,
   templateNotFound: 'This template was deleted',
   blockNotFound: 'This block was deleted',
-  endNotAfterStart: 'End must be after start',
   layoutEmpty: 'There are no blocks to apply. Add some first.',
   noDates: 'Pick at least one date',
-  intervalInvalid: `Enter a number from 1 to ${MAX_REPEAT_INTERVAL}`,
   untilBeforeStart: 'The end date can’t be before the start',
   rangeTooLong: `Choose dates within ${MAX_APPLY_YEARS} years of each other`,
 } as const;
