@@ -23,6 +23,9 @@ export const ACTIVITY_COLORS = {
   Berry: '#AE3A62',
 } as const;
 
+/** Coprime with the number of presets, so that stepping by it visits each one. */
+const PRESET_STRIDE = 7;
+
 const UNKNOWN_ACTIVITY: Activity = {
   type: 'activity',
   id: 'unknown',
@@ -47,4 +50,13 @@ export function compareActivities(first: Activity, second: Activity): number {
 
 export function listActiveActivities(activities: ActivityIndex): Activity[] {
   return [...activities.values()].filter((activity) => !activity.archived && !activity.deleted);
+}
+
+/** Returns the preset color that the fewest active activities use, preferring one far from the last in hue. */
+export function pickUnusedColor(activities: ActivityIndex): string {
+  const presets = Object.values(ACTIVITY_COLORS);
+  const usedColors = listActiveActivities(activities).map((activity) => activity.color);
+  const countUses = (color: string) => usedColors.filter((usedColor) => usedColor === color).length;
+  const candidates = presets.map((_, index) => presets[((index + 1) * PRESET_STRIDE) % presets.length]!);
+  return candidates.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
 }

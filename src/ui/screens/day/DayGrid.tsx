@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+
+import { movePlan, paintPlan, resizePlan } from '../../../actions/gridActions';
+import type { DateString } from '../../../domain/dates';
+import type { PaintStroke } from '../../../domain/dragRanges';
+import type { Plan } from '../../../domain/records';
+import type { Result } from '../../../domain/result';
+import { ERROR_MESSAGES } from '../../errorMessages';
+import { useApp } from '../../hooks/useApp';
+import { useToast } from '../../overlays/useToast';
+import type { PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
+import { useDeletePlan } from '../../planEditor/useDeletePlan';
+import { TimeGrid } from '../../timeGrid/TimeGrid';
+
+interface DayGridProps {
+  date: DateString;
+  plans: readonly Plan[];
+  onOpenEditor(target: PlanEditorTarget): void;
+}
+
+/** Connects the time grid to the plans of `date`. */
+export function DayGrid({ date, plans, onOpenEditor }: DayGridProps) {
+  const app = useApp();
+  const toast = useToast();
+  const deletePlan = useDeletePlan();
+  const nowMin = useStore(app.stores.time, (time) => (time.today === date ? time.nowMin : undefined));
+
+  function reportResult(result: Result<unknown, keyof typeof ERROR_MESSAGES>): boolean {
+    if (!result.ok) {
+      toast.showError(ERROR_MESSAGES[result.error]);
+    }
+    return result.ok;
+  }
+
+  async function paintStroke(activityId: string, stroke: PaintStroke) {
+    const isStored = reportResult(await paintPlan(app, date, activityId, stroke));
+    if (isStored && !app.stores.settings.getState().hasSeenPaintHint) {
+      app.stores.settings.setState({ hasSeenPaintHint: true });
+    }
+    return isStored;
+  }
+
+  return (
+    <TimeGrid
+      blocks={plans}
+      nowMin={nowMin}
+      onPaint={paintStroke}
+      onMove={(plan, startMin) => movePlan(app, plan.id, startMin).then(reportResult)}
+      onResize={(plan, edge, edgeMin) => resizePlan(app, plan.id, edge, edgeMin).then(reportResult)}
+      onPressBlock={(plan) => onOpenEditor({ kind: 'existing', plan })}
+      onPressEmpty={(range) => onOpenEditor({ kind: 'new', date, range })}
+      onDelete={deletePlan}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import type { Activity } from '../../domain/records';
+import { getFillStyle } from '../theme/fillStyle';
+import { useTheme } from '../theme/theme';
+import { BlockContent, type TextPreferences } from './BlockContent';
+import type { Drag } from './drag';
+import { AXIS_WIDTH, BLOCK_RADIUS, getColumnStyle, getRangeExtent, toY, TRAILING_PADDING, type BlockFrame, type GridScale } from './geometry';
+import { BADGE_HEIGHT, HourLabelMask, TimeBadge } from './TimeBadge';
+import type { DragController } from './useDragController';
+
+const STEP_DURATION_MS = 70;
+const LIFT_DURATION_MS = 120;
+const LIFT_SCALE = 0.015;
+
+/** Covers the dragged block with a dashed outline, so that the block itself does not re-render. */
+function OriginOutline({ frame, color }: { frame: BlockFrame; color: string }) {
+  return (
+    <View className="absolute bg-background" style={[getColumnStyle(frame), { top: frame.top, height: frame.height }]}>
+      <View className="flex-1 rounded-block border border-dashed" style={{ borderColor: color }} />
+    </View>
+  );
+}
+
+interface DragPreviewProps extends TextPreferences {
+  /** The JS copy, which provides the text. The position follows `sharedDrag` on the UI thread. */
+  drag: Drag;
+  sharedDrag: DragController['drag'];
+  activity: Activity;
+  scale: GridScale;
+}
+
+export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferences }: DragPreviewProps) {
+  const { colors } = useTheme();
+  const { target, range, isRefused, phase } = drag;
+  const lift = useSharedValue(0);
+  useEffect(() => lift.set(withTiming(phase === 'active' ? 1 : 0, { duration: LIFT_DURATION_MS })), [lift, phase]);
+
+  const positionStyle = useAnimatedStyle(() => {
+    const current = sharedDrag.get();
+    const { top, height } = getRangeExtent(scale, current?.phase === 'active' ? current.range : range);
+    const config = { duration: STEP_DURATION_MS };
+    return { top: withTiming(top, config), height: withTiming(height, config) };
+  });
+  const liftStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 + lift.get() * LIFT_SCALE }] }));
+
+  const ringColor = isRefused ? colors.danger : activity.color;
+  const boxShadow = `0 0 0 2px ${colors.background}, 0 0 0 4px ${ringColor}, 0 10px 24px rgba(0, 0, 0, 0.2)`;
+  const hasRoomForBothBadges = toY(scale, range.endMin) - toY(scale, range.startMin) >= BADGE_HEIGHT;
+  const movingMin = target.kind === 'resize' && target.edge === 'end' ? range.endMin : range.startMin;
+  const badgeMinutes = hasRoomForBothBadges ? [range.startMin, range.endMin] : [movingMin];
+
+  return (
+    <View testID="drag-preview" aria-hidden className="pointer-events-none absolute inset-0">
+      <View className="absolute inset-y-0" style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}>
+        {target.kind !== 'paint' && <OriginOutline frame={target.origin} color={activity.color} />}
+        <Animated.View
+          style={[
+            { position: 'absolute', left: 0, right: 0, borderRadius: BLOCK_RADIUS },
+            getFillStyle(activity.color, colors),
+            phase === 'active' && { boxShadow },
+            positionStyle,
+            liftStyle,
+          ]}
+        >
+          <BlockContent {...textPreferences} activity={activity} range={range} height={getRangeExtent(scale, range).height} />
+        </Animated.View>
+      </View>
+      {badgeMinutes.map((minute, index) => (
+        <HourLabelMask key={index} scale={scale} minute={minute} />
+      ))}
+      {badgeMinutes.map((minute, index) => (
+        <TimeBadge key={index} scale={scale} minute={minute} variant={isRefused ? 'refused' : 'drag'} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { PinchGesture } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import type { Activity } from '../../domain/records';
+import type { TextPreferences } from './BlockContent';
+import type { DragTarget } from './drag';
+import { DragPreview } from './DragPreview';
+import type { BlockFrame, GridScale } from './geometry';
+import { ResizeHandles } from './ResizeHandles';
+import { useAutoScroll, type ContentLayout } from './useAutoScroll';
+import type { DragController } from './useDragController';
+import type { GridScroll } from './useGridScroll';
+
+interface GridOverlayProps {
+  controller: DragController;
+  scroll: GridScroll;
+  pinch: PinchGesture;
+  scale: GridScale;
+  layout: ContentLayout;
+  frames: readonly BlockFrame[];
+  textPreferences: TextPreferences;
+  getTargetActivity(target: DragTarget): Activity | undefined;
+}
+
+/** Mounted only during a drag, so that no frame callback runs while the grid is idle. */
+function AutoScroll({ controller, scroll, scale, layout }: GridOverlayProps) {
+  useAutoScroll(controller, scroll, scale, layout);
+  return null;
+}
+
+/** The only part of the grid that re-renders during a drag. */
+export function GridOverlay(props: GridOverlayProps) {
+  const { controller, pinch, scale, frames, textPreferences, getTargetActivity } = props;
+  const { drag, resizableId } = useStore(controller.overlay);
+  const activity = drag && getTargetActivity(drag.target);
+  const resizableFrame = frames.find((frame) => frame.id === resizableId);
+  return (
+    <>
+      {drag && activity && <DragPreview {...textPreferences} drag={drag} sharedDrag={controller.drag} activity={activity} scale={scale} />}
+      {drag?.phase === 'active' && <AutoScroll {...props} />}
+      {resizableFrame && <ResizeHandles frame={resizableFrame} controller={controller} pinch={pinch} isDragging={drag !== null} />}
+    </>
+  );
+}

@@ -1,0 +1,153 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { resolveActivity } from '../../domain/activities';
+import { indexById } from '../../domain/collections';
+import { clamp } from '../../domain/dragRanges';
+import { useActivities } from '../hooks/useActivities';
+import { useSetting, useTime } from '../hooks/useApp';
+import { Block, type BlockCommand } from './Block';
+import type { DragTarget } from './drag';
+import { AXIS_WIDTH, listBlockFrames, toMinute, toY, TRAILING_PADDING, type GridBlock } from './geometry';
+import { GridBackground } from './GridBackground';
+import { applyBlockCommand, applyCellTap, applyDrag, type GridHandlers } from './gridHandlers';
+import { GridOverlay } from './GridOverlay';
+import { CHIP_HEIGHT, HiddenBlocksChip } from './HiddenBlocksChip';
+import { NowLine } from './NowLine';
+import { useDisplayedHours } from './useDisplayedHours';
+import { useDragController } from './useDragController';
+import { useGridGestures } from './useGridGestures';
+import { useGridScroll } from './useGridScroll';
+import { usePaintActivity } from './usePaintActivity';
+import { usePinchZoom } from './usePinchZoom';
+
+const TOP_PADDING = 14;
+const BOTTOM_PADDING = 28;
+/** The fraction of the viewport above the current time when the grid opens. */
+const NOW_POSITION = 0.35;
+const LAYER_STYLE = { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: TRAILING_PADDING } as const;
+
+interface TimeGridProps<Item extends GridBlock> extends GridHandlers<Item> {
+  /** Must be referentially stable until the blocks change. */
+  blocks: readonly Item[];
+  /** Shows the now line. Omit it on other dates and in a template. */
+  nowMin?: number;
+}
+
+/** The editable grid of one day. Give it a `key` per day: it opens scrolled to now, or to the first block. */
+export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }: TimeGridProps<Item>) {
+  const activities = useActivities();
+  const paintActivity = usePaintActivity();
+  const snapMin = useSetting('snap');
+  const textPreferences = { uses24HourClock: useTime('uses24HourClock'), fontScale: useWindowDimensions().fontScale };
+  const { hours, earlierCount, laterCount, showEarlier, showLater } = useDisplayedHours(blocks);
+  const gridTop = earlierCount > 0 ? CHIP_HEIGHT + 4 : TOP_PADDING;
+  const scroll = useGridScroll();
+  const zoom = usePinchZoom(scroll, gridTop);
+
+  const scale = useMemo(() => ({ hours, hourHeight: zoom.hourHeight }), [hours, zoom.hourHeight]);
+  const frames = useMemo(() => listBlockFrames(blocks, scale), [blocks, scale]);
+  const rules = useMemo(
+    () => ({ scale, snapMin, occupied: blocks.map(({ id, startMin, endMin }) => ({ id, startMin, endMin })) }),
+    [blocks, scale, snapMin],
+  );
+  const blockById = indexById(blocks);
+  const gridHeight = toY(scale, hours.endMin);
+  const contentHeight = gridTop + gridHeight + BOTTOM_PADDING + (laterCount > 0 ? CHIP_HEIGHT : 0);
+
+  const grid = { handlers, blocks, snapMin, paintActivityId: paintActivity?.id };
+  const gridRef = useRef(grid);
+  useEffect(() => {
+    gridRef.current = grid;
+  });
+  const controller = useDragController(rules, scroll, (drag) => applyDrag(grid, drag));
+  const { overlay } = controller;
+
+  const handleBlockCommand = useCallback(
+    (command: BlockCommand, blockId: string) => {
+      overlay.setState({ resizableId: null });
+      applyBlockCommand(gridRef.current, command, blockId);
+    },
+    [overlay],
+  );
+
+  function handleCellTap(y: number) {
+    if (overlay.getState().resizableId === null) {
+      applyCellTap(grid, clamp(toMinute(scale, y), hours.startMin, hours.endMin - 1));
+    } else {
+      overlay.setState({ resizableId: null });
+    }
+  }
+
+  const canPaint = paintActivity !== undefined;
+  const gestures = useGridGestures({ controller, scroll, zoom, frames, canPaint, onTapCell: handleCellTap });
+
+  const hasScrolledInitially = useRef(false);
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scroll.viewport.set({ width: layout.width, height: layout.height });
+    if (!hasScrolledInitially.current) {
+      hasScrolledInitially.current = true;
+      const firstBlockY = earlierCount > 0 ? 0 : (frames[0]?.top ?? 0) - scale.hourHeight / 2;
+      const y = nowMin === undefined ? firstBlockY : toY(scale, nowMin) - layout.height * NOW_POSITION;
+      scroll.ref.current?.scrollTo({ y: clamp(y, 0, Math.max(contentHeight - layout.height, 0)), animated: false });
+    }
+  }
+
+  function getTargetActivity(target: DragTarget) {
+    const block = target.kind === 'paint' ? undefined : blockById.get(target.origin.id);
+    return block ? resolveActivity(activities, block.activityId) : paintActivity;
+  }
+
+  return (
+    <GestureDetector gesture={gestures.pinch} touchAction="pan-y">
+      <View collapsable={false} className="flex-1" onLayout={handleLayout}>
+        <Animated.ScrollView ref={scroll.ref} testID="time-grid-scroll" scrollEventThrottle={16} onScroll={scroll.handler}>
+          <View style={{ height: contentHeight, paddingTop: gridTop }}>
+            {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
+            <View testID="time-grid" style={{ height: gridHeight }}>
+              <GridBackground scale={scale} snapMin={snapMin} uses24HourClock={textPreferences.uses24HourClock} />
+              <GestureDetector gesture={gestures.cells} touchAction={canPaint ? 'none' : 'pan-y'}>
+                <View collapsable={false} style={LAYER_STYLE} />
+              </GestureDetector>
+              <GestureDetector gesture={gestures.move} touchAction="pan-y">
+                <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
+                  {frames.map((frame) => {
+                    const block = blockById.get(frame.id)!;
+                    const isCurrent = nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
+                    return (
+                      <Block
+                        key={frame.id}
+                        {...textPreferences}
+                        block={block}
+                        frame={frame}
+                        activity={resolveActivity(activities, block.activityId)}
+                        remainingMin={isCurrent ? block.endMin - nowMin : undefined}
+                        onCommand={handleBlockCommand}
+                      />
+                    );
+                  })}
+                </View>
+              </GestureDetector>
+              {nowMin !== undefined && nowMin >= hours.startMin && nowMin <= hours.endMin && (
+                <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />
+              )}
+              <GridOverlay
+                controller={controller}
+                scroll={scroll}
+                pinch={gestures.pinch}
+                scale={scale}
+                layout={{ gridTop, contentHeight }}
+                frames={frames}
+                textPreferences={textPreferences}
+                getTargetActivity={getTargetActivity}
+              />
+            </View>
+            {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
+          </View>
+        </Animated.ScrollView>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,85 @@
+import { layOutBlocks } from '../../domain/overlapLayout';
+import type { BlockFields } from '../../domain/records';
+import { hasOverlap, type TimeRange } from '../../domain/timeRange';
+
+/** A plan or a template block. */
+export interface GridBlock extends BlockFields {
+  id: string;
+  seriesId?: string | null;
+}
+
+export interface GridScale {
+  /** The displayed part of the day, on whole hours. */
+  hours: TimeRange;
+  hourHeight: number;
+}
+
+/** The position of a block, in points from the top of the grid. Worklets capture it, so it holds no text. */
+export interface BlockFrame extends TimeRange {
+  id: string;
+  top: number;
+  height: number;
+  columnIndex: number;
+  columnCount: number;
+}
+
+export const AXIS_WIDTH = 58;
+export const TRAILING_PADDING = 16;
+export const BLOCK_GAP = 2;
+export const BLOCK_RADIUS = 10;
+/** A block below this height has no text, and its touch area extends by `SHORT_BLOCK_HIT_SLOP`. */
+export const MIN_LABELED_HEIGHT = 13;
+export const SHORT_BLOCK_HIT_SLOP = 6;
+
+const MIN_BLOCK_HEIGHT = 3;
+
+export function toY(scale: GridScale, minute: number): number {
+  'worklet';
+  return ((minute - scale.hours.startMin) * scale.hourHeight) / 60;
+}
+
+export function toMinute(scale: GridScale, y: number): number {
+  'worklet';
+  return scale.hours.startMin + (y * 60) / scale.hourHeight;
+}
+
+/** Returns the vertical extent of `range`, clipped to the displayed hours and inset by the block gap. */
+export function getRangeExtent(scale: GridScale, range: TimeRange): { top: number; height: number } {
+  'worklet';
+  const top = toY(scale, Math.max(range.startMin, scale.hours.startMin)) + BLOCK_GAP / 2;
+  const bottom = toY(scale, Math.min(range.endMin, scale.hours.endMin)) - BLOCK_GAP / 2;
+  return { top, height: Math.max(bottom - top, MIN_BLOCK_HEIGHT) };
+}
+
+/** Returns the frames of the displayed blocks. A block yields the space that a very short predecessor needs. */
+export function listBlockFrames(blocks: readonly GridBlock[], scale: GridScale): BlockFrame[] {
+  const columnBottoms: number[] = [];
+  return layOutBlocks(blocks)
+    .filter(({ block }) => hasOverlap(block, scale.hours))
+    .map(({ block, columnIndex, columnCount }) => {
+      const extent = getRangeExtent(scale, block);
+      const top = Math.max(extent.top, (columnBottoms[columnIndex] ?? 0) + 0.5);
+      const height = Math.max(extent.top + extent.height - top, MIN_BLOCK_HEIGHT);
+      columnBottoms[columnIndex] = top + height;
+      return { id: block.id, startMin: block.startMin, endMin: block.endMin, top, height, columnIndex, columnCount };
+    });
+}
+
+/** Returns the frame at `y` and at `xFraction` of the width. A hit inside a frame precedes a hit in a slop area. */
+export function findFrameAt(frames: readonly BlockFrame[], xFraction: number, y: number): BlockFrame | undefined {
+  'worklet';
+  const columnFrames = frames.filter(
+    (frame) => frame.columnCount === 1 || Math.floor(xFraction * frame.columnCount) === frame.columnIndex,
+  );
+  const findWithin = (slop: number) =>
+    columnFrames.find((frame) => y >= frame.top - slop && y <= frame.top + frame.height + slop);
+  return findWithin(0) ?? findWithin(SHORT_BLOCK_HIT_SLOP);
+}
+
+export function getColumnStyle({ columnIndex, columnCount }: BlockFrame) {
+  return {
+    left: `${(100 * columnIndex) / columnCount}%`,
+    right: `${(100 * (columnCount - columnIndex - 1)) / columnCount}%`,
+    marginLeft: columnIndex > 0 ? BLOCK_GAP : 0,
+  } as const;
+}

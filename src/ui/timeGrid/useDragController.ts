@@ -1,0 +1,133 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { PanGestureConfig } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { useApp } from '../hooks/useApp';
+import { advanceDrag, createDrag, isSameRange, type Drag, type DragRules, type DragTarget } from './drag';
+import { isScrolling, type GridScroll } from './useGridScroll';
+
+/** The JS thread's view of the interaction. Only the overlay subscribes, so the grid does not re-render. */
+export interface OverlayState {
+  /** A copy of the drag, updated on each snap step. */
+  drag: Drag | null;
+  /** The block that shows resize handles. */
+  resizableId: string | null;
+}
+
+export interface DragController {
+  drag: SharedValue<Drag | null>;
+  overlay: StoreApi<OverlayState>;
+  /** The remaining members are worklets. `y` is the touch position from the top of the grid. */
+  begin(target: DragTarget, y: number, absoluteY: number): void;
+  moveTo(absoluteY: number): void;
+  cancel(): void;
+  panCallbacks: Pick<PanGestureConfig, 'onActivate' | 'onUpdate' | 'onDeactivate'>;
+}
+
+/**
+ * Holds the drag in one shared value and calls `applyDrag` once, on release. If that resolves true,
+ * the preview stays until `rules` changes, which is when the stored block arrives.
+ */
+export function useDragController(rules: DragRules, scroll: GridScroll, applyDrag: (drag: Drag) => Promise<boolean>): DragController {
+  const { device } = useApp().services;
+  const drag = useSharedValue<Drag | null>(null);
+  const [overlay] = useState(() => createStore<OverlayState>(() => ({ drag: null, resizableId: null })));
+  const applyDragRef = useRef(applyDrag);
+  const scrollState = scroll.state;
+
+  useEffect(() => {
+    applyDragRef.current = applyDrag;
+  });
+
+  useEffect(() => {
+    if (overlay.getState().drag?.phase === 'released') {
+      overlay.setState({ drag: null });
+    }
+  }, [overlay, rules]);
+
+  return useMemo(() => {
+    function showDrag(next: Drag | null) {
+      const previous = overlay.getState();
+      if (next) {
+        device.triggerHaptic(previous.drag?.phase === 'active' || next.target.kind !== 'move' ? 'tick' : 'lift');
+      }
+      overlay.setState({ drag: next, resizableId: next && next.target.kind !== 'resize' ? null : previous.resizableId });
+    }
+
+    async function completeDrag(released: Drag) {
+      const { target } = released;
+      if (target.kind !== 'paint' && isSameRange(released.range, target.origin)) {
+        const showsHandles = target.kind === 'resize' || !released.hasMoved;
+        overlay.setState({ drag: null, resizableId: showsHandles ? target.origin.id : null });
+        return;
+      }
+      overlay.setState({ drag: released });
+      const isStored = await applyDragRef.current(released);
+      if (!isStored && overlay.getState().drag === released) {
+        overlay.setState({ drag: null });
+      }
+    }
+
+    function cancel() {
+      'worklet';
+      const phase = drag.get()?.phase;
+      if (phase === 'active') {
+        scheduleOnRN(showDrag, null);
+      }
+      if (phase !== 'released') {
+        drag.set(null);
+      }
+    }
+
+    function begin(target: DragTarget, y: number, absoluteY: number) {
+      'worklet';
+      if (drag.get()?.phase === 'active') {
+        // A second finger has started another gesture.
+        cancel();
+      } else if (target.kind === 'paint' && isScrolling(scrollState.get())) {
+        drag.set(null);
+      } else {
+        drag.set(createDrag(rules, target, y, absoluteY, scrollState.get().offsetY));
+      }
+    }
+
+    function moveTo(absoluteY: number) {
+      'worklet';
+      const previous = drag.get();
+      if (!previous || previous.phase === 'released') {
+        return;
+      }
+      const next: Drag = { ...advanceDrag(rules, previous, absoluteY, scrollState.get().offsetY), phase: 'active' };
+      drag.set(next);
+      if (previous.phase === 'pressed' || !isSameRange(previous.range, next.range)) {
+        scheduleOnRN(showDrag, next);
+      }
+    }
+
+    function trackPointer(event: { absoluteY: number; numberOfPointers: number }) {
+      'worklet';
+      if (event.numberOfPointers > 1) {
+        cancel();
+      } else {
+        moveTo(event.absoluteY);
+      }
+    }
+
+    function release(event: { canceled: boolean }) {
+      'worklet';
+      const current = drag.get();
+      if (event.canceled || current?.phase !== 'active') {
+        cancel();
+        return;
+      }
+      const released: Drag = { ...current, phase: 'released' };
+      drag.set(released);
+      scheduleOnRN(completeDrag, released);
+    }
+
+    const panCallbacks = { onActivate: trackPointer, onUpdate: trackPointer, onDeactivate: release };
+    return { drag, overlay, begin, moveTo, cancel, panCallbacks };
+  }, [device, drag, overlay, rules, scrollState]);
+}

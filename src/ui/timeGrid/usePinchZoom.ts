@@ -1,0 +1,57 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+
+import { clamp } from '../../domain/dragRanges';
+import { getHourHeight, MAX_HOUR_HEIGHT, MIN_HOUR_HEIGHT } from '../../domain/settings';
+import { useApp, useSetting } from '../hooks/useApp';
+import type { GridScroll } from './useGridScroll';
+
+interface PinchAnchor {
+  hourHeight: number;
+  /** The focal point's distance from the top of the viewport, in points, and from the top of the grid, in hours. */
+  focalY: number;
+  focalHours: number;
+}
+
+export interface PinchZoom {
+  hourHeight: number;
+  start(focalY: number): void;
+  update(pinchScale: number): void;
+  end(): void;
+}
+
+/** Changes the hour height around the pinch's focal point, and stores it when the pinch ends. */
+export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
+  const { settings } = useApp().stores;
+  const storedHeight = getHourHeight({ hourHeight: useSetting('hourHeight'), snap: useSetting('snap') });
+  const [pinchedHeight, setPinchedHeight] = useState<number | null>(null);
+  const pinch = useRef<(PinchAnchor & { latestHeight: number }) | null>(null);
+
+  useLayoutEffect(() => {
+    if (pinch.current && pinchedHeight !== null) {
+      const { focalHours, focalY } = pinch.current;
+      scroll.ref.current?.scrollTo({ y: Math.max(gridTop + focalHours * pinchedHeight - focalY, 0), animated: false });
+    }
+  }, [scroll, gridTop, pinchedHeight]);
+
+  return {
+    hourHeight: pinchedHeight ?? storedHeight,
+    start(focalY) {
+      const hourHeight = getHourHeight(settings.getState());
+      const focalHours = (scroll.state.get().offsetY + focalY - gridTop) / hourHeight;
+      pinch.current = { hourHeight, focalY, focalHours, latestHeight: hourHeight };
+    },
+    update(pinchScale) {
+      if (pinch.current) {
+        pinch.current.latestHeight = clamp(Math.round(pinch.current.hourHeight * pinchScale), MIN_HOUR_HEIGHT, MAX_HOUR_HEIGHT);
+        setPinchedHeight(pinch.current.latestHeight);
+      }
+    },
+    end() {
+      if (pinch.current) {
+        settings.setState({ hourHeight: pinch.current.latestHeight });
+        pinch.current = null;
+        setPinchedHeight(null);
+      }
+    },
+  };
+}
