@@ -6,11 +6,11 @@ import type { Services } from '../src/services/Services';
 
 import { BrowserDatabaseFile } from './BrowserDatabaseFile';
 import { createPreviewFileStore } from './createPreviewFileStore';
+import { createPreviewSyncStore } from './createPreviewSyncStore';
 import { FakeDeviceService } from './FakeDeviceService';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNotificationService } from './FakeNotificationService';
 import { FakePurchaseService } from './FakePurchaseService';
-import { FakeSyncStore } from './FakeSyncStore';
 import { FakeWidgetService } from './FakeWidgetService';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import type { PreviewParameters } from './previewParameters';
@@ -41,20 +41,23 @@ function createDevice(hourCycle: PreviewParameters['hourCycle']): FakeDeviceServ
 
 export function createPreviewServices(parameters: PreviewParameters): Services {
   const isPersistent = parameters.fixture === undefined;
+  const keyValueStore = isPersistent ? localStorageStore : new MemoryKeyValueStore();
   return {
     clock: createClock(parameters.now),
     createId: () => createUuid().replaceAll('-', ''),
     databaseFile: new BrowserDatabaseFile({ isPersistent, status: parameters.database ?? null }),
     device: createDevice(parameters.hourCycle),
     fileStore: createPreviewFileStore({ isPersistent }),
-    keyValueStore: isPersistent ? localStorageStore : new MemoryKeyValueStore(),
+    keyValueStore,
     links: new FakeLinkService({ initialUrl: parameters.link }),
     notifications: new FakeNotificationService({ permission: parameters.notificationPermission }),
     purchases: new FakePurchaseService({
-      isOwned: parameters.pro === '1',
+      isOwned: parameters.pro === undefined ? undefined : parameters.pro === '1',
+      isRestorable: parameters.pro === 'restorable',
+      keyValueStore,
       purchaseResult: parameters.purchaseResult,
     }),
-    syncStore: new FakeSyncStore({ status: parameters.syncStatus }),
+    syncStore: createPreviewSyncStore(parameters.syncStatus),
     widgets: new FakeWidgetService(),
   };
 }

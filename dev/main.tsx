@@ -6,6 +6,8 @@ import { openDatabase, runWriter } from '../src/database/database';
 import type { Services } from '../src/services/Services';
 import { createSettingsStore } from '../src/stores/settingsStore';
 import { readTimeState } from '../src/stores/timeStore';
+import { installBrowserWorkarounds } from './browserWorkarounds';
+import { emulateFontScale } from './emulateFontScale';
 import { createPreviewServices } from './createPreviewServices';
 import { createFixture, type FixtureName } from './fixtures/createFixture';
 import { parsePreviewParameters } from './previewParameters';
@@ -36,6 +38,10 @@ async function startPreview() {
   });
   if (parameters.fixture) {
     await storeFixture(services, parameters.fixture);
+  }
+  installBrowserWorkarounds();
+  if (parameters.fontScale !== undefined) {
+    emulateFontScale(parameters.fontScale);
   }
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 }

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 
+import { PREVIEW_SYNC_STATUSES } from './createPreviewSyncStore';
+
 const parametersSchema = v.partial(
   v.object({
     fixture: v.picklist(['sample', 'large', 'stress']),
     now: v.pipe(v.string(), v.isoDateTime()),
     hourCycle: v.picklist(['12', '24']),
-    pro: v.picklist(['0', '1']),
+    pro: v.picklist(['0', '1', 'restorable']),
     purchaseResult: v.picklist(['success', 'cancelled', 'pending', 'refused', 'unavailable']),
-    syncStatus: v.picklist(['available', 'signedOut', 'offline', 'full']),
+    syncStatus: v.picklist(PREVIEW_SYNC_STATUSES),
     notificationPermission: v.picklist(['granted', 'denied']),
     database: v.picklist(['unreadable', 'newer']),
     link: v.string(),

@@ -5,6 +5,7 @@ import { indexById } from '../domain/collections';
 import type { Database, DatabaseChange } from './database';
 import { getSegmentSpans } from './planQueries';
 import { getRecords } from './reads';
+import { getTemplates } from './templateQueries';
 
 export async function getActivities(database: Database): Promise<ActivityIndex> {
   return indexById((await getRecords(database, 'activity')).sort(compareActivities));
@@ -17,14 +18,17 @@ export function affectsActivities(change: DatabaseChange): boolean {
 /** Returns true if a plan, a series or a template block refers to `activityId`. */
 export async function isActivityInUse(database: Database, activityId: string): Promise<boolean> {
   const clauses = [Q.where('activity_id', activityId), Q.where('deleted', false), Q.take(1)];
-  const [plans, templateBlocks, spans] = await Promise.all([
+  const [plans, templates, spans] = await Promise.all([
     getRecords(database, 'plan', Q.or(Q.where('series_id', null), Q.where('is_exception', true)), ...clauses),
-    getRecords(database, 'templateBlock', ...clauses),
+    getTemplates(database),
     getSegmentSpans(database),
   ]);
   const isUsedBySeries = spans.some(
     ({ segment, lastDate }) =>
       segment.activityId === activityId && (lastDate === null || lastDate >= segment.anchorDate),
   );
-  return plans.length > 0 || templateBlocks.length > 0 || isUsedBySeries;
+  const isUsedByTemplate = templates.some(({ blocks }) =>
+    blocks.some((block) => block.activityId === activityId),
+  );
+  return plans.length > 0 || isUsedByTemplate || isUsedBySeries;
 }

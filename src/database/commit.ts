@@ -9,11 +9,13 @@ import { writeBatch } from './writeBatch';
  * Stores `records` and their pending flags in one batch, and returns the changes as the undo entry.
  * Must be called inside `runWriter`. If an id occurs twice, the last record is stored. A record that
  * equals its stored version is not written. `updatedAt` increases even if the clock has gone back.
+ * With `isImport`, a record that is not stored yet keeps its `updatedAt`, so that sync prefers later versions.
  */
 export async function commit(
   database: Database,
   records: readonly AnyRecord[],
   nowMs: number,
+  { isImport = false } = {},
 ): Promise<RecordChange[]> {
   const uniqueRecords = [...indexById(records).values()];
   const storedById = await getStoredVersions(database, uniqueRecords);
@@ -21,10 +23,9 @@ export async function commit(
   for (const record of uniqueRecords) {
     const before = storedById.get(record.id) ?? null;
     if (!before || !hasEqualContent(before, record)) {
-      changes.push({
-        before,
-        after: { ...record, updatedAt: Math.max(nowMs, (before?.updatedAt ?? 0) + 1) },
-      });
+      const updatedAt =
+        isImport && !before ? record.updatedAt : Math.max(nowMs, (before?.updatedAt ?? 0) + 1);
+      changes.push({ before, after: { ...record, updatedAt } });
     }
   }
   if (changes.length === 0) {

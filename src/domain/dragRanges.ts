@@ -92,3 +92,27 @@ export function getResizedRange(
   const endMin = clamp(lineMin, range.startMin + minDurationMin, Math.min(MINUTES_PER_DAY, ...laterStarts));
   return { startMin: range.startMin, endMin };
 }
+
+const NEW_RANGE_DURATION_MIN = 60;
+
+/**
+ * Returns the initial times of a new plan: up to an hour of the first free gap at or after the cell of
+ * `fromMin`, else of the first free gap of the day. On a full day the result overlaps.
+ */
+export function suggestFreeRange(
+  fromMin: number,
+  snapMin: number,
+  occupied: readonly TimeRange[],
+): TimeRange {
+  const cellStartMin = Math.floor(fromMin / snapMin) * snapMin;
+  const endMinutes = occupied.map((range) => range.endMin).sort((first, second) => first - second);
+  const candidates = [fromMin, ...endMinutes.filter((endMin) => endMin > fromMin), 0, ...endMinutes];
+  for (const minute of candidates.filter((candidate) => candidate < MINUTES_PER_DAY)) {
+    const gap = findFreeGap(minute, occupied);
+    if (gap) {
+      const startMin = minute === fromMin ? Math.max(cellStartMin, gap.startMin) : minute;
+      return { startMin, endMin: Math.min(startMin + NEW_RANGE_DURATION_MIN, gap.endMin) };
+    }
+  }
+  return { startMin: cellStartMin, endMin: Math.min(cellStartMin + NEW_RANGE_DURATION_MIN, MINUTES_PER_DAY) };
+}

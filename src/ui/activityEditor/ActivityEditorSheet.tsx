@@ -91,12 +91,22 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
           className="flex-1"
           onChangeText={changeName}
         />
-        <Text variant="caption" tone={nameLength > MAX_NAME_LENGTH ? 'danger' : 'textMuted'} isNumeric maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+        <Text
+          variant="caption"
+          tone={nameLength > MAX_NAME_LENGTH ? 'danger' : 'textMuted'}
+          isNumeric
+          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+        >
           {`${nameLength}/${MAX_NAME_LENGTH}`}
         </Text>
       </Card>
       <FieldError message={error && error !== 'colorInvalid' ? ACTIVITY_MESSAGES[error] : null} />
-      <ColorField text={colorText} color={color} error={error === 'colorInvalid' ? ACTIVITY_MESSAGES[error] : undefined} onChange={changeColor} />
+      <ColorField
+        text={colorText}
+        color={color}
+        error={error === 'colorInvalid' ? ACTIVITY_MESSAGES[error] : undefined}
+        onChange={changeColor}
+      />
       <IconField icon={icon} color={color} onChange={setIcon} />
       {activity && (
         <View className="flex-row flex-wrap gap-2.5">
@@ -107,7 +117,13 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
             className="grow basis-32"
             onPress={() => closeIfRemoved(setArchived(activity, !activity.archived))}
           />
-          <Button label="Delete" icon={Trash} variant="danger" className="grow basis-32" onPress={() => closeIfRemoved(deleteOrOfferArchive(activity))} />
+          <Button
+            label="Delete"
+            icon={Trash}
+            variant="danger"
+            className="grow basis-32"
+            onPress={() => closeIfRemoved(deleteOrOfferArchive(activity))}
+          />
         </View>
       )}
     </Sheet>

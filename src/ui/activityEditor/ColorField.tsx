@@ -29,13 +29,26 @@ interface ColorFieldProps {
 function CustomColorPicker({ text, color, onChange }: ColorFieldProps) {
   return (
     <View className="gap-3 px-4 pb-4">
-      <ColorPicker value={color} sliderThickness={28} thumbSize={28} boundedThumb onCompleteJS={({ hex }) => onChange(hex.slice(0, 7).toUpperCase())}>
+      <ColorPicker
+        value={color}
+        sliderThickness={28}
+        thumbSize={28}
+        boundedThumb
+        onCompleteJS={({ hex }) => onChange(hex.slice(0, 7).toUpperCase())}
+      >
         <Panel1 style={PANEL_STYLE} />
         <HueSlider style={SLIDER_STYLE} />
       </ColorPicker>
       <View className="flex-row items-center gap-3 rounded-control bg-surface-muted px-3">
         <Text tone="textMuted">Hex</Text>
-        <TextField label="Hex color" value={text} autoCapitalize="characters" autoCorrect={false} className="flex-1" onChangeText={onChange} />
+        <TextField
+          label="Hex color"
+          value={text}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="flex-1"
+          onChangeText={onChange}
+        />
       </View>
     </View>
   );
@@ -49,9 +62,20 @@ export function ColorField(props: ColorFieldProps) {
       <Card>
         <OptionGrid label="Color">
           {Object.entries(ACTIVITY_COLORS).map(([name, preset]) => (
-            <OptionCell key={name} label={name} isSelected={preset === color} onPress={() => onChange(preset)}>
-              <View className="rounded-full border-2 p-0.5" style={{ borderColor: preset === color ? preset : 'transparent' }}>
-                <View className="h-9 w-9 items-center justify-center rounded-full" style={{ backgroundColor: preset }}>
+            <OptionCell
+              key={name}
+              label={name}
+              isSelected={preset === color}
+              onPress={() => onChange(preset)}
+            >
+              <View
+                className="rounded-full border-2 p-0.5"
+                style={{ borderColor: preset === color ? preset : 'transparent' }}
+              >
+                <View
+                  className="h-9 w-9 items-center justify-center rounded-full"
+                  style={{ backgroundColor: preset }}
+                >
                   {preset === color && <Check size={18} color={getTextColor(preset)} />}
                 </View>
               </View>
@@ -59,7 +83,12 @@ export function ColorField(props: ColorFieldProps) {
           ))}
         </OptionGrid>
         <Divider />
-        <Row icon={Pipette} label="Custom color" value={color} onPress={() => setIsCustomOpen(!isCustomOpen)} />
+        <Row
+          icon={Pipette}
+          label="Custom color"
+          value={color}
+          onPress={() => setIsCustomOpen(!isCustomOpen)}
+        />
         {(isCustomOpen || error !== undefined) && <CustomColorPicker {...props} />}
       </Card>
       <FieldError message={error} />

@@ -23,8 +23,16 @@ export function IconField({ icon, color, onChange }: IconFieldProps) {
           {[...ACTIVITY_ICONS].map(([key, { label, Glyph }]) => {
             const isSelected = key === icon;
             return (
-              <OptionCell key={key} label={label} isSelected={isSelected} onPress={() => onChange(isSelected ? null : key)}>
-                <View className="h-10 w-10 items-center justify-center rounded-full" style={isSelected && getFillStyle(color, colors)}>
+              <OptionCell
+                key={key}
+                label={label}
+                isSelected={isSelected}
+                onPress={() => onChange(isSelected ? null : key)}
+              >
+                <View
+                  className="h-10 w-10 items-center justify-center rounded-full"
+                  style={isSelected && getFillStyle(color, colors)}
+                >
                   <Glyph size={20} color={isSelected ? getTextColor(color) : colors.textMuted} />
                 </View>
               </OptionCell>

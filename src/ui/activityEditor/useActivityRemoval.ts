@@ -26,7 +26,8 @@ export function useActivityRemoval() {
   async function offerArchive(activity: Activity): Promise<boolean> {
     const shouldArchive = await showDialog({
       title: `${activity.name} is in use`,
-      message: 'Plans, repeats or templates use it, so it can’t be deleted. An archived activity leaves the palette and keeps its history.',
+      message:
+        'Plans, repeats or templates use it, so it can’t be deleted. An archived activity leaves the palette and keeps its history.',
       options: activity.archived ? [] : [{ value: true, label: 'Archive instead', icon: Archive }],
       cancelLabel: activity.archived ? 'Keep archived' : 'Cancel',
     });

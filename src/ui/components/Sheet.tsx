@@ -38,6 +38,17 @@ export function useSheet(onClose: () => void): SheetHandle {
   return { ref, scrollRef, close, handleDismiss };
 }
 
+function useSheetCounter(counter: 'openSheetCount' | 'dirtySheetCount', isCounted: boolean) {
+  const store = useOverlayStore();
+  useEffect(() => {
+    if (!isCounted) {
+      return undefined;
+    }
+    store.setState((state) => ({ [counter]: state[counter] + 1 }));
+    return () => store.setState((state) => ({ [counter]: state[counter] - 1 }));
+  }, [store, counter, isCounted]);
+}
+
 const DETENTS = { auto: ['auto' as const], large: [0.92] };
 const MAX_WIDTH = 560;
 const GESTURE_ROOT_STYLE = { flexGrow: 1 };
@@ -67,16 +78,10 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { colors } = useTheme();
-  const overlayStore = useOverlayStore();
   const showDialog = useDialog();
 
-  useEffect(() => {
-    if (!isDirty && !isBusy) {
-      return undefined;
-    }
-    overlayStore.setState((state) => ({ dirtySheetCount: state.dirtySheetCount + 1 }));
-    return () => overlayStore.setState((state) => ({ dirtySheetCount: state.dirtySheetCount - 1 }));
-  }, [overlayStore, isDirty, isBusy]);
+  useSheetCounter('openSheetCount', true);
+  useSheetCounter('dirtySheetCount', isDirty || isBusy);
 
   async function confirmDiscard() {
     const shouldDiscard = await showDialog({

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 const MIN_TABLET_WIDTH = 700;
 const MIN_TABLET_HEIGHT = 500;
@@ -17,7 +18,9 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  // The window dimensions can miss a resize on iPad; the safe area frame does not.
+  const { width, height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
   return {
     isTablet,

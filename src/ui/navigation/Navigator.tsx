@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
 import { ActivitiesScreen } from '../screens/activities/ActivitiesScreen';
@@ -42,7 +42,7 @@ function renderDrawerContent(props: DrawerContentComponentProps) {
 export function Navigator() {
   const { colors, colorScheme } = useTheme();
   const { isTablet, isWideTablet } = useLayout();
-  const { width } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   useExternalNavigation(navigationRef);
 

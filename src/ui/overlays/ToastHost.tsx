@@ -9,34 +9,45 @@ import { FadeInView } from '../components/FadeInView';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp } from '../hooks/useApp';
-import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useUndo } from '../hooks/useUndo';
 import { SHADOWS } from '../theme/theme';
 import { ThemeScope } from '../theme/ThemeScope';
 import { useOverlayStore, type Toast } from './overlayStore';
 
 const TOAST_DURATION_MS = 3000;
-const UNDO_TOAST_DURATION_MS = 6000;
+const BUTTON_TOAST_DURATION_MS = 6000;
 /** Clears the palette of the Day view. */
 const BOTTOM_OFFSET = 104;
 
+function hasButton(toast: Toast): boolean {
+  return toast.undoEntry !== null || toast.action !== undefined;
+}
+
 function ToastContent({ toast }: { toast: Toast }) {
-  const undoLatestAction = useSingleFlight(useUndo());
+  const undoLatestAction = useUndo();
   const canUndo = useStore(useApp().stores.undo, ({ entries }) => entries.at(-1) === toast.undoEntry);
+  const store = useOverlayStore();
+  const action = canUndo ? { label: 'Undo', onPress: undoLatestAction } : toast.action;
+
+  function runToastAction() {
+    store.setState({ toast: null });
+    action?.onPress();
+  }
+
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-3xl bg-text px-5" style={SHADOWS.floating}>
       {toast.isError && <Icon icon={CircleAlert} tone="background" size={18} />}
       <Text role="alert" variant="label" weight="medium" tone="background" className="shrink py-3">
         {toast.message}
       </Text>
-      {canUndo && (
+      {action && (
         <Pressable
           role="button"
-          className="-mr-3 min-h-12 justify-center px-3 active:opacity-60"
-          onPress={undoLatestAction}
+          className="-mr-3 min-h-12 max-w-[50%] justify-center px-3 active:opacity-60"
+          onPress={runToastAction}
         >
           <Text variant="label" weight="bold" tone="background">
-            Undo
+            {action.label}
           </Text>
         </Pressable>
       )}
@@ -54,7 +65,7 @@ export function ToastHost() {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.undoEntry ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const durationMs = hasButton(toast) ? BUTTON_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, toast]);
@@ -63,7 +74,7 @@ export function ToastHost() {
     return null;
   }
   // A toast without a button must not block painting beneath it.
-  const pointerEvents = toast.undoEntry ? 'auto' : 'none';
+  const pointerEvents = hasButton(toast) ? 'auto' : 'none';
   return (
     <TrueSheetOverlay>
       <ThemeScope

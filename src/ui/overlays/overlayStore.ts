@@ -4,11 +4,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { UndoEntry } from '../../stores/undoStore';
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 export interface Toast {
   message: string;
   isError: boolean;
   /** The entry that the toast's Undo button reverts. */
   undoEntry: UndoEntry | null;
+  action?: ToastAction;
 }
 
 export interface DialogOption<Value = unknown> {
@@ -34,12 +40,18 @@ export interface Dialog<Value = unknown> {
 export interface OverlayState {
   toast: Toast | null;
   dialog: (Dialog & { id: number; resolve(value: unknown): void }) | null;
+  openSheetCount: number;
   /** The number of open sheets with unsaved input. */
   dirtySheetCount: number;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
-  return createStore<OverlayState>(() => ({ toast: null, dialog: null, dirtySheetCount: 0 }));
+  return createStore<OverlayState>(() => ({
+    toast: null,
+    dialog: null,
+    openSheetCount: 0,
+    dirtySheetCount: 0,
+  }));
 }
 
 export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(null);

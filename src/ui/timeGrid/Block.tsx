@@ -8,7 +8,14 @@ import { formatBlockLabel } from '../../domain/timeLabels';
 import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { BlockContent, type TextPreferences } from './BlockContent';
-import { BLOCK_RADIUS, getColumnStyle, MIN_LABELED_HEIGHT, SHORT_BLOCK_HIT_SLOP, type BlockFrame, type GridBlock } from './geometry';
+import {
+  BLOCK_RADIUS,
+  getColumnStyle,
+  MIN_LABELED_HEIGHT,
+  SHORT_BLOCK_HIT_SLOP,
+  type BlockFrame,
+  type GridBlock,
+} from './geometry';
 import { LONG_PRESS_MS } from './useGridGestures';
 
 const ACCESSIBILITY_ACTIONS = [

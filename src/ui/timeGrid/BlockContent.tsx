@@ -56,7 +56,10 @@ export function BlockContent(props: BlockContentProps) {
   const iconSize = isNameOnly ? 11 : 16 * textScale;
   const nameStyle = [styles.name, { color, lineHeight, fontSize: isNameOnly ? 11 : 14 * textScale }];
   const detailStyle = [styles.detail, { color, lineHeight, fontSize: 12 * textScale }];
-  const stackedStyle = [detailStyle, { paddingLeft: ACTIVITY_ICONS.has(activity.icon ?? '') ? iconSize + 19 : 12, paddingRight: 12 }];
+  const stackedStyle = [
+    detailStyle,
+    { paddingLeft: ACTIVITY_ICONS.has(activity.icon ?? '') ? iconSize + 19 : 12, paddingRight: 12 },
+  ];
   const noteLineCount = Math.floor((height - 1.5 * STACKED_PADDING) / lineHeight) - 2;
   const times = formatTimeRange(range, props.uses24HourClock);
   const hasDuration = !isNameOnly && !isOverlapping && (isStacked || textScale === 1);
@@ -73,7 +76,9 @@ export function BlockContent(props: BlockContentProps) {
         {isRepeating && hasDuration && <Repeat color={color} size={12 * textScale} />}
         {hasDuration && (
           <Text allowFontScaling={false} style={detailStyle}>
-            {remainingMin === undefined ? formatDuration(getDurationMin(range)) : `${formatDuration(remainingMin)} left`}
+            {remainingMin === undefined
+              ? formatDuration(getDurationMin(range))
+              : `${formatDuration(remainingMin)} left`}
           </Text>
         )}
       </View>

@@ -7,7 +7,16 @@ import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { BlockContent, type TextPreferences } from './BlockContent';
 import type { Drag } from './drag';
-import { AXIS_WIDTH, BLOCK_RADIUS, getColumnStyle, getRangeExtent, toY, TRAILING_PADDING, type BlockFrame, type GridScale } from './geometry';
+import {
+  AXIS_WIDTH,
+  BLOCK_RADIUS,
+  getColumnStyle,
+  getRangeExtent,
+  toY,
+  TRAILING_PADDING,
+  type BlockFrame,
+  type GridScale,
+} from './geometry';
 import { BADGE_HEIGHT, HourLabelMask, TimeBadge } from './TimeBadge';
 import type { DragController } from './useDragController';
 
@@ -18,7 +27,10 @@ const LIFT_SCALE = 0.015;
 /** Covers the dragged block with a dashed outline, so that the block itself does not re-render. */
 function OriginOutline({ frame, color }: { frame: BlockFrame; color: string }) {
   return (
-    <View className="absolute bg-background" style={[getColumnStyle(frame), { top: frame.top, height: frame.height }]}>
+    <View
+      className="absolute bg-background"
+      style={[getColumnStyle(frame), { top: frame.top, height: frame.height }]}
+    >
       <View className="flex-1 rounded-block border border-dashed" style={{ borderColor: color }} />
     </View>
   );
@@ -36,7 +48,10 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
   const { colors } = useTheme();
   const { target, range, isRefused, phase } = drag;
   const lift = useSharedValue(0);
-  useEffect(() => lift.set(withTiming(phase === 'active' ? 1 : 0, { duration: LIFT_DURATION_MS })), [lift, phase]);
+  useEffect(
+    () => lift.set(withTiming(phase === 'active' ? 1 : 0, { duration: LIFT_DURATION_MS })),
+    [lift, phase],
+  );
 
   const positionStyle = useAnimatedStyle(() => {
     const current = sharedDrag.get();
@@ -65,7 +80,12 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
             liftStyle,
           ]}
         >
-          <BlockContent {...textPreferences} activity={activity} range={range} height={getRangeExtent(scale, range).height} />
+          <BlockContent
+            {...textPreferences}
+            activity={activity}
+            range={range}
+            height={getRangeExtent(scale, range).height}
+          />
         </Animated.View>
       </View>
       {badgeMinutes.map((minute, index) => (

@@ -12,7 +12,13 @@ import { AXIS_WIDTH, TRAILING_PADDING, type GridScale } from './geometry';
 export const HOUR_LABEL_HEIGHT = 16;
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', left: AXIS_WIDTH, right: TRAILING_PADDING, borderTopWidth: 1, borderBottomWidth: 1 },
+  row: {
+    position: 'absolute',
+    left: AXIS_WIDTH,
+    right: TRAILING_PADDING,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
   label: {
     position: 'absolute',
     width: AXIS_WIDTH - 8,
@@ -32,7 +38,11 @@ interface GridBackgroundProps {
 }
 
 /** The hour labels and one line per snap step. Each view draws two lines, with its top and bottom borders. */
-export const GridBackground = memo(function GridBackground({ scale, snapMin, uses24HourClock }: GridBackgroundProps) {
+export const GridBackground = memo(function GridBackground({
+  scale,
+  snapMin,
+  uses24HourClock,
+}: GridBackgroundProps) {
   const { colors } = useTheme();
   const stepColor = mixColors(colors.background, colors.border, 0.4);
   const stepHeight = (scale.hourHeight * snapMin) / 60;
@@ -53,7 +63,10 @@ export const GridBackground = memo(function GridBackground({ scale, snapMin, use
     <Text
       key={hourIndex}
       maxFontSizeMultiplier={1.2}
-      style={[styles.label, { top: hourIndex * scale.hourHeight - HOUR_LABEL_HEIGHT / 2, color: colors.textMuted }]}
+      style={[
+        styles.label,
+        { top: hourIndex * scale.hourHeight - HOUR_LABEL_HEIGHT / 2, color: colors.textMuted },
+      ]}
     >
       {formatHour(scale.hours.startMin / 60 + hourIndex, uses24HourClock)}
     </Text>

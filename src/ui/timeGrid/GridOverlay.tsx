@@ -36,9 +36,24 @@ export function GridOverlay(props: GridOverlayProps) {
   const resizableFrame = frames.find((frame) => frame.id === resizableId);
   return (
     <>
-      {drag && activity && <DragPreview {...textPreferences} drag={drag} sharedDrag={controller.drag} activity={activity} scale={scale} />}
+      {drag && activity && (
+        <DragPreview
+          {...textPreferences}
+          drag={drag}
+          sharedDrag={controller.drag}
+          activity={activity}
+          scale={scale}
+        />
+      )}
       {drag?.phase === 'active' && <AutoScroll {...props} />}
-      {resizableFrame && <ResizeHandles frame={resizableFrame} controller={controller} pinch={pinch} isDragging={drag !== null} />}
+      {resizableFrame && (
+        <ResizeHandles
+          frame={resizableFrame}
+          controller={controller}
+          pinch={pinch}
+          isDragging={drag !== null}
+        />
+      )}
     </>
   );
 }

@@ -23,7 +23,11 @@ export function HiddenBlocksChip({ side, count, onPress }: HiddenBlocksChipProps
     >
       <View className="flex-row items-center gap-1 rounded-full bg-surface-muted py-1.5 pl-2.5 pr-3.5">
         <Icon icon={side === 'earlier' ? ChevronUp : ChevronDown} tone="accent" size={16} />
-        <Text variant="label" tone="accent" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>{`+${count} ${side}`}</Text>
+        <Text
+          variant="label"
+          tone="accent"
+          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+        >{`+${count} ${side}`}</Text>
       </View>
     </Pressable>
   );

@@ -27,7 +27,14 @@ interface PaletteItemProps {
   children: ReactNode;
 }
 
-function PaletteItem({ label, accessibilityLabel = label, isSelected, onPress, onEdit, children }: PaletteItemProps) {
+function PaletteItem({
+  label,
+  accessibilityLabel = label,
+  isSelected,
+  onPress,
+  onEdit,
+  children,
+}: PaletteItemProps) {
   return (
     <Pressable
       role="button"
@@ -39,7 +46,9 @@ function PaletteItem({ label, accessibilityLabel = label, isSelected, onPress, o
       onLongPress={onEdit}
       onPress={onPress}
     >
-      <View className={`rounded-[17px] border-2 p-0.5 ${isSelected ? 'border-text' : 'border-transparent'}`}>{children}</View>
+      <View className={`rounded-[17px] border-2 p-0.5 ${isSelected ? 'border-text' : 'border-transparent'}`}>
+        {children}
+      </View>
       <Text
         variant="caption"
         weight={isSelected ? 'semibold' : 'medium'}
@@ -85,13 +94,22 @@ export function Palette() {
           <Button label="+ Activity" className="mx-4 my-2 flex-1" onPress={openNewActivity} />
         ) : (
           <>
-            <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} className="ml-2.5 flex-1">
+            <ScrollView
+              ref={scrollRef}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              className="ml-2.5 flex-1"
+            >
               {activities.map((activity) => (
                 <PaletteItem
                   key={activity.id}
                   label={activity.name}
                   isSelected={activity.id === selectedId}
-                  onPress={() => stores.view.setState({ selectedActivityId: activity.id === selectedId ? null : activity.id })}
+                  onPress={() =>
+                    stores.view.setState({
+                      selectedActivityId: activity.id === selectedId ? null : activity.id,
+                    })
+                  }
                   onEdit={() => setEditor({ activity })}
                 >
                   <ActivitySwatch activity={activity} size={SWATCH_SIZE} />
@@ -100,7 +118,10 @@ export function Palette() {
             </ScrollView>
             <View className="mr-2 border-l border-border pl-1">
               <PaletteItem label="Activity" accessibilityLabel="+ Activity" onPress={openNewActivity}>
-                <View className="items-center justify-center rounded-control bg-surface-muted" style={{ width: SWATCH_SIZE, height: SWATCH_SIZE }}>
+                <View
+                  className="items-center justify-center rounded-control bg-surface-muted"
+                  style={{ width: SWATCH_SIZE, height: SWATCH_SIZE }}
+                >
                   <Icon icon={Plus} tone="accent" />
                 </View>
               </PaletteItem>

@@ -16,14 +16,21 @@ interface ResizeHandlesProps {
   isDragging: boolean;
 }
 
-function ResizeHandle({ edge, frame, controller, pinch, isDragging }: ResizeHandlesProps & { edge: RangeEdge }) {
+function ResizeHandle({
+  edge,
+  frame,
+  controller,
+  pinch,
+  isDragging,
+}: ResizeHandlesProps & { edge: RangeEdge }) {
   const { begin, panCallbacks } = controller;
   const top = (edge === 'start' ? frame.top : frame.top + frame.height) - HANDLE_SIZE / 2;
   const gesture = usePanGesture({
     testID: `resize-${edge}-gesture`,
     minDistance: 2,
     simultaneousWith: pinch,
-    onBegin: (event) => begin({ kind: 'resize', origin: frame, edge }, top + HANDLE_SIZE / 2, event.absoluteY),
+    onBegin: (event) =>
+      begin({ kind: 'resize', origin: frame, edge }, top + HANDLE_SIZE / 2, event.absoluteY),
     ...panCallbacks,
   });
   // The handles are at opposite corners, so that both are reachable on a short block.
@@ -35,7 +42,9 @@ function ResizeHandle({ edge, frame, controller, pinch, isDragging }: ResizeHand
         className={`absolute items-center justify-center ${edge === 'start' ? 'right-3' : 'left-3'}`}
         style={{ top, width: HANDLE_SIZE * 1.5, height: HANDLE_SIZE }}
       >
-        {!isDragging && <View className="h-3 w-8 rounded-full border-2 border-background bg-text" style={SHADOWS.control} />}
+        {!isDragging && (
+          <View className="h-3 w-8 rounded-full border-2 border-background bg-text" style={SHADOWS.control} />
+        )}
       </View>
     </GestureDetector>
   );
@@ -45,9 +54,19 @@ function ResizeHandle({ edge, frame, controller, pinch, isDragging }: ResizeHand
 export function ResizeHandles(props: ResizeHandlesProps) {
   const { frame, isDragging } = props;
   return (
-    <View aria-hidden pointerEvents="box-none" className="absolute inset-y-0" style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}>
+    <View
+      aria-hidden
+      pointerEvents="box-none"
+      className="absolute inset-y-0"
+      style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}
+    >
       <View pointerEvents="box-none" className="absolute inset-y-0" style={getColumnStyle(frame)}>
-        {!isDragging && <View className="pointer-events-none absolute inset-x-0 rounded-block border-2 border-text" style={{ top: frame.top, height: frame.height }} />}
+        {!isDragging && (
+          <View
+            className="pointer-events-none absolute inset-x-0 rounded-block border-2 border-text"
+            style={{ top: frame.top, height: frame.height }}
+          />
+        )}
         <ResizeHandle {...props} edge="start" />
         <ResizeHandle {...props} edge="end" />
       </View>

@@ -27,7 +27,13 @@ const TOP_PADDING = 14;
 const BOTTOM_PADDING = 28;
 /** The fraction of the viewport above the current time when the grid opens. */
 const NOW_POSITION = 0.35;
-const LAYER_STYLE = { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: TRAILING_PADDING } as const;
+const LAYER_STYLE = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  left: AXIS_WIDTH,
+  right: TRAILING_PADDING,
+} as const;
 
 interface TimeGridProps<Item extends GridBlock> extends GridHandlers<Item> {
   /** Must be referentially stable until the blocks change. */
@@ -41,7 +47,10 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
   const activities = useActivities();
   const paintActivity = usePaintActivity();
   const snapMin = useSetting('snap');
-  const textPreferences = { uses24HourClock: useTime('uses24HourClock'), fontScale: useWindowDimensions().fontScale };
+  const textPreferences = {
+    uses24HourClock: useTime('uses24HourClock'),
+    fontScale: useWindowDimensions().fontScale,
+  };
   const { hours, earlierCount, laterCount, showEarlier, showLater } = useDisplayedHours(blocks);
   const gridTop = earlierCount > 0 ? CHIP_HEIGHT + 4 : TOP_PADDING;
   const scroll = useGridScroll();
@@ -50,7 +59,11 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
   const scale = useMemo(() => ({ hours, hourHeight: zoom.hourHeight }), [hours, zoom.hourHeight]);
   const frames = useMemo(() => listBlockFrames(blocks, scale), [blocks, scale]);
   const rules = useMemo(
-    () => ({ scale, snapMin, occupied: blocks.map(({ id, startMin, endMin }) => ({ id, startMin, endMin })) }),
+    () => ({
+      scale,
+      snapMin,
+      occupied: blocks.map(({ id, startMin, endMin }) => ({ id, startMin, endMin })),
+    }),
     [blocks, scale, snapMin],
   );
   const blockById = indexById(blocks);
@@ -91,7 +104,10 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
       hasScrolledInitially.current = true;
       const firstBlockY = earlierCount > 0 ? 0 : (frames[0]?.top ?? 0) - scale.hourHeight / 2;
       const y = nowMin === undefined ? firstBlockY : toY(scale, nowMin) - layout.height * NOW_POSITION;
-      scroll.ref.current?.scrollTo({ y: clamp(y, 0, Math.max(contentHeight - layout.height, 0)), animated: false });
+      scroll.ref.current?.scrollTo({
+        y: clamp(y, 0, Math.max(contentHeight - layout.height, 0)),
+        animated: false,
+      });
     }
   }
 
@@ -103,11 +119,22 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
   return (
     <GestureDetector gesture={gestures.pinch} touchAction="pan-y">
       <View collapsable={false} className="flex-1" onLayout={handleLayout}>
-        <Animated.ScrollView ref={scroll.ref} testID="time-grid-scroll" scrollEventThrottle={16} onScroll={scroll.handler}>
+        <Animated.ScrollView
+          ref={scroll.ref}
+          testID="time-grid-scroll"
+          scrollEventThrottle={16}
+          onScroll={scroll.handler}
+        >
           <View style={{ height: contentHeight, paddingTop: gridTop }}>
-            {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
+            {earlierCount > 0 && (
+              <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />
+            )}
             <View testID="time-grid" style={{ height: gridHeight }}>
-              <GridBackground scale={scale} snapMin={snapMin} uses24HourClock={textPreferences.uses24HourClock} />
+              <GridBackground
+                scale={scale}
+                snapMin={snapMin}
+                uses24HourClock={textPreferences.uses24HourClock}
+              />
               <GestureDetector gesture={gestures.cells} touchAction={canPaint ? 'none' : 'pan-y'}>
                 <View collapsable={false} style={LAYER_STYLE} />
               </GestureDetector>
@@ -115,7 +142,8 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
                 <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
                   {frames.map((frame) => {
                     const block = blockById.get(frame.id)!;
-                    const isCurrent = nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
+                    const isCurrent =
+                      nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
                     return (
                       <Block
                         key={frame.id}

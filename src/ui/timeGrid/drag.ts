@@ -1,4 +1,10 @@
-import { clamp, getMovedRange, getPaintRange, getResizedRange, type RangeEdge } from '../../domain/dragRanges';
+import {
+  clamp,
+  getMovedRange,
+  getPaintRange,
+  getResizedRange,
+  type RangeEdge,
+} from '../../domain/dragRanges';
 import { addsOverlap, getDurationMin, type TimeRange } from '../../domain/timeRange';
 import { toMinute, type BlockFrame, type GridScale } from './geometry';
 
@@ -68,10 +74,20 @@ function getOutcome(rules: DragRules, target: DragTarget, anchorMin: number, off
   }
   const edgeMin = target.edge === 'start' ? origin.startMin : origin.endMin;
   const targetMin = clamp(edgeMin + offsetMin, firstMin, lastMin);
-  return { range: getResizedRange(origin, target.edge, targetMin, rules.snapMin, others), targetMin, isRefused: false };
+  return {
+    range: getResizedRange(origin, target.edge, targetMin, rules.snapMin, others),
+    targetMin,
+    isRefused: false,
+  };
 }
 
-export function createDrag(rules: DragRules, target: DragTarget, y: number, absoluteY: number, scrollY: number): Drag {
+export function createDrag(
+  rules: DragRules,
+  target: DragTarget,
+  y: number,
+  absoluteY: number,
+  scrollY: number,
+): Drag {
   'worklet';
   const { hours } = rules.scale;
   const anchorMin = clamp(toMinute(rules.scale, y), hours.startMin, hours.endMin - 1);

@@ -61,12 +61,24 @@ export function listBlockFrames(blocks: readonly GridBlock[], scale: GridScale):
       const top = Math.max(extent.top, (columnBottoms[columnIndex] ?? 0) + 0.5);
       const height = Math.max(extent.top + extent.height - top, MIN_BLOCK_HEIGHT);
       columnBottoms[columnIndex] = top + height;
-      return { id: block.id, startMin: block.startMin, endMin: block.endMin, top, height, columnIndex, columnCount };
+      return {
+        id: block.id,
+        startMin: block.startMin,
+        endMin: block.endMin,
+        top,
+        height,
+        columnIndex,
+        columnCount,
+      };
     });
 }
 
 /** Returns the frame at `y` and at `xFraction` of the width. A hit inside a frame precedes a hit in a slop area. */
-export function findFrameAt(frames: readonly BlockFrame[], xFraction: number, y: number): BlockFrame | undefined {
+export function findFrameAt(
+  frames: readonly BlockFrame[],
+  xFraction: number,
+  y: number,
+): BlockFrame | undefined {
   'worklet';
   const columnFrames = frames.filter(
     (frame) => frame.columnCount === 1 || Math.floor(xFraction * frame.columnCount) === frame.columnIndex,

@@ -1,10 +1,8 @@
-import { findFreeGap, type PaintStroke, type RangeEdge } from '../../domain/dragRanges';
+import { findFreeGap, suggestFreeRange, type PaintStroke, type RangeEdge } from '../../domain/dragRanges';
 import type { TimeRange } from '../../domain/timeRange';
 import type { BlockCommand } from './Block';
 import type { Drag } from './drag';
 import type { GridBlock } from './geometry';
-
-const NEW_BLOCK_DURATION_MIN = 60;
 
 /** A handler that returns a promise resolves true if it stored a change, and reports a refusal itself. */
 export interface GridHandlers<Block extends GridBlock> {
@@ -25,33 +23,43 @@ export interface GridState<Block extends GridBlock> {
   paintActivityId: string | undefined;
 }
 
-export async function applyDrag<Block extends GridBlock>(grid: GridState<Block>, drag: Drag): Promise<boolean> {
+export async function applyDrag<Block extends GridBlock>(
+  grid: GridState<Block>,
+  drag: Drag,
+): Promise<boolean> {
   const { target, anchorMin, targetMin } = drag;
   if (target.kind === 'paint') {
-    return grid.paintActivityId !== undefined && grid.handlers.onPaint(grid.paintActivityId, { anchorMin, pointerMin: targetMin });
+    return (
+      grid.paintActivityId !== undefined &&
+      grid.handlers.onPaint(grid.paintActivityId, { anchorMin, pointerMin: targetMin })
+    );
   }
   const block = grid.blocks.find(({ id }) => id === target.origin.id);
   if (!block) {
     return false;
   }
-  return target.kind === 'move' ? grid.handlers.onMove(block, targetMin) : grid.handlers.onResize(block, target.edge, targetMin);
+  return target.kind === 'move'
+    ? grid.handlers.onMove(block, targetMin)
+    : grid.handlers.onResize(block, target.edge, targetMin);
 }
 
 export function applyCellTap<Block extends GridBlock>(grid: GridState<Block>, minute: number): void {
-  const gap = findFreeGap(minute, grid.blocks);
-  if (!gap) {
+  if (!findFreeGap(minute, grid.blocks)) {
     // The tap landed in the margin around a block.
     return;
   }
   if (grid.paintActivityId === undefined) {
-    const startMin = Math.max(Math.floor(minute / grid.snapMin) * grid.snapMin, gap.startMin);
-    grid.handlers.onPressEmpty({ startMin, endMin: Math.min(startMin + NEW_BLOCK_DURATION_MIN, gap.endMin) });
+    grid.handlers.onPressEmpty(suggestFreeRange(minute, grid.snapMin, grid.blocks));
   } else {
     grid.handlers.onPaint(grid.paintActivityId, { anchorMin: minute, pointerMin: minute });
   }
 }
 
-export function applyBlockCommand<Block extends GridBlock>(grid: GridState<Block>, command: BlockCommand, blockId: string): void {
+export function applyBlockCommand<Block extends GridBlock>(
+  grid: GridState<Block>,
+  command: BlockCommand,
+  blockId: string,
+): void {
   const block = grid.blocks.find(({ id }) => id === blockId);
   if (!block) {
     return;

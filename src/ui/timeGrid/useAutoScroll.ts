@@ -24,7 +24,12 @@ export interface ContentLayout {
 }
 
 /** Scrolls on each frame while an active drag is near the edge that it has moved toward. */
-export function useAutoScroll(controller: DragController, scroll: GridScroll, scale: GridScale, layout: ContentLayout): void {
+export function useAutoScroll(
+  controller: DragController,
+  scroll: GridScroll,
+  scale: GridScale,
+  layout: ContentLayout,
+): void {
   const { drag, moveTo } = controller;
   const { ref, state, viewport } = scroll;
   useFrameCallback(({ timeSincePreviousFrame }) => {

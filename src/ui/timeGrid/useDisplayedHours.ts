@@ -22,7 +22,8 @@ export function useDisplayedHours(blocks: readonly TimeRange[]): DisplayedHours 
     hours: useMemo(() => ({ startMin, endMin }), [startMin, endMin]),
     earlierCount: blocks.filter((block) => block.startMin < startMin).length,
     laterCount: blocks.filter((block) => block.endMin > endMin).length,
-    showEarlier: () => setRevealedStartHour(Math.floor(Math.min(...blocks.map((block) => block.startMin)) / 60)),
+    showEarlier: () =>
+      setRevealedStartHour(Math.floor(Math.min(...blocks.map((block) => block.startMin)) / 60)),
     showLater: () => setRevealedEndHour(Math.ceil(Math.max(...blocks.map((block) => block.endMin)) / 60)),
   };
 }

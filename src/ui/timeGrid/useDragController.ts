@@ -30,7 +30,11 @@ export interface DragController {
  * Holds the drag in one shared value and calls `applyDrag` once, on release. If that resolves true,
  * the preview stays until `rules` changes, which is when the stored block arrives.
  */
-export function useDragController(rules: DragRules, scroll: GridScroll, applyDrag: (drag: Drag) => Promise<boolean>): DragController {
+export function useDragController(
+  rules: DragRules,
+  scroll: GridScroll,
+  applyDrag: (drag: Drag) => Promise<boolean>,
+): DragController {
   const { device } = useApp().services;
   const drag = useSharedValue<Drag | null>(null);
   const [overlay] = useState(() => createStore<OverlayState>(() => ({ drag: null, resizableId: null })));
@@ -51,9 +55,14 @@ export function useDragController(rules: DragRules, scroll: GridScroll, applyDra
     function showDrag(next: Drag | null) {
       const previous = overlay.getState();
       if (next) {
-        device.triggerHaptic(previous.drag?.phase === 'active' || next.target.kind !== 'move' ? 'tick' : 'lift');
+        device.triggerHaptic(
+          previous.drag?.phase === 'active' || next.target.kind !== 'move' ? 'tick' : 'lift',
+        );
       }
-      overlay.setState({ drag: next, resizableId: next && next.target.kind !== 'resize' ? null : previous.resizableId });
+      overlay.setState({
+        drag: next,
+        resizableId: next && next.target.kind !== 'resize' ? null : previous.resizableId,
+      });
     }
 
     async function completeDrag(released: Drag) {
@@ -99,7 +108,10 @@ export function useDragController(rules: DragRules, scroll: GridScroll, applyDra
       if (!previous || previous.phase === 'released') {
         return;
       }
-      const next: Drag = { ...advanceDrag(rules, previous, absoluteY, scrollState.get().offsetY), phase: 'active' };
+      const next: Drag = {
+        ...advanceDrag(rules, previous, absoluteY, scrollState.get().offsetY),
+        phase: 'active',
+      };
       drag.set(next);
       if (previous.phase === 'pressed' || !isSameRange(previous.range, next.range)) {
         scheduleOnRN(showDrag, next);

@@ -1,4 +1,9 @@
-import { useCompetingGestures, usePanGesture, usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -23,7 +28,14 @@ interface GridGestureOptions {
 }
 
 /** One gesture serves all blocks and finds its target by position, so a block costs no gesture handler. */
-export function useGridGestures({ controller, scroll, zoom, frames, canPaint, onTapCell }: GridGestureOptions) {
+export function useGridGestures({
+  controller,
+  scroll,
+  zoom,
+  frames,
+  canPaint,
+  onTapCell,
+}: GridGestureOptions) {
   const { begin, cancel, panCallbacks } = controller;
   const { state: scrollState, viewport } = scroll;
   const { start: startZoom, update: updateZoom, end: endZoom } = zoom;
@@ -66,7 +78,11 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     activateAfterLongPress: LONG_PRESS_MS,
     simultaneousWith: pinch,
     onBegin: (event) => {
-      const origin = findFrameAt(frames, event.x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING), event.y);
+      const origin = findFrameAt(
+        frames,
+        event.x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING),
+        event.y,
+      );
       if (origin) {
         begin({ kind: 'move', origin }, event.y, event.absoluteY);
       } else {

@@ -29,7 +29,10 @@ export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
   useLayoutEffect(() => {
     if (pinch.current && pinchedHeight !== null) {
       const { focalHours, focalY } = pinch.current;
-      scroll.ref.current?.scrollTo({ y: Math.max(gridTop + focalHours * pinchedHeight - focalY, 0), animated: false });
+      scroll.ref.current?.scrollTo({
+        y: Math.max(gridTop + focalHours * pinchedHeight - focalY, 0),
+        animated: false,
+      });
     }
   }, [scroll, gridTop, pinchedHeight]);
 
@@ -42,7 +45,11 @@ export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
     },
     update(pinchScale) {
       if (pinch.current) {
-        pinch.current.latestHeight = clamp(Math.round(pinch.current.hourHeight * pinchScale), MIN_HOUR_HEIGHT, MAX_HOUR_HEIGHT);
+        pinch.current.latestHeight = clamp(
+          Math.round(pinch.current.hourHeight * pinchScale),
+          MIN_HOUR_HEIGHT,
+          MAX_HOUR_HEIGHT,
+        );
         setPinchedHeight(pinch.current.latestHeight);
       }
     },

@@ -1,5 +1,7 @@
 const STEP_COUNT = 8;
 
+export const LONG_PRESS_HOLD_MS = 700;
+
 /** Returns one finger that dispatches real touch input. Points are `{ x, y }` in CSS pixels. */
 export async function createFinger(page) {
   const session = await page.context().newCDPSession(page);
@@ -47,4 +49,14 @@ export async function getGridPoint(page, time, { startHour = 6, endHour = 24 } =
   const { x, y, width, height } = await page.getByTestId('time-grid').boundingBox();
   const [hour, minute] = time.split(':').map(Number);
   return { x: x + width * 0.6, y: y + (height * (hour + minute / 60 - startHour)) / (endHour - startHour) };
+}
+
+/** Scrolls the time grid so that `time` is in the upper part of its viewport. */
+export async function scrollGridTo(page, time, hours) {
+  const { y } = await getGridPoint(page, time, hours);
+  await page.getByTestId('time-grid-scroll').evaluate(async (element, pointY) => {
+    const { top, height } = element.getBoundingClientRect();
+    element.scrollTop += pointY - top - height * 0.3;
+    await new Promise((resolve) => setTimeout(resolve, 300));
+  }, y);
 }

@@ -1,5 +1,100 @@
+import PaletteIcon from 'lucide-react-native/icons/palette';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { listActiveActivities } from '../../../domain/activities';
+import type { Activity } from '../../../domain/records';
+import { formatCompactDuration } from '../../../domain/timeLabels';
+import { listActivityTotals } from '../../../domain/totals';
+import { ActivityEditorSheet } from '../../activityEditor/ActivityEditorSheet';
+import { useActivityRemoval } from '../../activityEditor/useActivityRemoval';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
+import { Section } from '../../components/Section';
+import { StatusMessage } from '../../components/StatusMessage';
+import { UndoButton } from '../../components/UndoButton';
+import { useActivities } from '../../hooks/useActivities';
+import { useArchivedActivities } from '../../hooks/useArchivedActivities';
+import { useCurrentWeekPlans } from '../../hooks/usePlans';
+import { ActivityRow } from './ActivityRow';
+import { SortableActivityList } from './SortableActivityList';
 
 export function ActivitiesScreen() {
-  return <ListScreen title="Activities">{null}</ListScreen>;
+  const activities = useActivities();
+  const activeActivities = useMemo(() => listActiveActivities(activities), [activities]);
+  const archivedActivities = useArchivedActivities();
+  const weekPlans = useCurrentWeekPlans();
+  const { setArchived } = useActivityRemoval();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [editor, setEditor] = useState<{ activity: Activity | null } | null>(null);
+
+  const weekTotals = listActivityTotals(weekPlans ?? [], activities);
+  const openNewActivity = () => setEditor({ activity: null });
+
+  function formatWeekTotal(activity: Activity) {
+    const total = weekTotals.find((other) => other.activity.id === activity.id);
+    const duration = total ? formatCompactDuration(total.durationMin) : 'Nothing';
+    return weekPlans ? `${duration} this week` : undefined;
+  }
+
+  return (
+    <>
+      <ListScreen
+        title="Activities"
+        scrollRef={scrollRef}
+        actions={
+          <>
+            <UndoButton />
+            <IconButton icon={Plus} label="New activity" variant="primary" onPress={openNewActivity} />
+          </>
+        }
+      >
+        {activeActivities.length > 0 ? (
+          <SortableActivityList
+            activities={activeActivities}
+            scrollRef={scrollRef}
+            getDetail={formatWeekTotal}
+            onPressActivity={(activity) => setEditor({ activity })}
+          />
+        ) : (
+          <Card>
+            <StatusMessage
+              icon={PaletteIcon}
+              title="No activities yet"
+              message="An activity is a name and a color, such as Deep work or Exercise. You paint your days with them."
+            >
+              <Button label="+ Activity" onPress={openNewActivity} />
+            </StatusMessage>
+          </Card>
+        )}
+        {archivedActivities.length > 0 && (
+          <Section title="Archived">
+            <Card hasDividers>
+              {archivedActivities.map((activity) => (
+                <ActivityRow
+                  key={activity.id}
+                  activity={activity}
+                  accessory={
+                    <Button
+                      label="Unarchive"
+                      accessibilityLabel={`Unarchive ${activity.name}`}
+                      variant="link"
+                      size="pill"
+                      onPress={() => setArchived(activity, false)}
+                    />
+                  }
+                  onPress={() => setEditor({ activity })}
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
+      </ListScreen>
+      {editor && <ActivityEditorSheet activity={editor.activity} onClose={() => setEditor(null)} />}
+    </>
+  );
 }

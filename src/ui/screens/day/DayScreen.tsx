@@ -1,10 +1,75 @@
+import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { listActiveActivities } from '../../../domain/activities';
+import { toSingleDateRange } from '../../../domain/dates';
+import { sumDurationMin } from '../../../domain/timeRange';
+import { listActivityTotals } from '../../../domain/totals';
+import { LoadError } from '../../components/LoadError';
 import { Screen } from '../../components/Screen';
+import { TotalsBar } from '../../components/TotalsBar';
+import { useActivities } from '../../hooks/useActivities';
+import { useSetting, useViewState } from '../../hooks/useApp';
+import { usePlans } from '../../hooks/usePlans';
+import { PlanEditorSheet, type PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
+import { RunningLateSheet } from '../../runningLate/RunningLateSheet';
+import { useTemplateMenu } from '../../templates/useTemplateMenu';
+import { Palette } from '../../timeGrid/Palette';
+import { DateTransition } from '../period/DateTransition';
 import { PeriodHeader } from '../period/PeriodHeader';
+import { useClearMenuItem } from '../period/useClearMenuItem';
+import { useNewPlanTarget } from '../period/useNewPlanTarget';
+import { DayGrid } from './DayGrid';
+import { DaySidePanel } from './DaySidePanel';
+import { FirstActivityCard } from './FirstActivityCard';
+import { OverlapNotice } from './OverlapNotice';
+import { PaintHint } from './PaintHint';
 
 export function DayScreen() {
+  const date = useViewState('selectedDate');
+  const range = toSingleDateRange(date);
+  const { data, hasFailed, retry } = usePlans(range);
+  const activities = useActivities();
+  const hasSeenPaintHint = useSetting('hasSeenPaintHint');
+  const getNewPlanTarget = useNewPlanTarget();
+  const [editorTarget, setEditorTarget] = useState<PlanEditorTarget | null>(null);
+  const [lateDate, setLateDate] = useState<string | null>(null);
+
+  const plans = data?.plans ?? [];
+  const hasPlans = plans.length > 0;
+  const hasActivities = listActiveActivities(activities).length > 0;
+  const totals = listActivityTotals(plans, activities);
+  const templateMenu = useTemplateMenu('day', date, hasPlans);
+  const menuItems = [
+    { label: 'Add plan', icon: Plus, onSelect: () => setEditorTarget(getNewPlanTarget(date, plans)) },
+    { label: 'Running late', icon: ClockArrowDown, isDisabled: !hasPlans, onSelect: () => setLateDate(date) },
+    ...templateMenu.items,
+    useClearMenuItem('day', range, hasPlans),
+  ];
+
   return (
-    <Screen>
-      <PeriodHeader period="day" totalMin={null} menuItems={[]} />
+    <Screen sidePanel={<DaySidePanel date={date} totals={totals} />}>
+      <PeriodHeader period="day" totalMin={data && sumDurationMin(plans)} menuItems={menuItems} />
+      <View className="px-5 pb-2 pt-0.5">
+        <TotalsBar totals={totals} />
+      </View>
+      <OverlapNotice plans={plans} />
+      <View className="flex-1">
+        {hasFailed && <LoadError onRetry={retry} />}
+        {data && (
+          <DateTransition date={data.range.startDate}>
+            <DayGrid date={data.range.startDate} plans={data.plans} onOpenEditor={setEditorTarget} />
+          </DateTransition>
+        )}
+        {data && !hasActivities && !hasPlans && <FirstActivityCard />}
+        {hasActivities && !hasSeenPaintHint && <PaintHint />}
+      </View>
+      <Palette />
+      {editorTarget && <PlanEditorSheet target={editorTarget} onClose={() => setEditorTarget(null)} />}
+      {lateDate !== null && <RunningLateSheet date={lateDate} onClose={() => setLateDate(null)} />}
+      {templateMenu.sheets}
     </Screen>
   );
 }

@@ -19,9 +19,20 @@ const EXERCISE = { name: 'Exercise', color: ACTIVITY_COLORS.Green, icon: 'dumbbe
 const MEALS = { name: 'Meals', color: ACTIVITY_COLORS.Sun, icon: 'utensils' };
 const READING = { name: 'Reading', color: ACTIVITY_COLORS.Violet, icon: 'book-open' };
 
-function IllustrationBlock({ activity, width, height }: { activity: ActivityInput; width: number; height: number }) {
+function IllustrationBlock({
+  activity,
+  width,
+  height,
+}: {
+  activity: ActivityInput;
+  width: number;
+  height: number;
+}) {
   return (
-    <View className="justify-center rounded-block pl-2.5" style={{ width, height, backgroundColor: activity.color }}>
+    <View
+      className="justify-center rounded-block pl-2.5"
+      style={{ width, height, backgroundColor: activity.color }}
+    >
       <ActivityGlyph icon={activity.icon} color={getTextColor(activity.color)} size={15} />
     </View>
   );
@@ -44,8 +55,13 @@ export function FirstActivityCard() {
 
   return (
     <View className="absolute inset-0">
-      <ScrollView contentContainerClassName={`grow justify-center py-4 pr-4 ${isNarrow ? 'pl-4' : 'pl-[58px]'}`}>
-        <View className="w-full max-w-sm items-center gap-2 self-center rounded-card bg-surface px-4 py-6" style={SHADOWS.floating}>
+      <ScrollView
+        contentContainerClassName={`grow justify-center py-4 pr-4 ${isNarrow ? 'pl-4' : 'pl-[58px]'}`}
+      >
+        <View
+          className="w-full max-w-sm items-center gap-2 self-center rounded-card bg-surface px-4 py-6"
+          style={SHADOWS.floating}
+        >
           {!isNarrow && (
             <View aria-hidden className="mb-2 gap-1">
               <IllustrationBlock activity={EXERCISE} width={120} height={26} />
@@ -61,7 +77,12 @@ export function FirstActivityCard() {
           </Text>
           <View className="mt-2 flex-row flex-wrap justify-center gap-2">
             {[DEEP_WORK, EXERCISE, MEALS, READING].map((suggestion) => (
-              <Chip key={suggestion.name} label={suggestion.name} leading={<ColorDot color={suggestion.color} />} onPress={() => createSuggestion(suggestion)} />
+              <Chip
+                key={suggestion.name}
+                label={suggestion.name}
+                leading={<ColorDot color={suggestion.color} />}
+                onPress={() => createSuggestion(suggestion)}
+              />
             ))}
           </View>
         </View>

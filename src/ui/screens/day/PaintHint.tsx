@@ -15,7 +15,10 @@ export function PaintHint() {
   const { settings } = useApp().stores;
   return (
     <FadeInView offsetY={12} style={POSITION_STYLE}>
-      <View className="flex-row items-center gap-3 rounded-card border border-border bg-surface py-2.5 pl-4 pr-2" style={SHADOWS.floating}>
+      <View
+        className="flex-row items-center gap-3 rounded-card border border-border bg-surface py-2.5 pl-4 pr-2"
+        style={SHADOWS.floating}
+      >
         <Icon icon={Pointer} tone="accent" size={22} />
         <View className="flex-1">
           <Text variant="label" maxFontSizeMultiplier={1.4}>
@@ -25,7 +28,12 @@ export function PaintHint() {
             Swipe the times to scroll. Hold a block to move it.
           </Text>
         </View>
-        <Button label="Got it" variant="link" size="pill" onPress={() => settings.setState({ hasSeenPaintHint: true })} />
+        <Button
+          label="Got it"
+          variant="link"
+          size="pill"
+          onPress={() => settings.setState({ hasSeenPaintHint: true })}
+        />
       </View>
     </FadeInView>
   );

@@ -1,0 +1,5 @@
+import { getTimeZone } from 'react-native-localize';
+
+import type { Clock } from '../services/Clock';
+
+export const nativeClock: Clock = { getNowMs: Date.now, getTimeZone };

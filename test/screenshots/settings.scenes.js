@@ -1,0 +1,16 @@
+import { openScreen, tapButton } from '../support/browser/preview';
+import { defineScene } from '../support/browser/scenes';
+
+defineScene('settings', { fixture: 'sample' }, (page) => openScreen(page, 'Settings'));
+
+defineScene('settings-about', { fixture: 'sample' }, async (page) => {
+  await openScreen(page, 'Settings');
+  await page.getByText('Set in Inter').scrollIntoViewIfNeeded();
+});
+
+defineScene('settings-visible-hours', { fixture: 'sample' }, async (page) => {
+  await openScreen(page, 'Settings');
+  await tapButton(page, /Visible hours/);
+  await page.getByRole('radio', { name: /^End 5(:00| AM)/ }).tap();
+  await tapButton(page, 'Save');
+});
