@@ -23,7 +23,7 @@ function ResizeHandle({
   pinch,
   isDragging,
 }: ResizeHandlesProps & { edge: RangeEdge }) {
-  const { begin, panCallbacks } = controller;
+  const { begin, trackPointer, release } = controller;
   const top = (edge === 'start' ? frame.top : frame.top + frame.height) - HANDLE_SIZE / 2;
   const gesture = usePanGesture({
     testID: `resize-${edge}-gesture`,
@@ -31,7 +31,9 @@ function ResizeHandle({
     simultaneousWith: pinch,
     onBegin: (event) =>
       begin({ kind: 'resize', origin: frame, edge }, top + HANDLE_SIZE / 2, event.absoluteY),
-    ...panCallbacks,
+    onActivate: trackPointer,
+    onUpdate: trackPointer,
+    onDeactivate: release,
   });
   // The handles are at opposite corners, so that both are reachable on a short block.
   return (

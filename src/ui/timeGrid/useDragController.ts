@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { PanGestureConfig } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -23,7 +22,8 @@ export interface DragController {
   begin(target: DragTarget, y: number, absoluteY: number): void;
   moveTo(absoluteY: number): void;
   cancel(): void;
-  panCallbacks: Pick<PanGestureConfig, 'onActivate' | 'onUpdate' | 'onDeactivate'>;
+  trackPointer(event: { absoluteY: number; numberOfPointers: number }): void;
+  release(event: { canceled: boolean }): void;
 }
 
 /**
@@ -139,7 +139,6 @@ export function useDragController(
       scheduleOnRN(completeDrag, released);
     }
 
-    const panCallbacks = { onActivate: trackPointer, onUpdate: trackPointer, onDeactivate: release };
-    return { drag, overlay, begin, moveTo, cancel, panCallbacks };
+    return { drag, overlay, begin, moveTo, cancel, trackPointer, release };
   }, [device, drag, overlay, rules, scrollState]);
 }

@@ -36,7 +36,7 @@ export function useGridGestures({
   canPaint,
   onTapCell,
 }: GridGestureOptions) {
-  const { begin, cancel, panCallbacks } = controller;
+  const { begin, cancel, trackPointer, release } = controller;
   const { state: scrollState, viewport } = scroll;
   const { start: startZoom, update: updateZoom, end: endZoom } = zoom;
   const tapStoppedScroll = useSharedValue(false);
@@ -59,7 +59,9 @@ export function useGridGestures({
     minDistance: PAINT_MIN_DISTANCE,
     simultaneousWith: pinch,
     onBegin: (event) => begin({ kind: 'paint' }, event.y, event.absoluteY),
-    ...panCallbacks,
+    onActivate: trackPointer,
+    onUpdate: trackPointer,
+    onDeactivate: release,
   });
 
   const tap = useTapGesture({
@@ -89,7 +91,9 @@ export function useGridGestures({
         cancel();
       }
     },
-    ...panCallbacks,
+    onActivate: trackPointer,
+    onUpdate: trackPointer,
+    onDeactivate: release,
   });
 
   return { pinch, move, cells: useCompetingGestures(paint, tap) };

@@ -20,7 +20,7 @@ export async function openPreview(page, { settings, ...parameters } = {}) {
     query.set('settings', JSON.stringify(settings));
   }
   await page.goto(`/?${query}`);
-  await page.getByRole('button').first().waitFor({ timeout: 90_000 });
+  await page.getByRole('button').first().waitFor({ timeout: 45_000 });
 }
 
 /** Opens a screen by its title in the drawer, on a phone or a tablet. */
