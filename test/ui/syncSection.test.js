@@ -70,7 +70,7 @@ it('shows the progress of an upload', async () => {
 
   await pressButton(/^Sync now/);
 
-  expect(await screen.findByText('Syncing · 4 of 10 changes sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Syncing · 4 of 10 sent')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Upload' })).toHaveAccessibilityValue({ now: 4, max: 10 });
   finishSecondSave({ ok: false, error: 'offline' });
   await flushUpdates();

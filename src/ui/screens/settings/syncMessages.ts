@@ -60,7 +60,7 @@ export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudNa
     accountChanged: {
       title: `Your ${cloudName} account changed`,
       message:
-        'Nothing has been uploaded to it. Merge the plans on this device with the new account, or keep them here only.',
+        'Merge this device’s plans with those in the new account, or turn sync off to keep them apart.',
     },
     erased: {
       title: `Your ${cloudName} data was erased`,
@@ -100,7 +100,7 @@ function formatProgress(progress: SyncProgress | null): string {
     return `Syncing · ${formatCount(progress.doneCount, 'item')} received`;
   }
   return progress
-    ? `Syncing · ${progress.doneCount.toLocaleString('en-US')} of ${formatCount(progress.totalCount, 'change')} sent`
+    ? `Syncing · ${progress.doneCount.toLocaleString('en-US')} of ${progress.totalCount.toLocaleString('en-US')} sent`
     : 'Syncing…';
 }
 
