@@ -1,8 +1,9 @@
 import type { Plan } from './records';
 import { fail, succeed, type Result } from './result';
+import { normalizeDigits } from './timeParsing';
 import { getDurationMin, MINUTES_PER_DAY, type TimeRange } from './timeRange';
 
-export const MAX_DELAY_MIN = MINUTES_PER_DAY - 1;
+const MAX_DELAY_MIN = MINUTES_PER_DAY - 1;
 
 export interface DelayRequest {
   firstPlanId: string;
@@ -18,7 +19,7 @@ export type DelayOutcome =
   | { kind: 'shortened'; plan: Plan; range: TimeRange; fixedPlan: Plan | null }
   | { kind: 'noTimeLeft'; plan: Plan; fixedPlan: Plan | null };
 
-export type DelayError = 'delayInvalid' | 'delayTooShort' | 'delayTooLong';
+type DelayError = 'delayInvalid' | 'delayTooShort' | 'delayTooLong';
 
 export function validateDelay(delayMin: number): Result<number, DelayError> {
   if (delayMin < 1) {
@@ -32,7 +33,7 @@ export function validateDelay(delayMin: number): Result<number, DelayError> {
 
 /** Accepts whole minutes with an optional plus sign and unit: "40", "+40", "40m" or "40 min". */
 export function parseDelay(text: string): Result<number, DelayError> {
-  const digits = /^\+?\s*(\d+)\s*(?:m|mins?|minutes?)?\.?$/i.exec(text.normalize('NFKC').trim())?.[1];
+  const digits = /^\+?\s*(\d+)\s*(?:m|mins?|minutes?)?\.?$/i.exec(normalizeDigits(text).trim())?.[1];
   return digits === undefined ? fail('delayInvalid') : validateDelay(Number(digits));
 }
 

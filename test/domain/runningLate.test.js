@@ -138,9 +138,12 @@ describe('getDefaultFirstPlan', () => {
 });
 
 describe('parseDelay', () => {
-  it.each(['40', ' 40 ', '040', '+40', '40m', '40 min', '40 Minutes', '４０'])('parses %j as 40', (text) => {
-    expect(parseDelay(text)).toEqual({ ok: true, value: 40 });
-  });
+  it.each(['40', ' 40 ', '040', '+40', '40m', '40 min', '40 Minutes', '４０', '٤٠'])(
+    'parses %j as 40',
+    (text) => {
+      expect(parseDelay(text)).toEqual({ ok: true, value: 40 });
+    },
+  );
 
   it.each([
     ['', 'delayInvalid'],

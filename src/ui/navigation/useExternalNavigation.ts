@@ -12,7 +12,8 @@ import type { RouteParams } from './routes';
 
 /**
  * Opens deep links and notification presses, at launch and while running. Navigation unmounts the
- * current screen and its sheets, so a link is deferred while a sheet holds unsaved input.
+ * current screen and its sheets, so a link that arrives during unsaved input is deferred until
+ * every sheet has closed.
  */
 export function useExternalNavigation(navigationRef: NavigationContainerRefWithCurrent<RouteParams>): void {
   const { services, stores } = useApp();
@@ -43,8 +44,8 @@ export function useExternalNavigation(navigationRef: NavigationContainerRefWithC
     }
   });
 
-  const handleOverlayChange = useEffectEvent(({ dirtySheetCount }: OverlayState) => {
-    if (deferredTarget.current && dirtySheetCount === 0) {
+  const handleOverlayChange = useEffectEvent(({ openSheetCount }: OverlayState) => {
+    if (deferredTarget.current && openSheetCount === 0) {
       openTarget(deferredTarget.current);
     }
   });

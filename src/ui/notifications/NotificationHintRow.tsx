@@ -33,7 +33,7 @@ const HINTS = {
   },
 } as const;
 
-/** Names what prevents a punctual notification and offers the fix. Follows a switch row, so it has a top divider. */
+/** Names what prevents on-time delivery and offers the fix. Follows a switch row, so it has a top divider. */
 export function NotificationHintRow() {
   const status = useNotificationStatus();
   const commands = useNotificationCommands();

@@ -6,7 +6,7 @@ import { useApp, useSetting } from '../hooks/useApp';
  * `off`: the setting is off. `undetermined`: the setting is on, but the system prompt has not been
  * answered, as after a device restore. `inexact`: Android can deliver notifications late.
  */
-export type NotificationStatus = 'off' | 'undetermined' | 'denied' | 'inexact' | 'on';
+type NotificationStatus = 'off' | 'undetermined' | 'denied' | 'inexact' | 'on';
 
 export function useNotificationStatus(): NotificationStatus {
   const access = useStore(useApp().tasks.notificationScheduler.accessStore, (state) => state.access);
