@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { DateString } from '../../domain/dates';
 import type { Plan } from '../../domain/records';
+import { ActivityEditorSheet } from '../activityEditor/ActivityEditorSheet';
 import { Button } from '../components/Button';
 import { DatePickerSheet } from '../components/DatePickerSheet';
 import { LoadError } from '../components/LoadError';
@@ -109,6 +110,9 @@ function FormSheet({ target, onClose }: FormSheetProps) {
           />
         )}
       </Sheet>
+      {stackedSheet?.kind === 'activity' && (
+        <ActivityEditorSheet activity={null} onClose={closeStackedSheet} />
+      )}
       {stackedSheet?.kind === 'date' && (
         <DatePickerSheet title="Date" date={form.date} onPick={changeDate} onClose={closeStackedSheet} />
       )}
