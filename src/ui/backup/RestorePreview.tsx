@@ -1,0 +1,63 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Palette from 'lucide-react-native/icons/palette';
+import Repeat from 'lucide-react-native/icons/repeat';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { hasRestoredItems, type RestoreSummary } from '../../domain/backup/computeRestore';
+import { formatCount } from '../../domain/countLabels';
+import { formatDate } from '../../domain/dateLabels';
+import { toLocalTime } from '../../domain/localTime';
+import { formatTime } from '../../domain/timeLabels';
+import type { TimeState } from '../../stores/timeStore';
+import { Card } from '../components/Card';
+import { Row } from '../components/Row';
+import { Section } from '../components/Section';
+
+const COUNT_ROWS = [
+  { key: 'planCount', label: 'Plans', icon: CalendarDays },
+  { key: 'seriesCount', label: 'Repeats', icon: Repeat },
+  { key: 'activityCount', label: 'Activities', icon: Palette },
+  { key: 'templateCount', label: 'Templates', icon: LayoutTemplate },
+] as const;
+
+interface RestorePreviewProps {
+  pickedName: string | null;
+  createdAtMs: number;
+  summary: RestoreSummary;
+  time: TimeState;
+}
+
+export function RestorePreview({ pickedName, createdAtMs, summary, time }: RestorePreviewProps) {
+  const { date, minuteOfDay } = toLocalTime(createdAtMs, time.timeZone);
+  return (
+    <>
+      <Card>
+        <Row
+          icon={FileClock}
+          label={`${formatDate(date, time.today)} at ${formatTime(minuteOfDay, time.uses24HourClock)}`}
+          detail={pickedName ?? 'Automatic backup'}
+        />
+      </Card>
+      {hasRestoredItems(summary) && (
+        <Section title="What comes back">
+          <Card hasDividers>
+            {COUNT_ROWS.filter(({ key }) => summary[key] > 0).map(({ key, label, icon }) => (
+              <Row key={key} icon={icon} label={label} value={summary[key].toLocaleString('en-US')} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {summary.skippedPlanCount > 0 && (
+        <Card>
+          <Row
+            icon={TriangleAlert}
+            label={`${formatCount(summary.skippedPlanCount, 'plan')} skipped due to overlap`}
+            detail="You’ve since planned something else at that time."
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { PreviewResult } from '../../actions/restoreActions';
+import { MAX_BACKUP_SIZE_MB } from '../../domain/backup/backupFormat';
+
+export type PreviewFailure = Extract<PreviewResult, { ok: false }>;
+
+export const EXPORT_ERROR_MESSAGES = {
+  databaseUnreadable: 'Couldn’t read your plans. Close the app and open it again.',
+  exportFailed: 'Couldn’t save the backup. Check your free storage and try again.',
+} as const;
+
+const REFUSALS = {
+  tooLarge: {
+    title: 'This file is too large',
+    message: `A backup can be up to ${MAX_BACKUP_SIZE_MB} MB. Check that you picked the right file.`,
+  },
+  fileUnreadable: {
+    title: 'Couldn’t read this file',
+    message: 'Check that it’s a backup ending in .json and that it has finished downloading.',
+  },
+  emptyFile: {
+    title: 'This file is empty',
+    message: 'It may not have finished downloading. Download it again, or pick another backup.',
+  },
+  notBackup: {
+    title: 'This isn’t a Color Blocks backup',
+    message: 'Pick a file saved with Export backup. Its name looks like color-blocks-2027-01-31.json.',
+  },
+  truncated: {
+    title: 'This backup is incomplete',
+    message: 'The end of the file is missing. Download or copy it again, or pick another backup.',
+  },
+  malformed: {
+    title: 'This backup is damaged',
+    message: 'The file was changed after it was saved. Pick the original, or another backup.',
+  },
+  newerFormat: {
+    title: 'This backup is from a newer version',
+    message: 'Update Color Blocks, then restore it again.',
+  },
+  databaseUnreadable: {
+    title: 'Couldn’t read your plans',
+    message: 'Close the app, open it again, and restore the backup then.',
+  },
+} as const;
+
+export function getRefusalText(failure: PreviewFailure): { title: string; message: string } {
+  if (failure.error !== 'invalidRecord') {
+    return REFUSALS[failure.error];
+  }
+  const problem = failure.fieldName === null ? 'isn’t valid' : `has an invalid “${failure.fieldName}”`;
+  return {
+    title: REFUSALS.malformed.title,
+    message: `Entry ${failure.recordNumber.toLocaleString('en-US')} ${problem}. Pick the original, or another backup.`,
+  };
+}
