@@ -9,6 +9,9 @@ const FORMAT_NAME = 'color-blocks-backup';
 /** Increase it with every change to a record's fields: an older app would drop the fields that it does not know. */
 const FORMAT_VERSION = 1;
 const FILE_PREFIX = `{"format":"${FORMAT_NAME}"`;
+/** The brackets that close `records` and the document. A complete file has them in its last `TAIL_LENGTH` characters. */
+const CLOSING_BRACKETS_PATTERN = /\][\s,]*\}/;
+const TAIL_LENGTH = 100;
 
 export const MAX_BACKUP_SIZE_MB = 100;
 
@@ -60,7 +63,7 @@ function classifySyntaxError(json: string) {
   if (!json.includes(`"${FORMAT_NAME}"`) && !FILE_PREFIX.startsWith(json)) {
     return 'notBackup';
   }
-  return /\]\s*\}$/.test(json.slice(-20)) ? 'malformed' : 'truncated';
+  return CLOSING_BRACKETS_PATTERN.test(json.slice(-TAIL_LENGTH)) ? 'malformed' : 'truncated';
 }
 
 async function decodeRecords(

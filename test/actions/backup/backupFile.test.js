@@ -123,6 +123,8 @@ describe('restore', () => {
     ['JSON null', 'null', { error: 'notBackup' }],
     ['a newer version', changeDocument({ version: 2, records: {} }), { error: 'newerFormat' }],
     ['a syntax error', TEXT.replace('"work",', '"work"'), { error: 'malformed' }],
+    ['text after the document', `${TEXT}Sent from my phone`, { error: 'malformed' }],
+    ['a trailing comma', TEXT.replace(']}', '],}'), { error: 'malformed' }],
     ['missing records', changeDocument({ records: undefined }), { error: 'malformed' }],
     ['an invalid creation time', changeDocument({ createdAt: 'today' }), { error: 'malformed' }],
     [
