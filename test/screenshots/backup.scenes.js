@@ -32,7 +32,7 @@ function defineSettingsScene(name, visibleText, prepare, parameters = { fixture:
     await openScreen(page, 'Settings');
     await page.getByText('A backup holds').evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await prepare(page);
-    await page.getByText(visibleText).last().waitFor();
+    await page.getByText(visibleText).filter({ visible: true }).first().waitFor();
   });
 }
 
