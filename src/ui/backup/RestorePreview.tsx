@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Palette from 'lucide-react-native/icons/palette';
@@ -14,6 +15,7 @@ import type { TimeState } from '../../stores/timeStore';
 import { Card } from '../components/Card';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
+import { StatusMessage } from '../components/StatusMessage';
 
 const COUNT_ROWS = [
   { key: 'planCount', label: 'Plans', icon: CalendarDays },
@@ -26,10 +28,11 @@ interface RestorePreviewProps {
   pickedName: string | null;
   createdAtMs: number;
   summary: RestoreSummary;
+  assurance: string;
   time: TimeState;
 }
 
-export function RestorePreview({ pickedName, createdAtMs, summary, time }: RestorePreviewProps) {
+export function RestorePreview({ pickedName, createdAtMs, summary, assurance, time }: RestorePreviewProps) {
   const { date, minuteOfDay } = toLocalTime(createdAtMs, time.timeZone);
   return (
     <>
@@ -40,23 +43,29 @@ export function RestorePreview({ pickedName, createdAtMs, summary, time }: Resto
           detail={pickedName ?? 'Automatic backup'}
         />
       </Card>
-      {hasRestoredItems(summary) && (
-        <Section title="What comes back">
+      {summary.skippedPlanCount > 0 && (
+        <Card>
+          <Row
+            icon={TriangleAlert}
+            label={`${formatCount(summary.skippedPlanCount, 'plan')} will be skipped`}
+            detail="The time is taken by what you’ve planned since."
+          />
+        </Card>
+      )}
+      {hasRestoredItems(summary) ? (
+        <Section title="What comes back" footer={assurance}>
           <Card hasDividers>
             {COUNT_ROWS.filter(({ key }) => summary[key] > 0).map(({ key, label, icon }) => (
               <Row key={key} icon={icon} label={label} value={summary[key].toLocaleString('en-US')} />
             ))}
           </Card>
         </Section>
-      )}
-      {summary.skippedPlanCount > 0 && (
-        <Card>
-          <Row
-            icon={TriangleAlert}
-            label={`${formatCount(summary.skippedPlanCount, 'plan')} skipped due to overlap`}
-            detail="You’ve since planned something else at that time."
-          />
-        </Card>
+      ) : (
+        <StatusMessage
+          icon={CircleCheck}
+          title="Nothing to restore"
+          message={`Everything ${summary.skippedPlanCount > 0 ? 'else ' : ''}in this backup is already here.`}
+        />
       )}
     </>
   );

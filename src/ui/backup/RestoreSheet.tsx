@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -47,19 +46,25 @@ function ProgressStatus({ label, fraction }: { label: string; fraction: number }
   );
 }
 
-function Refusal({ failure }: { failure: PreviewFailure }) {
+function Refusal({ failure, onPickFile }: { failure: PreviewFailure; onPickFile(): unknown }) {
   const { title, message } = getRefusalText(failure);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  return <StatusMessage icon={FileX} title={title} message={`${message} Nothing was changed.`} />;
+  return (
+    <StatusMessage icon={FileX} title={title} message={`${message} Nothing was changed.`}>
+      <Button label="Pick another file" variant="tonal" onPress={onPickFile} />
+    </StatusMessage>
+  );
 }
 
 interface RestoreSheetProps<Value> {
   source: BackupSource;
   target: RestoreTarget<Value>;
+  /** Called after the sheet has closed. */
+  onPickFile(): void;
   onClose(): void;
 }
 
-export function RestoreSheet<Value>({ source, target, onClose }: RestoreSheetProps<Value>) {
+export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: RestoreSheetProps<Value>) {
   const sheet = useSheet(onClose);
   const [preview, setPreview] = useState<PreviewResult | null>(null);
   const [fraction, setFraction] = useState(0);
@@ -82,52 +87,42 @@ export function RestoreSheet<Value>({ source, target, onClose }: RestoreSheetPro
     target.onRestored(result.value);
   }
 
-  const isRestoring = status === 'restoring';
-  const isFinal = preview !== null && (!preview.ok || !hasRestoredItems(preview.value.summary));
+  async function pickAnotherFile() {
+    await sheet.close();
+    onPickFile();
+  }
+
+  if (status === 'restoring') {
+    return (
+      <Sheet sheet={sheet} label={TITLE} size="auto" isBusy>
+        <ProgressStatus label="Restoring your plans" fraction={fraction} />
+      </Sheet>
+    );
+  }
+
+  const canRestore = preview?.ok === true && hasRestoredItems(preview.value.summary);
+  const header = (
+    <SheetHeader
+      title={TITLE}
+      cancelLabel={canRestore || preview === null ? 'Cancel' : 'Close'}
+      confirmLabel="Restore"
+      onCancel={sheet.close}
+      onConfirm={canRestore ? () => restoreBackup(preview.value.backup) : undefined}
+    />
+  );
   return (
-    <Sheet
-      sheet={sheet}
-      label={TITLE}
-      size="auto"
-      isBusy={isRestoring}
-      header={
-        <SheetHeader
-          title={TITLE}
-          cancelLabel={isFinal ? 'Close' : 'Cancel'}
-          onCancel={() => !isRestoring && sheet.close()}
-        />
-      }
-    >
+    <Sheet sheet={sheet} label={TITLE} size="auto" header={header}>
+      <FieldError message={status === 'writeFailed' ? ERROR_MESSAGES.writeFailed : null} />
       {preview === null && <ProgressStatus label="Checking the backup" fraction={fraction} />}
-      {preview?.ok === false && <Refusal failure={preview} />}
+      {preview?.ok === false && <Refusal failure={preview} onPickFile={pickAnotherFile} />}
       {preview?.ok && (
         <RestorePreview
           pickedName={source.pickedName}
           createdAtMs={preview.value.backup.createdAtMs}
           summary={preview.value.summary}
+          assurance={target.assurance}
           time={readTimeState(target.services)}
         />
-      )}
-      {preview?.ok && isFinal && (
-        <StatusMessage
-          icon={CircleCheck}
-          title="Nothing to restore"
-          message={
-            preview.value.summary.skippedPlanCount > 0
-              ? 'Everything else in this backup is already here.'
-              : 'This backup has nothing that’s missing here.'
-          }
-        />
-      )}
-      {isRestoring && <ProgressStatus label="Restoring" fraction={fraction} />}
-      {preview?.ok && !isFinal && !isRestoring && (
-        <>
-          <Text variant="caption" tone="textMuted" className="px-4">
-            {target.assurance}
-          </Text>
-          <FieldError message={status === 'writeFailed' ? ERROR_MESSAGES.writeFailed : null} />
-          <Button label="Restore" onPress={() => restoreBackup(preview.value.backup)} />
-        </>
       )}
     </Sheet>
   );

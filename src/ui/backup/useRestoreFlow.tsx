@@ -21,7 +21,9 @@ export function useRestoreFlow<Value>(target: RestoreTarget<Value>) {
           onClose={() => setIsListOpen(false)}
         />
       )}
-      {source && <RestoreSheet source={source} target={target} onClose={() => setSource(null)} />}
+      {source && (
+        <RestoreSheet source={source} target={target} onPickFile={pickFile} onClose={() => setSource(null)} />
+      )}
     </>
   );
   return { pickFile, showDailyBackups: () => setIsListOpen(true), sheets };

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { replaceDatabase } from '../../../actions/restoreActions';
 import type { OpenError } from '../../../database/database';
 import type { Services } from '../../../services/Services';
+import type { SettingsStore } from '../../../stores/settingsStore';
 import { useRestoreFlow } from '../../backup/useRestoreFlow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,11 +22,12 @@ import { ERROR_MESSAGES } from '../../errorMessages';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useDialog } from '../../overlays/useDialog';
 
-const ARCHIVE_ASSURANCE = 'The data that won’t open is kept on this device, not erased.';
+const ARCHIVE_ASSURANCE = 'The unreadable data is kept on this device.';
 
 interface DatabaseErrorScreenProps {
   error: OpenError;
   services: Services;
+  settings?: SettingsStore;
   onRetry(): void;
 }
 
