@@ -1,6 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { View } from 'react-native';
 
 import type { TargetError } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
@@ -9,11 +8,12 @@ import { addDays } from '../../domain/dates';
 import { getPeriodRange } from '../../domain/periods';
 import type { TemplateKind } from '../../domain/templates';
 import { Card } from '../components/Card';
-import { Chip } from '../components/Chip';
 import { FieldError } from '../components/FieldError';
 import { IntervalRow } from '../components/IntervalRow';
 import { Row } from '../components/Row';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { useSetting, useTime } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
 import type { TargetForm } from './targetForm';
 import { TEMPLATE_ERROR_MESSAGES } from './templateMessages';
 
@@ -33,6 +33,11 @@ interface IntervalFieldsProps {
 export function IntervalFields({ kind, form, error, onChange, onPickDate }: IntervalFieldsProps) {
   const today = useTime('today');
   const firstPeriod = getPeriodRange(kind, form.startDate, useSetting('weekStart'));
+  const { isNarrow, hasLargeText } = useLayout();
+  const presets = PRESET_WEEK_COUNTS.map((weekCount) => ({
+    value: addDays(firstPeriod.startDate, weekCount * 7 - 1),
+    label: formatCount(weekCount, 'week'),
+  }));
   const errorMessage = error && TEMPLATE_ERROR_MESSAGES[error];
   return (
     <>
@@ -59,19 +64,13 @@ export function IntervalFields({ kind, form, error, onChange, onPickDate }: Inte
         />
       </Card>
       <FieldError message={error === 'intervalInvalid' ? null : errorMessage} />
-      <View role="radiogroup" aria-label="Duration" className="flex-row flex-wrap gap-2">
-        {PRESET_WEEK_COUNTS.map((weekCount) => {
-          const untilDate = addDays(firstPeriod.startDate, weekCount * 7 - 1);
-          return (
-            <Chip
-              key={weekCount}
-              label={`For ${formatCount(weekCount, 'week')}`}
-              isSelected={form.untilDate === untilDate}
-              onPress={() => onChange({ untilDate })}
-            />
-          );
-        })}
-      </View>
+      <SegmentedControl
+        label="Duration"
+        options={presets}
+        value={form.untilDate}
+        isDense={isNarrow || hasLargeText}
+        onChange={(untilDate) => onChange({ untilDate })}
+      />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import type { Result } from '../../domain/result';
-import { countCharacters, MAX_NAME_LENGTH } from '../../domain/text';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
+import { NameCounter } from '../components/NameCounter';
+import { Section } from '../components/Section';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
-import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useRequirePro } from '../pro/useRequirePro';
@@ -47,7 +47,6 @@ export function TemplateNameSheet({ request, onClose }: { request: NameRequest; 
     }
   });
 
-  const nameLength = countCharacters(name.trim());
   return (
     <Sheet
       sheet={sheet}
@@ -56,34 +55,24 @@ export function TemplateNameSheet({ request, onClose }: { request: NameRequest; 
       isDirty={name !== request.initialName}
       header={<SheetHeader title={request.title} onCancel={sheet.close} onConfirm={submitName} />}
     >
-      <Card className="flex-row items-center gap-3 px-4 py-2">
-        <TextField
-          label="Name"
-          placeholder="Name"
-          variant="heading"
-          value={name}
-          autoFocus
-          selectTextOnFocus
-          returnKeyType="done"
-          className="flex-1"
-          onChangeText={changeName}
-          onSubmitEditing={submitName}
-        />
-        <Text
-          variant="caption"
-          tone={nameLength > MAX_NAME_LENGTH ? 'danger' : 'textMuted'}
-          isNumeric
-          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-        >
-          {`${nameLength}/${MAX_NAME_LENGTH}`}
-        </Text>
-      </Card>
-      <FieldError message={error && TEMPLATE_ERROR_MESSAGES[error]} />
-      {request.hint !== undefined && (
-        <Text variant="caption" tone="textMuted" className="px-4">
-          {request.hint}
-        </Text>
-      )}
+      <Section title="Name" footer={request.hint}>
+        <Card className="flex-row items-center gap-3 px-4 py-2">
+          <TextField
+            label="Name"
+            placeholder="Early shift, Week A…"
+            variant="heading"
+            value={name}
+            autoFocus
+            selectTextOnFocus
+            returnKeyType="done"
+            className="flex-1"
+            onChangeText={changeName}
+            onSubmitEditing={submitName}
+          />
+          <NameCounter name={name} />
+        </Card>
+        <FieldError message={error && TEMPLATE_ERROR_MESSAGES[error]} />
+      </Section>
     </Sheet>
   );
 }

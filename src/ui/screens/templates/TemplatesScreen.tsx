@@ -1,19 +1,48 @@
+import { useState } from 'react';
 
 import { ListScreen } from '../../components/ListScreen';
 import { LoadError } from '../../components/LoadError';
 import { useViewState } from '../../hooks/useApp';
 import { useTemplates } from '../../hooks/useTemplates';
+import { useRequirePro } from '../../pro/useRequirePro';
 import { useTemplateSheets } from '../../templates/useTemplateSheets';
+import { BlockSheet } from './BlockSheet';
+import { CopyDaySheet } from './CopyDaySheet';
+import { TemplateEditor, type EditorSheet } from './TemplateEditor';
 import { TemplateList } from './TemplateList';
 
 export function TemplatesScreen() {
+  const requirePro = useRequirePro();
   const { data: templates, hasFailed, retry } = useTemplates();
   const templateSheets = useTemplateSheets(useViewState('selectedDate'));
+  const [editedId, setEditedId] = useState<string | null>(null);
+  // Held here, so that an open sheet stays mounted if sync deletes the edited template.
+  const [editorSheet, setEditorSheet] = useState<EditorSheet | null>(null);
+  const editedTemplate = templates?.find(({ id }) => id === editedId);
+  const closeEditorSheet = () => setEditorSheet(null);
+
+  async function openEditor(templateId: string) {
+    if (await requirePro()) {
+      setEditedId(templateId);
+    }
+  }
 
   return (
     <>
       {!templates && <ListScreen title="Templates">{hasFailed && <LoadError onRetry={retry} />}</ListScreen>}
-      {templates && <TemplateList templates={templates} templateSheets={templateSheets} onEdit={() => {}} />}
+      {templates && !editedTemplate && (
+        <TemplateList templates={templates} templateSheets={templateSheets} onEdit={openEditor} />
+      )}
+      {editedTemplate && (
+        <TemplateEditor
+          template={editedTemplate}
+          templateSheets={templateSheets}
+          onOpenSheet={setEditorSheet}
+          onClose={() => setEditedId(null)}
+        />
+      )}
+      {editorSheet?.type === 'block' && <BlockSheet target={editorSheet.target} onClose={closeEditorSheet} />}
+      {editorSheet?.type === 'copyDay' && <CopyDaySheet day={editorSheet.day} onClose={closeEditorSheet} />}
       {templateSheets.sheets}
     </>
   );

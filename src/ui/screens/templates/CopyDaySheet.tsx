@@ -1,0 +1,78 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+
+import { copyTemplateDay, type TemplateDay } from '../../../actions/templateBlockActions';
+import { getWeekdayName } from '../../../domain/dateLabels';
+import { listWeekdays, type Weekday } from '../../../domain/dates';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Sheet, useSheet } from '../../components/Sheet';
+import { SheetHeader } from '../../components/SheetHeader';
+import { useApp, useSetting } from '../../hooks/useApp';
+import { useToast } from '../../overlays/useToast';
+import { showPlacementToast, TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
+
+/** Copies one day of a week template to other weekdays of the same template. */
+export function CopyDaySheet({ day, onClose }: { day: TemplateDay; onClose(): void }) {
+  const app = useApp();
+  const toast = useToast();
+  const sheet = useSheet(onClose);
+  const options = listWeekdays(useSetting('weekStart')).filter((weekday) => weekday !== day.dayOffset);
+  const [weekdays, setWeekdays] = useState<Weekday[]>([]);
+
+  async function copyDay() {
+    const result = await copyTemplateDay(app, day, weekdays);
+    if (result.ok) {
+      await sheet.close();
+      showPlacementToast(toast, result.value);
+    } else {
+      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
+    }
+  }
+
+  const title = `Copy ${getWeekdayName(day.dayOffset)}`;
+  return (
+    <Sheet
+      sheet={sheet}
+      label={title}
+      size="auto"
+      header={
+        <SheetHeader
+          title={title}
+          confirmLabel="Copy"
+          isConfirmDisabled={weekdays.length === 0}
+          onCancel={sheet.close}
+          onConfirm={copyDay}
+        />
+      }
+    >
+      <Card hasDividers>
+        {options.map((weekday) => {
+          const isChecked = weekdays.includes(weekday);
+          return (
+            <Row
+              key={weekday}
+              label={getWeekdayName(weekday)}
+              isChecked={isChecked}
+              checkedRole="checkbox"
+              accessory={
+                <Icon
+                  icon={isChecked ? CircleCheck : Circle}
+                  tone={isChecked ? 'accent' : 'textMuted'}
+                  size={22}
+                />
+              }
+              onPress={() =>
+                setWeekdays(
+                  isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
+                )
+              }
+            />
+          );
+        })}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import type { TemplateDay } from '../../../actions/templateBlockActions';
+import { listActiveActivities } from '../../../domain/activities';
+import { getWeekdayName } from '../../../domain/dateLabels';
+import { suggestFreeRange } from '../../../domain/dragRanges';
+import { listDayBlocks, type TemplateWithBlocks } from '../../../domain/templates';
+import type { TimeRange } from '../../../domain/timeRange';
+import { listActivityTotals } from '../../../domain/totals';
+import type { MenuItem } from '../../components/MenuButton';
+import { Screen } from '../../components/Screen';
+import { TotalsBar } from '../../components/TotalsBar';
+import { useActivities } from '../../hooks/useActivities';
+import { useSetting } from '../../hooks/useApp';
+import { useToast } from '../../overlays/useToast';
+import type { TemplateSheets } from '../../templates/useTemplateSheets';
+import { Palette } from '../../timeGrid/Palette';
+import { usePaintActivity } from '../../timeGrid/usePaintActivity';
+import type { BlockTarget } from './BlockSheet';
+import { TemplateEditorHeader } from './TemplateEditorHeader';
+import { TemplateGrid } from './TemplateGrid';
+import { TemplateSidePanel } from './TemplateSidePanel';
+import { useAndroidBack } from './useAndroidBack';
+import { useTemplateItems } from './useTemplateItems';
+import { WeekdaySwitcher } from './WeekdaySwitcher';
+
+const DEFAULT_START_MIN = 9 * 60;
+
+export type EditorSheet = { type: 'block'; target: BlockTarget } | { type: 'copyDay'; day: TemplateDay };
+
+interface TemplateEditorProps {
+  template: TemplateWithBlocks;
+  templateSheets: TemplateSheets;
+  onOpenSheet(sheet: EditorSheet): void;
+  onClose(): void;
+}
+
+/** Each change is stored at once, as in the Day view. */
+export function TemplateEditor({ template, templateSheets, onOpenSheet, onClose }: TemplateEditorProps) {
+  const toast = useToast();
+  const activities = useActivities();
+  const defaultActivity = usePaintActivity() ?? listActiveActivities(activities)[0];
+  const snap = useSetting('snap');
+  const notify = useSetting('notifyByDefault');
+  const [weekday, setWeekday] = useState(useSetting('weekStart'));
+  const isWeek = template.kind === 'week';
+  const day: TemplateDay = { templateId: template.id, dayOffset: isWeek ? weekday : 0 };
+  const dayBlocks = useMemo(
+    () => listDayBlocks(template.blocks, day.dayOffset),
+    [template.blocks, day.dayOffset],
+  );
+  useAndroidBack(onClose);
+
+  function openNewBlock(range: TimeRange) {
+    if (defaultActivity) {
+      const fields = { ...range, activityId: defaultActivity.id, note: '', notify };
+      onOpenSheet({ type: 'block', target: { day, blockId: null, fields } });
+    } else {
+      toast.show('Create an activity first');
+    }
+  }
+
+  const addBlockItem: MenuItem = {
+    label: 'Add block',
+    icon: Plus,
+    onSelect: () => openNewBlock(suggestFreeRange(DEFAULT_START_MIN, snap, dayBlocks)),
+  };
+  const copyDayItem: MenuItem = {
+    label: `Copy ${getWeekdayName(weekday)} to…`,
+    icon: Copy,
+    isDisabled: dayBlocks.length === 0,
+    onSelect: () => onOpenSheet({ type: 'copyDay', day }),
+  };
+  const templateItems = useTemplateItems(template, templateSheets);
+
+  return (
+    <Screen sidePanel={<TemplateSidePanel template={template} />}>
+      <TemplateEditorHeader
+        template={template}
+        menuItems={[addBlockItem, ...(isWeek ? [copyDayItem] : []), ...templateItems]}
+        onApply={() => templateSheets.openApply(template)}
+        onClose={onClose}
+      />
+      {isWeek ? (
+        <WeekdaySwitcher blocks={template.blocks} weekday={weekday} onChange={setWeekday} />
+      ) : (
+        <View className="px-5 pb-1">
+          <TotalsBar totals={listActivityTotals(dayBlocks, activities)} />
+        </View>
+      )}
+      <TemplateGrid
+        key={day.dayOffset}
+        day={day}
+        blocks={dayBlocks}
+        onPressBlock={(block) =>
+          onOpenSheet({ type: 'block', target: { day, blockId: block.id, fields: block } })
+        }
+        onPressEmpty={openNewBlock}
+      />
+      <Palette />
+    </Screen>
+  );
+}
