@@ -1,7 +1,7 @@
 import { resolveActivity, type ActivityIndex } from './activities';
 import { groupBy, splitIntoChunks } from './collections';
 import { getTextColor } from './colors';
-import { formatDate, formatMonthDay, getMonthName, getWeekdayName } from './dateLabels';
+import { formatDate, getMonthName, getWeekdayName } from './dateLabels';
 import {
   addMonths,
   getWeekday,
@@ -12,13 +12,14 @@ import {
   type DateString,
   type Weekday,
 } from './dates';
+import { formatDateSummary } from './dateSummaries';
 import { getMonthRange, getPeriodRange, listMonthRows } from './periods';
 import type { Plan } from './records';
 import type { Settings } from './settings';
 import { THEMES, type ColorScheme } from './themes';
 import { formatBlockLabel, formatCompactDuration, formatTime, formatTimeRange } from './timeLabels';
 import { getDurationMin } from './timeRange';
-import { listActivityTotals, sortTotalsByDuration } from './totals';
+import { listActivityTotals } from './totals';
 import type {
   WidgetBlock,
   WidgetColors,
@@ -80,9 +81,6 @@ function createDay(date: DateString, plans: Plan[], weekMaxMin: number, input: S
   const totalMin = sumDurations(plans);
   const totalLabel = formatCompactDuration(totalMin);
   const totals = listActivityTotals(plans, input.activities);
-  const activityLabels = sortTotalsByDuration(totals).map(
-    ({ activity, durationMin }) => `${activity.name} ${formatCompactDuration(durationMin)}`,
-  );
   return {
     date,
     // The widget displays a title only on its own date, so it never needs the year.
@@ -90,7 +88,7 @@ function createDay(date: DateString, plans: Plan[], weekMaxMin: number, input: S
     dayLabel: String(toDateParts(date).day),
     weekdayLabel: getWeekdayName(getWeekday(date)).charAt(0),
     totalLabel,
-    accessibilityLabel: [formatMonthDay(date), totalLabel, ...activityLabels].join(', '),
+    accessibilityLabel: formatDateSummary({ date, plans, totalMin, totals }),
     barFraction: totalMin === 0 ? 0 : totalMin / weekMaxMin,
     segments: totals.map(({ activity, durationMin }) => ({
       color: activity.color,

@@ -1,10 +1,10 @@
-import { Screen } from '../../components/Screen';
-import { PeriodHeader } from '../period/PeriodHeader';
+import { OverviewScreen } from '../period/OverviewScreen';
+import { useOverviewMenuItems } from '../period/useOverviewMenuItems';
+import { usePeriodOverview } from '../period/usePeriodOverview';
+import { MonthGrid } from './MonthGrid';
 
 export function MonthScreen() {
-  return (
-    <Screen>
-      <PeriodHeader period="month" totalMin={null} menuItems={[]} />
-    </Screen>
-  );
+  const overview = usePeriodOverview('month');
+  const menuItems = useOverviewMenuItems(overview);
+  return <OverviewScreen overview={overview} Grid={MonthGrid} menuItems={menuItems} />;
 }

@@ -1,10 +1,18 @@
-import { Screen } from '../../components/Screen';
-import { PeriodHeader } from '../period/PeriodHeader';
+import { useTemplateMenu } from '../../templates/useTemplateMenu';
+import { OverviewScreen } from '../period/OverviewScreen';
+import { useClearMenuItem } from '../period/useClearMenuItem';
+import { usePeriodOverview } from '../period/usePeriodOverview';
+import { WeekGrid } from './WeekGrid';
 
 export function WeekScreen() {
+  const overview = usePeriodOverview('week');
+  const hasPlans = overview.totals.length > 0;
+  const templateMenu = useTemplateMenu('week', overview.date, hasPlans);
+  const clearItem = useClearMenuItem('week', overview.range, hasPlans);
   return (
-    <Screen>
-      <PeriodHeader period="week" totalMin={null} menuItems={[]} />
-    </Screen>
+    <>
+      <OverviewScreen overview={overview} Grid={WeekGrid} menuItems={[...templateMenu.items, clearItem]} />
+      {templateMenu.sheets}
+    </>
   );
 }

@@ -1,10 +1,10 @@
-import { Screen } from '../../components/Screen';
-import { PeriodHeader } from '../period/PeriodHeader';
+import { OverviewScreen } from '../period/OverviewScreen';
+import { useOverviewMenuItems } from '../period/useOverviewMenuItems';
+import { usePeriodOverview } from '../period/usePeriodOverview';
+import { YearGrid } from './YearGrid';
 
 export function YearScreen() {
-  return (
-    <Screen>
-      <PeriodHeader period="year" totalMin={null} menuItems={[]} />
-    </Screen>
-  );
+  const overview = usePeriodOverview('year');
+  const menuItems = useOverviewMenuItems(overview);
+  return <OverviewScreen overview={overview} Grid={YearGrid} menuItems={menuItems} />;
 }
