@@ -47,8 +47,8 @@ export function RestorePreview({ pickedName, createdAtMs, summary, assurance, ti
         <Card>
           <Row
             icon={TriangleAlert}
-            label={`${formatCount(summary.skippedPlanCount, 'plan')} will be skipped`}
-            detail="The time is taken by what you’ve planned since."
+            label={`${formatCount(summary.skippedPlanCount, 'plan')} will be skipped due to overlap`}
+            detail="You have other plans at that time."
           />
         </Card>
       )}

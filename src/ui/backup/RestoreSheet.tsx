@@ -21,7 +21,7 @@ import { ERROR_MESSAGES } from '../errorMessages';
 import { getRefusalText, type PreviewFailure } from './backupMessages';
 import { RestorePreview } from './RestorePreview';
 
-const TITLE = 'Restore backup';
+const TITLE = 'Backup';
 
 /** What a restore writes to: the open app, or the replacement of a database that did not open. */
 export interface RestoreTarget<Value> {
