@@ -98,13 +98,13 @@ describe('preview', () => {
 
     await pressControl('switch', /^Keep fixed: Call/);
 
-    expect(screen.getByText('Shortened by 15 min to end before Call')).toBeOnTheScreen();
+    expect(screen.getByText('Shortened by 15 min for Call')).toBeOnTheScreen();
   });
 
   it('says that a plan is shortened by midnight', async () => {
     await renderSheet([['Reading', '23:00', '24:00']]);
 
-    expect(screen.getByText('Shortened by 15 min to end before midnight')).toBeOnTheScreen();
+    expect(screen.getByText('Shortened by 15 min to end at midnight')).toBeOnTheScreen();
   });
 
   it('shows the empty state when the last plan is deleted by another device', async () => {

@@ -21,7 +21,7 @@ const STATUS_LABELS = { unchanged: 'No change', fixed: 'Fixed' } as const;
 interface FixedSwitchProps {
   label: string;
   isOn: boolean;
-  /** The row's text color and background color. */
+  /** The colors of the icon and of its circle while the switch is off. */
   color: string;
   fill: string;
   onPress(): void;
@@ -39,7 +39,7 @@ function FixedSwitch({ label, isOn, color, fill, onPress }: FixedSwitchProps) {
     >
       <View
         className="h-9 w-9 items-center justify-center rounded-full"
-        style={{ backgroundColor: isOn ? colors.accent : mixColors(fill, color, 0.1) }}
+        style={{ backgroundColor: isOn ? colors.accent : fill }}
       >
         <Pin size={17} color={isOn ? colors.onAccent : color} fill={isOn ? colors.onAccent : 'none'} />
       </View>
@@ -115,7 +115,13 @@ export function OutcomeRow({ outcome, onToggleFixed }: OutcomeRowProps) {
         {note && (
           <View className="flex-row items-center gap-1.5">
             <NoteIcon size={13} color={noteColor} />
-            <Text variant="caption" weight="semibold" className="flex-1" style={{ color: noteColor }}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              numberOfLines={2}
+              className="flex-1"
+              style={{ color: noteColor }}
+            >
               {note}
             </Text>
           </View>
@@ -126,7 +132,7 @@ export function OutcomeRow({ outcome, onToggleFixed }: OutcomeRowProps) {
           label={`Keep fixed: ${planLabel}`}
           isOn={kind === 'fixed'}
           color={color}
-          fill={fill}
+          fill={range ? mixColors(fill, color, 0.1) : colors.surfaceMuted}
           onPress={onToggleFixed}
         />
       )}

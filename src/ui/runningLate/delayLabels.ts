@@ -24,7 +24,7 @@ export function formatOutcomeNote(outcome: DelayOutcome, activities: ActivityInd
     return `No time left before ${limit}`;
   }
   const lostMin = getDurationMin(plan) - getDurationMin(outcome.range);
-  return `Shortened by ${formatDuration(lostMin)} to end before ${limit}`;
+  return `Shortened by ${formatDuration(lostMin)} ${fixedPlan ? 'for' : 'to end at'} ${limit}`;
 }
 
 /** Names the first plan that has no time left. Returns null if the delay can be applied. */
