@@ -60,3 +60,16 @@ export async function scrollGridTo(page, time, hours) {
     await new Promise((resolve) => setTimeout(resolve, 300));
   }, y);
 }
+
+/** Swipes vertically. The events are sent without waiting, so that a slow machine does not turn it into a long press. */
+export async function swipeFinger(page, from, distance) {
+  const finger = await createFinger(page);
+  const moves = [0.25, 0.5, 0.75, 1].map((fraction) => ({ x: from.x, y: from.y + distance * fraction }));
+  await Promise.all([
+    finger.press(from),
+    ...moves.map((point) => finger.dispatchTouch('touchMove', [point])),
+  ]);
+  // A pause before the release prevents a fling.
+  await page.waitForTimeout(150);
+  await finger.release();
+}

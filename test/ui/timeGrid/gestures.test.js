@@ -1,0 +1,203 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { getGesture, performDrag, startDrag, tapCell } from '../../support/gridGestures';
+import { getPlanTimes } from '../../support/records';
+import { flushUpdates } from '../../support/renderApp';
+import { renderDay } from '../../support/renderDay';
+
+const HIDDEN = { includeHiddenElements: true };
+const ONE_PLAN = { plans: [['9:00', '10:00']] };
+
+function spyOnBatches(app) {
+  return jest.spyOn(app.database.watermelon.adapter, 'batch');
+}
+
+/** A re-render gives a host element a new props object, so identical objects prove that none happened. */
+function listGridProps() {
+  const grid = screen.getByTestId('time-grid');
+  const preview = screen.queryByTestId('drag-preview', HIDDEN);
+  const previewElements = new Set(preview?.findAll(() => true));
+  const elements = grid.findAll(
+    (element) => typeof element.type === 'string' && !previewElements.has(element),
+  );
+  return elements.map((element) => element.props);
+}
+
+describe.each([
+  { name: 'paint', testId: 'paint-gesture', from: '13:05' },
+  { name: 'move', testId: 'move-gesture', from: '9:30' },
+])('a $name drag', ({ testId, from }) => {
+  const options = { ...ONE_PLAN, isActivitySelected: true };
+
+  it('does not re-render the grid', async () => {
+    await renderDay(options);
+    const initialProps = listGridProps();
+
+    const gesture = await startDrag(testId, from, '14:00');
+    for (const time of ['14:30', '15:00', '16:15']) {
+      await gesture.update(time);
+    }
+
+    expect(screen.getByTestId('drag-preview', HIDDEN)).toBeOnTheScreen();
+    expect(listGridProps().filter((props, index) => props !== initialProps[index])).toHaveLength(0);
+  });
+
+  it('writes exactly once, on release', async () => {
+    const { app } = await renderDay(options);
+    const batch = spyOnBatches(app);
+
+    const gesture = await startDrag(testId, from, '15:00');
+    await gesture.update('16:00');
+    expect(batch).not.toHaveBeenCalled();
+    await gesture.end('16:00');
+
+    expect(batch).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes the preview when the stored block arrives', async () => {
+    await renderDay(options);
+
+    await performDrag(testId, from, '15:00');
+
+    expect(screen.queryByTestId('drag-preview', HIDDEN)).toBeNull();
+  });
+
+  it('writes nothing if the system cancels it', async () => {
+    const { app } = await renderDay(options);
+    const batch = spyOnBatches(app);
+
+    const gesture = await startDrag(testId, from, '15:00');
+    await gesture.cancel('15:00');
+
+    expect(batch).not.toHaveBeenCalled();
+    expect(screen.queryByTestId('drag-preview', HIDDEN)).toBeNull();
+  });
+
+  it('writes nothing if a second finger lands', async () => {
+    const { app } = await renderDay(options);
+    const batch = spyOnBatches(app);
+
+    const gesture = await startDrag(testId, from, '15:00');
+    await gesture.update('15:30', { numberOfPointers: 2 });
+    await gesture.update('16:00');
+    await gesture.end('16:00');
+
+    expect(batch).not.toHaveBeenCalled();
+  });
+
+  it('shows a failed write and keeps the stored plans', async () => {
+    const { app } = await renderDay(options);
+    app.services.databaseFile.failWrites();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await performDrag(testId, from, '15:00');
+
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('drag-preview', HIDDEN)).toBeNull();
+    expect(await getPlanTimes(app)).toEqual(['9:00-10:00']);
+  });
+});
+
+it('shows the times and the duration while painting', async () => {
+  await renderDay({ isActivitySelected: true });
+
+  await startDrag('paint-gesture', '13:20', '14:45');
+
+  expect(screen.getByText('13:15 – 14:45', HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByText('1 h 30 min', HIDDEN)).toBeOnTheScreen();
+});
+
+it('triggers one haptic tick per snap step', async () => {
+  const { app } = await renderDay({ isActivitySelected: true });
+
+  const gesture = await startDrag('paint-gesture', '13:00', '13:30');
+  await gesture.update('13:32');
+  await gesture.update('13:45');
+
+  expect(app.services.device.haptics).toEqual(['tick', 'tick', 'tick']);
+});
+
+it('disables painting while no activity is selected', async () => {
+  await renderDay();
+
+  expect(getByGestureTestId('paint-gesture').config.enabled).toBe(false);
+});
+
+it('creates a plan of one step on a tap with an activity selected', async () => {
+  const { app } = await renderDay({ isActivitySelected: true });
+
+  await tapCell('13:20');
+
+  expect(await getPlanTimes(app)).toEqual(['13:15-13:30']);
+});
+
+it('opens the editor at the tapped time with no activity selected', async () => {
+  await renderDay();
+
+  await tapCell('13:20');
+
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('13:15');
+});
+
+it('keeps an off-grid plan where it is on a long press without movement', async () => {
+  const { app } = await renderDay({ plans: [['9:07', '10:07']] });
+
+  await performDrag('move-gesture', '9:30', '9:32');
+
+  expect(await getPlanTimes(app)).toEqual(['9:07-10:07']);
+});
+
+describe('resize handles', () => {
+  it.each([
+    { edge: 'end', from: '10:00', to: '11:20', expected: '9:00-11:15' },
+    { edge: 'start', from: '9:00', to: '7:55', expected: '8:00-10:00' },
+  ])('resizes the $edge after a long press', async ({ edge, from, to, expected }) => {
+    const { app } = await renderDay(ONE_PLAN);
+    await performDrag('move-gesture', '9:30', '9:30');
+
+    await performDrag(`resize-${edge}-gesture`, from, to);
+
+    expect(await getPlanTimes(app)).toEqual([expected]);
+  });
+
+  it('hides them on a tap on an empty cell, and creates nothing', async () => {
+    const { app } = await renderDay({ ...ONE_PLAN, isActivitySelected: true });
+    await performDrag('move-gesture', '9:30', '9:30');
+
+    await tapCell('13:00');
+
+    expect(screen.queryByTestId('resize-end-handle', HIDDEN)).toBeNull();
+    expect(await getPlanTimes(app)).toEqual(['9:00-10:00']);
+  });
+});
+
+it('stores the hour height when a pinch ends', async () => {
+  const { app } = await renderDay();
+  const pinch = getGesture('pinch-gesture');
+
+  await pinch.begin('9:00');
+  await pinch.activate('9:00', { focalY: 200, scale: 1 });
+  await pinch.update('9:00', { focalY: 200, scale: 1.5 });
+  await pinch.end('9:00');
+
+  expect(app.stores.settings.getState().hourHeight).toBe(96);
+  expect(screen.getByTestId('time-grid')).toHaveStyle({ height: 18 * 96 });
+});
+
+it.each([
+  { actionName: 'moveEarlier', expected: ['8:45-9:45'] },
+  { actionName: 'moveLater', expected: ['9:15-10:15'] },
+  { actionName: 'delete', expected: [] },
+])('applies the accessibility action $actionName', async ({ actionName, expected }) => {
+  const { app } = await renderDay(ONE_PLAN);
+
+  act(() =>
+    fireEvent(screen.getByRole('button', { name: 'Deep work, 9:00 to 10:00' }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    }),
+  );
+  await flushUpdates();
+
+  expect(await getPlanTimes(app)).toEqual(expected);
+});
