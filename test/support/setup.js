@@ -8,6 +8,13 @@ jest.mock('react-native-safe-area-context', () => ({
   useSafeAreaFrame: () => ({ x: 0, y: 0, ...require('react-native').useWindowDimensions() }),
 }));
 
+// The drawer and the sortable list emit these in every test that renders them.
+const LIBRARY_WARNING_PATTERN =
+  /InteractionManager has been deprecated|Dependencies should only be used on the web|animatedRef is not initialized/;
+const printWarning = console.warn;
+console.warn = (message, ...details) =>
+  LIBRARY_WARNING_PATTERN.test(message) || printWarning(message, ...details);
+
 fc.configureGlobal({ seed: 20270309 });
 
 afterEach(runCleanups);

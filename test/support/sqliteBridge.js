@@ -15,9 +15,7 @@ const METHOD_NAMES = [
 function promisifyMethod(methodName) {
   return (...args) =>
     new Promise((resolve, reject) => {
-      nodeBridge[methodName](...args, resolve, (code, message, error) =>
-        reject(error ?? new Error(`${code}: ${message}`)),
-      );
+      nodeBridge[methodName](...args, resolve, (code, message) => reject(new Error(`${code}: ${message}`)));
     });
 }
 
