@@ -45,7 +45,10 @@ function ResizeHandle({
         style={{ top, width: HANDLE_SIZE * 1.5, height: HANDLE_SIZE }}
       >
         {!isDragging && (
-          <View className="h-3 w-8 rounded-full border-2 border-background bg-text" style={SHADOWS.control} />
+          <View
+            className="pointer-events-none h-3 w-8 rounded-full border-2 border-background bg-text"
+            style={SHADOWS.control}
+          />
         )}
       </View>
     </GestureDetector>
