@@ -7,14 +7,13 @@ import { createActivity, updateActivity } from '../../actions/activityActions';
 import { pickUnusedColor } from '../../domain/activities';
 import { parseColor } from '../../domain/colors';
 import type { Activity } from '../../domain/records';
-import { countCharacters, MAX_NAME_LENGTH } from '../../domain/text';
 import { ActivitySwatch } from '../components/ActivitySwatch';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
+import { NameCounter } from '../components/NameCounter';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
-import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { useActivities } from '../hooks/useActivities';
 import { useApp } from '../hooks/useApp';
@@ -71,7 +70,6 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
 
   const closeIfRemoved = async (removal: Promise<boolean>) => (await removal) && sheet.close();
   const title = activity ? 'Edit activity' : 'New activity';
-  const nameLength = countCharacters(name.trim());
   return (
     <Sheet
       sheet={sheet}
@@ -91,14 +89,7 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
           className="flex-1"
           onChangeText={changeName}
         />
-        <Text
-          variant="caption"
-          tone={nameLength > MAX_NAME_LENGTH ? 'danger' : 'textMuted'}
-          isNumeric
-          maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-        >
-          {`${nameLength}/${MAX_NAME_LENGTH}`}
-        </Text>
+        <NameCounter name={name} />
       </Card>
       <FieldError message={error && error !== 'colorInvalid' ? ACTIVITY_MESSAGES[error] : null} />
       <ColorField
