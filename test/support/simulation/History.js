@@ -11,7 +11,7 @@ export class History {
   sentVersions = new Set();
   /** The greatest `updatedAt` that the server has saved since it last lost its data, by record id. */
   savedAtById = new Map();
-  /** For each action that deleted plans: `planIds` that it removed from display, and the `records` it wrote. */
+  /** For each action that deleted plans: `planIds` that it removed from the schedule, and the `records` it wrote. */
   deletions = [];
 
   recordChanges(changes) {

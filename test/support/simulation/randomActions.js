@@ -16,7 +16,7 @@ import {
 } from '../../../src/actions/templateBlockActions';
 import { undo } from '../../../src/actions/undo';
 import { getActivities } from '../../../src/database/activityQueries';
-import { getPlans } from '../../../src/database/planQueries';
+import { getPlans, getSchedule } from '../../../src/database/planQueries';
 import { getTemplates } from '../../../src/database/templateQueries';
 import { addDays, toSingleDateRange } from '../../../src/domain/dates';
 import { pickBlockFields } from '../../../src/domain/records';
@@ -129,21 +129,23 @@ export async function createInitialRecords(app) {
   await createTemplate(app, 'Workday', { type: 'period', kind: 'day', date: TODAY });
 }
 
-async function getDisplayedIds(app) {
-  return (await getPlans(app.database, CHECKED_RANGE)).map(({ id }) => id);
+/** Includes skipped occurrences: a deletion can reveal one occurrence that then displaces, but does not delete, another. */
+async function getScheduledIds(app) {
+  const { plans, skippedOccurrences } = await getSchedule(app.database, CHECKED_RANGE);
+  return [...plans, ...skippedOccurrences].map(({ id }) => id);
 }
 
 /** Runs one of the app's own actions with random arguments, and adds a deletion of plans to `history`. */
 export async function runRandomAction(app, random, history) {
   const isDeletion = random.getBoolean(DELETION_PERCENT);
   const runAction = random.pickWeighted(isDeletion ? WEIGHTED_DELETIONS : WEIGHTED_EDITS);
-  const previousIds = isDeletion ? await getDisplayedIds(app) : [];
+  const previousIds = isDeletion ? await getScheduledIds(app) : [];
   const result = await runAction(app, await createArguments(app, random));
   if (result.error === 'writeFailed') {
     throw new Error(`An action threw an exception: ${runAction}`);
   }
   if (isDeletion && result.ok) {
-    const remainingIds = await getDisplayedIds(app);
+    const remainingIds = await getScheduledIds(app);
     const planIds = previousIds.filter((id) => !remainingIds.includes(id));
     const undoEntry = app.stores.undo.getState().entries.at(-1) ?? [];
     history.deletions.push({ planIds, records: undoEntry.map(({ after }) => after) });
