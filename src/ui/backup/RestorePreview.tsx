@@ -5,6 +5,7 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Palette from 'lucide-react-native/icons/palette';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ActivityIndicator } from 'react-native';
 
 import { hasRestoredItems, type RestoreSummary } from '../../domain/backup/computeRestore';
 import { formatCount } from '../../domain/countLabels';
@@ -13,9 +14,11 @@ import { toLocalTime } from '../../domain/localTime';
 import { formatTime } from '../../domain/timeLabels';
 import type { TimeState } from '../../stores/timeStore';
 import { Card } from '../components/Card';
+import { ProgressBar } from '../components/ProgressBar';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
 import { StatusMessage } from '../components/StatusMessage';
+import { useTheme } from '../theme/theme';
 
 const COUNT_ROWS = [
   { key: 'planCount', label: 'Plans', icon: CalendarDays },
@@ -29,10 +32,21 @@ interface RestorePreviewProps {
   createdAtMs: number;
   summary: RestoreSummary;
   assurance: string;
+  /** Null unless the restore is in progress. */
+  restoreFraction: number | null;
   time: TimeState;
 }
 
-export function RestorePreview({ pickedName, createdAtMs, summary, assurance, time }: RestorePreviewProps) {
+export function RestorePreview({
+  pickedName,
+  createdAtMs,
+  summary,
+  assurance,
+  restoreFraction,
+  time,
+}: RestorePreviewProps) {
+  const { colors } = useTheme();
+  const isRestoring = restoreFraction !== null;
   const { date, minuteOfDay } = toLocalTime(createdAtMs, time.timeZone);
   return (
     <>
@@ -40,8 +54,10 @@ export function RestorePreview({ pickedName, createdAtMs, summary, assurance, ti
         <Row
           icon={FileClock}
           label={`${formatDate(date, time.today)} at ${formatTime(minuteOfDay, time.uses24HourClock)}`}
-          detail={pickedName ?? 'Automatic backup'}
+          detail={isRestoring ? 'Restoring…' : (pickedName ?? 'Automatic backup')}
+          accessory={isRestoring ? <ActivityIndicator color={colors.accent} /> : undefined}
         />
+        {isRestoring && <ProgressBar isInRow label="Restoring" fraction={restoreFraction} />}
       </Card>
       {summary.skippedPlanCount > 0 && (
         <Card>

@@ -92,26 +92,21 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
     onPickFile();
   }
 
-  if (status === 'restoring') {
-    return (
-      <Sheet sheet={sheet} label={TITLE} size="auto" isBusy>
-        <ProgressStatus label="Restoring your plans" fraction={fraction} />
-      </Sheet>
-    );
-  }
-
+  const isRestoring = status === 'restoring';
   const canRestore = preview?.ok === true && hasRestoredItems(preview.value.summary);
   const header = (
-    <SheetHeader
-      title={TITLE}
-      cancelLabel={canRestore || preview === null ? 'Cancel' : 'Close'}
-      confirmLabel="Restore"
-      onCancel={sheet.close}
-      onConfirm={canRestore ? () => restoreBackup(preview.value.backup) : undefined}
-    />
+    <View style={{ opacity: isRestoring ? 0.4 : 1 }}>
+      <SheetHeader
+        title={TITLE}
+        cancelLabel={canRestore || preview === null ? 'Cancel' : 'Close'}
+        confirmLabel="Restore"
+        onCancel={() => !isRestoring && sheet.close()}
+        onConfirm={canRestore ? () => restoreBackup(preview.value.backup) : undefined}
+      />
+    </View>
   );
   return (
-    <Sheet sheet={sheet} label={TITLE} size="auto" header={header}>
+    <Sheet sheet={sheet} label={TITLE} size="auto" header={header} isBusy={isRestoring}>
       <FieldError message={status === 'writeFailed' ? ERROR_MESSAGES.writeFailed : null} />
       {preview === null && <ProgressStatus label="Checking the backup" fraction={fraction} />}
       {preview?.ok === false && <Refusal failure={preview} onPickFile={pickAnotherFile} />}
@@ -121,6 +116,7 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
           createdAtMs={preview.value.backup.createdAtMs}
           summary={preview.value.summary}
           assurance={target.assurance}
+          restoreFraction={isRestoring ? fraction : null}
           time={readTimeState(target.services)}
         />
       )}
