@@ -79,9 +79,11 @@ defineSettingsScene('restore-done', 'Backup restored', async (page) => {
   await tapButton(page, 'Restore');
 });
 
-defineSettingsScene('restore-nothing', 'Nothing to restore', async (page) =>
-  pickBackup(page, await downloadBackup(page)),
-);
+defineSettingsScene('restore-nothing', 'Nothing to restore', async (page) => {
+  const file = await downloadBackup(page);
+  await page.getByText('Backup saved').waitFor({ state: 'hidden' });
+  await pickBackup(page, file);
+});
 
 defineSettingsScene('restore-truncated', 'This backup is incomplete', (page) =>
   pickBackup(page, { text: TEXT.slice(0, 300) }),
