@@ -50,3 +50,30 @@ defineScene('running-late-applied', SAMPLE, async (page) => {
   await tapButton(page, 'Apply');
   await page.getByTestId('toast').waitFor();
 });
+
+/** Runs in the page. Deletes the uploaded plans of `date` as another device would; false if there are none yet. */
+function deleteCloudPlans(date) {
+  const { cloud } = window.previewServices.syncStore;
+  const records = [...cloud.recordById.values()].filter(
+    ({ payload }) => JSON.parse(payload).record.date === date,
+  );
+  for (const record of records) {
+    const payload = JSON.parse(record.payload);
+    Object.assign(payload.record, { deleted: true, updatedAt: payload.record.updatedAt + 1 });
+    cloud.putRecord({ ...record, payload: JSON.stringify(payload) });
+  }
+  if (records.length > 0) {
+    cloud.changeNotices.emit();
+  }
+  return records.length > 0;
+}
+
+defineScene(
+  'running-late-empty',
+  { fixture: 'stress', link: 'colorblocks://day/2027-03-12', settings: { syncOn: true } },
+  async (page) => {
+    await openSheet(page);
+    await page.waitForFunction(deleteCloudPlans, '2027-03-12', { polling: 250 });
+    await page.getByRole('heading', { name: 'Nothing to move' }).waitFor();
+  },
+);
