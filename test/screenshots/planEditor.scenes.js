@@ -7,6 +7,10 @@ const PRO = { fixture: 'sample', pro: '1' };
 const openOccurrence = (page) => tapButton(page, /^Deep work, 9:00/);
 const openPlan = (page) => tapButton(page, /^Meetings, 11:00/);
 
+function waitForButton(page, name) {
+  return page.getByRole('button', { name }).waitFor();
+}
+
 function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
@@ -91,7 +95,7 @@ defineScene('editor-scope-locked', FREE, async (page) => {
 defineScene('editor-delete-scope', FREE, async (page) => {
   await openOccurrence(page);
   await tapButton(page, 'Delete');
-  await page.getByText('Delete a repeating plan').waitFor();
+  await waitForButton(page, 'This one');
 });
 
 defineScene('editor-delete-overnight', FREE, async (page) => {
@@ -100,7 +104,7 @@ defineScene('editor-delete-overnight', FREE, async (page) => {
   await tapButton(page, 'Ends next day');
   await tapButton(page, /^Meetings, (23:00|11:00 PM)/);
   await tapButton(page, 'Delete');
-  await page.getByText('Delete both parts').waitFor();
+  await waitForButton(page, 'Delete both parts');
 });
 
 defineScene('editor-skipped-dates', PRO, async (page) => {
@@ -109,7 +113,7 @@ defineScene('editor-skipped-dates', PRO, async (page) => {
   await tapButton(page, 'Done');
   await tapButton(page, 'Save');
   await tapButton(page, 'This and following');
-  await page.getByText(/dates will be skipped/).waitFor();
+  await waitForButton(page, 'Save and skip them');
 });
 
 defineScene('editor-unmatched-exceptions', PRO, async (page) => {
@@ -124,7 +128,7 @@ defineScene('editor-unmatched-exceptions', PRO, async (page) => {
   await tapButton(page, 'Done');
   await tapButton(page, 'Save');
   await tapButton(page, 'All in series');
-  await page.getByText(/no longer fits/).waitFor();
+  await waitForButton(page, 'Keep it');
 });
 
 defineScene('repeat-never', PRO, async (page) => {

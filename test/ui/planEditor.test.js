@@ -43,6 +43,7 @@ describe('editing a plan', () => {
     await pressButton('Save');
 
     expect(await getDailyStarts(app, 3)).toEqual(['', '', '9:00']);
+    expect(screen.getByText('Saved for Thu, March 11')).toBeTruthy();
   });
 
   it('stores nothing on Cancel', async () => {

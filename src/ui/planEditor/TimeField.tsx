@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
-import { getTextColor, mixColors } from '../../domain/colors';
+import { getContrastRatio, getTextColor, mixColors } from '../../domain/colors';
 import type { StepDirection } from '../../domain/timeInput';
 import { formatTime } from '../../domain/timeLabels';
 import { TABULAR_FIGURES, Text } from '../components/Text';
@@ -16,6 +16,16 @@ const STEP_BUTTONS = [
   { direction: -1, Glyph: Minus, suffix: 'earlier' },
   { direction: 1, Glyph: Plus, suffix: 'later' },
 ] as const;
+
+const MIN_FIELD_CONTRAST = 1.1;
+
+/** Moves away from `textColor`, which raises the text's contrast. A near-black or near-white card has no room for that. */
+function getFieldColor(cardColor: string, textColor: string): string {
+  const fieldColor = mixColors(cardColor, textColor === '#FFFFFF' ? '#000000' : '#FFFFFF', 0.32);
+  return getContrastRatio(fieldColor, cardColor) >= MIN_FIELD_CONTRAST
+    ? fieldColor
+    : mixColors(cardColor, textColor, 0.1);
+}
 
 /** Android has no keypad with both digits and letters, which AM and PM need, so it gets the full keyboard. */
 function getKeyboardType(uses24HourClock: boolean) {
@@ -53,9 +63,8 @@ export function TimeField({
   const { isNarrow } = useLayout();
   const uses24HourClock = useTime('uses24HourClock');
   const [isFocused, setIsFocused] = useState(false);
-  // The fill moves away from the text color, so the contrast never drops below that of the card.
   const color = getTextColor(cardColor);
-  const backgroundColor = mixColors(cardColor, color === '#FFFFFF' ? '#000000' : '#FFFFFF', 0.32);
+  const backgroundColor = getFieldColor(cardColor, color);
   const validBorderColor = isFocused ? color : backgroundColor;
 
   return (

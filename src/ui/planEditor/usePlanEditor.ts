@@ -119,6 +119,10 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
       showErrors(toEditorErrors(outcome, input.value, today));
       return;
     }
+    // The plan leaves the displayed date. A new repeat has a toast of its own.
+    if (form.date !== baseForm.date && (opened?.series || !form.repeat)) {
+      toast.showWithUndo(`Saved for ${formatDate(form.date, today)}`);
+    }
     if (form.notify) {
       showPermissionHint();
     }
