@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { clamp } from '../../domain/dragRanges';
 import { parseInterval } from '../../domain/intervals';
 import { MAX_REPEAT_INTERVAL } from '../../domain/recordSchema';
+import { useLayout } from '../hooks/useLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { COMPACT_TEXT_SCALE, TABULAR_FIGURES, Text } from './Text';
@@ -20,13 +21,16 @@ interface IntervalRowProps {
 
 /** A card row for "Every N weeks", in which N is stepped or typed. */
 export function IntervalRow({ text, unit, onChangeText }: IntervalRowProps) {
+  const { hasLargeText } = useLayout();
   const interval = parseInterval(text);
   const stepInterval = (step: number) =>
     onChangeText(String(clamp((interval || 0) + step, 1, MAX_REPEAT_INTERVAL)));
   return (
     <View className="min-h-[54px] flex-row flex-wrap items-center gap-x-3 py-1.5 pl-4 pr-3">
       <Icon icon={Repeat} tone="textMuted" />
-      <Text className="grow">{interval === 1 ? `Every ${unit}` : `Every ${interval || '…'} ${unit}s`}</Text>
+      <Text className={hasLargeText ? 'grow' : 'flex-1'}>
+        {interval === 1 ? `Every ${unit}` : `Every ${interval || '…'} ${unit}s`}
+      </Text>
       <View className="ml-auto flex-row rounded-3xl bg-surface-muted">
         <IconButton
           icon={Minus}

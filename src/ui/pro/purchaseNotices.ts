@@ -27,7 +27,7 @@ export const PURCHASE_NOTICES = {
   },
   refused: {
     icon: CircleAlert,
-    title: 'The store refused the purchase',
+    title: 'Purchase refused',
     detail: 'Check your payment method and try again.',
     isError: true,
   },

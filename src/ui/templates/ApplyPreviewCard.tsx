@@ -8,6 +8,7 @@ import { placeLayout, type Layout, type Placement } from '../../domain/templates
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { useTime } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
 import { usePlans } from '../hooks/usePlans';
 import { LayoutPreview } from './LayoutPreview';
 import { formatBlockSummary } from './templateMessages';
@@ -55,6 +56,7 @@ interface ApplyPreviewCardProps {
 /** Shows what is applied, and how many of its blocks would be added and skipped. */
 export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps) {
   const placement = usePlacement(layout, target);
+  const { isNarrow } = useLayout();
   return (
     <Card className="gap-2.5 px-4 pb-4 pt-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -65,7 +67,7 @@ export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps
           {layout && formatBlockSummary(layout.blocks)}
         </Text>
       </View>
-      {layout && <LayoutPreview layout={layout} />}
+      {layout && !isNarrow && <LayoutPreview layout={layout} />}
       <View className="flex-row gap-2">
         <CountTile count={placement?.placedBlocks.length} label="to add" />
         <CountTile count={placement?.skippedCount} label="skipped for overlap" />

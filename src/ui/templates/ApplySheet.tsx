@@ -63,8 +63,13 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
     if (result.ok) {
       await sheet.close();
       showPlacementToast(toast, result.value);
+      return;
+    }
+    setSubmitError(result.error);
+    // The interval fields and their errors are at the end of the sheet; every other error is near its top.
+    if (form.type === 'interval' && result.error === targetError) {
+      sheet.scrollRef.current?.scrollToEnd();
     } else {
-      setSubmitError(result.error);
       sheet.scrollRef.current?.scrollTo({ y: 0 });
     }
   }

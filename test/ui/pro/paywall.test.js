@@ -68,7 +68,7 @@ describe('paywall', () => {
 
   it.each([
     ['pending', 'Purchase pending'],
-    ['refused', 'The store refused the purchase'],
+    ['refused', 'Purchase refused'],
     ['unavailable', 'Store unavailable, try later'],
   ])('explains a purchase that is %s', async (purchaseResult, message) => {
     const purchases = await openPaywall();
