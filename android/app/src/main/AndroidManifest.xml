@@ -97,5 +97,8 @@
         <service android:name="androidx.glance.appwidget.GlanceRemoteViewsService" tools:node="remove" />
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
         <service android:name="com.google.android.gms.auth.api.signin.RevocationBoundService" tools:node="remove" />
+
+        <!-- Declares the backend that uploads Play Billing's usage logs. Without a backend, they are discarded. -->
+        <service android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery" tools:node="remove" />
     </application>
 </manifest>
