@@ -10,6 +10,7 @@
     <string name="widget_month_description">The colors of every day this month.</string>
 
     <string name="widget_now">Now</string>
+    <string name="widget_up_next">Up next</string>
     <string name="widget_next">Next</string>
     <string name="widget_later">Later</string>
     <string name="widget_tomorrow">Tomorrow</string>
