@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import { listPaths, readText, runReactNative } from './project.mjs';
 
+const KOTLIN_DIRECTORY = 'android/app/src/main/java';
+
 const { codegenConfig } = JSON.parse(readText('package.json'));
 
 function readFileBySuffix(directory, suffix) {
@@ -29,7 +31,33 @@ function checkAdapter(moduleName, className, header) {
   }
 }
 
-/** Runs codegen for both platforms, and compares the generated iOS protocols with their adapters. */
+/** Returns each abstract method of a generated Java spec as the Kotlin declaration that overrides it. */
+function listKotlinOverrides(javaSource) {
+  return [...javaSource.matchAll(/public abstract void (\w+)\((.*)\);/g)].map(
+    ([, methodName, parameters]) => {
+      const kotlinParameters = parameters.replace(/(\w+) (\w+)/g, '$2: $1').replaceAll('boolean', 'Boolean');
+      return `override fun ${methodName}(${kotlinParameters})`;
+    },
+  );
+}
+
+function checkKotlinModules(outputDirectory) {
+  const packageSource = readFileBySuffix(KOTLIN_DIRECTORY, 'ColorBlocksPackage.kt');
+  for (const modulePath of listPaths([KOTLIN_DIRECTORY], ['.kt']).filter((name) =>
+    name.endsWith('Module.kt'),
+  )) {
+    const source = readText(modulePath);
+    const [, className, specName] = /class (\w+)\(.*\) : (\w+Spec)\(/.exec(source);
+    const overrides = listKotlinOverrides(readFileBySuffix(outputDirectory, `${specName}.java`));
+    assert.notEqual(overrides.length, 0, `Codegen produced no abstract method in ${specName}`);
+    for (const declaration of overrides) {
+      assert.ok(source.includes(declaration), `${className} does not declare ${declaration}`);
+    }
+    assert.ok(packageSource.includes(`${specName}.NAME -> ${className}(`), `${className} is not registered`);
+  }
+}
+
+/** Runs codegen for both platforms, and compares the generated interfaces with their implementations. */
 export function checkCodegen() {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'codegen-'));
   try {
@@ -40,6 +68,7 @@ export function checkCodegen() {
     for (const [moduleName, className] of Object.entries(codegenConfig.ios.modulesProvider)) {
       checkAdapter(moduleName, className, header);
     }
+    checkKotlinModules(outputDirectory);
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }

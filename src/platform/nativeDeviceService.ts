@@ -1,12 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Appearance, AppState, type AppStateStatus } from 'react-native';
+import { Appearance, AppState, Platform, Settings as UserDefaults, type AppStateStatus } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 
 import { getRegionWeekStart } from '../domain/regionWeekStart';
+import type { Settings } from '../domain/settings';
 import type { DeviceService } from '../services/DeviceService';
+import NativeLaunchAppearance from './specs/NativeLaunchAppearance';
 
 const HAPTIC_TYPES = { tick: 'selection', lift: 'impactMedium', refusal: 'notificationError' } as const;
+
+// By default NetInfo tests reachability with requests to a third-party server. `configure` removes every
+// listener, so it is called once.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 function subscribeToAppState(status: AppStateStatus, listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (nextStatus) => {
@@ -18,8 +24,6 @@ function subscribeToAppState(status: AppStateStatus, listener: () => void): () =
 }
 
 function subscribeToReconnect(listener: () => void): () => void {
-  // By default NetInfo tests reachability with requests to a third-party server.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   let wasOffline = false;
   return NetInfo.addEventListener(({ isConnected }) => {
     if (wasOffline && isConnected) {
@@ -27,6 +31,16 @@ function subscribeToReconnect(listener: () => void): () => void {
     }
     wasOffline = isConnected === false;
   });
+}
+
+/** Also stores `appearance` natively, because the next launch draws its window before JavaScript has loaded. */
+function setAppearance(appearance: Settings['appearance']): void {
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  if (Platform.OS === 'ios') {
+    UserDefaults.set({ launchAppearance: appearance });
+  } else {
+    NativeLaunchAppearance?.storeAppearance(appearance);
+  }
 }
 
 export const nativeDeviceService: DeviceService = {
@@ -37,7 +51,6 @@ export const nativeDeviceService: DeviceService = {
   subscribeToForeground: (listener) => subscribeToAppState('active', listener),
   subscribeToBackground: (listener) => subscribeToAppState('background', listener),
   subscribeToReconnect,
-  setAppearance: (appearance) =>
-    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  setAppearance,
   triggerHaptic: (kind) => trigger(HAPTIC_TYPES[kind]),
 };

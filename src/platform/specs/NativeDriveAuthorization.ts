@@ -11,5 +11,5 @@ export interface Spec extends TurboModule {
   clearToken(accessToken: string): Promise<void>;
 }
 
-// Null on iOS, which does not implement the module.
+/** Null on iOS, which does not implement the module. */
 export default TurboModuleRegistry.get<Spec>('NativeDriveAuthorization');
