@@ -4,8 +4,14 @@ import { defineScene } from '../support/browser/scenes';
 const FREE = { fixture: 'sample' };
 const PRO = { fixture: 'sample', pro: '1' };
 
-const openOccurrence = (page) => tapButton(page, /^Deep work, 9:00/);
-const openPlan = (page) => tapButton(page, /^Meetings, 11:00/);
+/** A tap on a sheet that is still sliding in would scroll the page to reach it. */
+async function openSheet(page, buttonName) {
+  await tapButton(page, buttonName);
+  await waitForAnimations(page);
+}
+
+const openOccurrence = (page) => openSheet(page, /^Deep work, 9:00/);
+const openPlan = (page) => openSheet(page, /^Meetings, 11:00/);
 
 function waitForButton(page, name) {
   return page.getByRole('button', { name }).waitFor();
@@ -22,7 +28,7 @@ async function saveTimes(page, start, end) {
 }
 
 async function chooseFrequency(page, name) {
-  await tapButton(page, /^Repeat/);
+  await openSheet(page, /^Repeat/);
   await page.getByRole('radio', { name }).tap();
 }
 
@@ -102,7 +108,7 @@ defineScene('editor-delete-overnight', FREE, async (page) => {
   await openPlan(page);
   await saveTimes(page, '23:00', '06:00');
   await tapButton(page, 'Ends next day');
-  await tapButton(page, /^Meetings, (23:00|11:00 PM)/);
+  await openSheet(page, /^Meetings, (23:00|11:00 PM)/);
   await tapButton(page, 'Delete');
   await waitForButton(page, 'Delete both parts');
 });
@@ -133,7 +139,7 @@ defineScene('editor-unmatched-exceptions', PRO, async (page) => {
 
 defineScene('repeat-never', PRO, async (page) => {
   await openPlan(page);
-  await tapButton(page, /^Repeat/);
+  await openSheet(page, /^Repeat/);
 });
 
 defineScene('repeat-weekly', PRO, async (page) => {
@@ -144,7 +150,7 @@ defineScene('repeat-weekly', PRO, async (page) => {
 
 defineScene('repeat-monthly', PRO, async (page) => {
   await openPlan(page);
-  await tapButton(page, /^Date/);
+  await openSheet(page, /^Date/);
   await page.getByRole('checkbox', { name: 'Wed, March 31' }).tap();
   await waitForAnimations(page);
   await chooseFrequency(page, 'Monthly');
@@ -152,7 +158,7 @@ defineScene('repeat-monthly', PRO, async (page) => {
 
 defineScene('repeat-invalid', PRO, async (page) => {
   await openOccurrence(page);
-  await tapButton(page, /^Repeat/);
+  await openSheet(page, /^Repeat/);
   await fillField(page, 'Interval', '100');
 });
 

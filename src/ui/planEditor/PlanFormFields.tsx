@@ -12,6 +12,7 @@ import { ProBadge } from '../components/ProBadge';
 import { Row } from '../components/Row';
 import { useActivities } from '../hooks/useActivities';
 import { useSetting, useTime } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
 import { NotifyRow } from '../notifications/NotifyRow';
 import { ActivityChips } from './ActivityChips';
 import { NoteField } from './NoteField';
@@ -30,9 +31,16 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormF
   const today = useTime('today');
   const weekStart = useSetting('weekStart');
   const isPro = useSetting('proUnlocked');
+  const { isNarrow } = useLayout();
   const anchorDate = opened?.series?.originalDate ?? form.date;
   const repeatLabel = form.repeat ? formatRepeat(form.repeat, anchorDate, weekStart) : 'Never';
   const untilDate = form.repeat?.untilDate;
+  const untilLabel = untilDate ? `Until ${formatShortDate(untilDate, today)}` : undefined;
+  // A narrow row has no room for a rule beside its label.
+  const repeatTexts =
+    isNarrow && form.repeat
+      ? { detail: [repeatLabel, untilLabel].filter(Boolean).join(' · ') }
+      : { value: repeatLabel, detail: untilLabel };
 
   return (
     <>
@@ -58,8 +66,7 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormF
         <Row
           icon={RepeatIcon}
           label="Repeat"
-          value={editor.isLoaded ? repeatLabel : undefined}
-          detail={untilDate ? `Until ${formatShortDate(untilDate, today)}` : undefined}
+          {...(editor.isLoaded && repeatTexts)}
           accessory={isPro || form.repeat ? undefined : <ProBadge />}
           onPress={onPressRepeat}
         />

@@ -39,14 +39,20 @@ export function RepeatSummary({ opened, fields, repeat }: RepeatSummaryProps) {
   const weekStart = useSetting('weekStart');
   const { data: preview, hasFailed, retry } = useRepeatPreview({ opened, fields, repeat });
   const anchorDate = opened?.series?.originalDate ?? fields.date;
-  const untilText = repeat.untilDate ? `, until ${formatDate(repeat.untilDate, today)}` : '';
   const omitsAnchorDate = repeat.freq === 'weekly' && !repeat.weekdays.includes(getWeekday(anchorDate));
 
   return (
     <Card hasDividers>
-      <Text weight="bold" role="heading" className="px-4 py-3.5">
-        {formatRepeat(repeat, anchorDate, weekStart) + untilText}
-      </Text>
+      <View className="px-4 py-3.5">
+        <Text weight="bold" role="heading">
+          {formatRepeat(repeat, anchorDate, weekStart)}
+        </Text>
+        {repeat.untilDate !== null && (
+          <Text variant="label" weight="medium" tone="textMuted">
+            Until {formatDate(repeat.untilDate, today)}
+          </Text>
+        )}
+      </View>
       {hasFailed && <LoadError onRetry={retry} />}
       {preview && (
         <View className="gap-2 px-4 py-3">
@@ -58,7 +64,7 @@ export function RepeatSummary({ opened, fields, repeat }: RepeatSummaryProps) {
               <Text tone={isSkipped ? 'textMuted' : 'text'}>{formatDate(date, today)}</Text>
               {isSkipped && (
                 <Text variant="label" weight="medium" tone="danger">
-                  Skipped
+                  Overlaps
                 </Text>
               )}
             </View>

@@ -53,7 +53,7 @@ export function createContinuationDialog(
 ): Dialog<'both' | 'first'> {
   return {
     title: 'Delete the part after midnight too?',
-    message: `This plan continues on ${formatDate(continuation.date, today)}, ${formatTimeRange(continuation, uses24HourClock)}.`,
+    message: `${formatDate(continuation.date, today)} · ${formatTimeRange(continuation, uses24HourClock)}`,
     options: [
       { value: 'both', label: 'Delete both parts', isDestructive: true },
       { value: 'first', label: 'Delete only this part', isDestructive: true },
@@ -80,7 +80,7 @@ export function createUnmatchedDialog(
 export function createSkippedDialog(dates: readonly DateString[], today: DateString): Dialog<true> {
   return {
     title: `${formatCount(dates.length, 'date')} will be skipped`,
-    message: `A repeat is left out where it overlaps another plan. Up to a year ahead, that is on ${formatDateList(dates, today)}.`,
+    message: `Plans overlap on these dates, up to a year ahead:\n${formatDateList(dates, today)}`,
     options: [{ value: true, label: `Save and skip ${dates.length === 1 ? 'it' : 'them'}` }],
     cancelLabel: 'Keep editing',
   };

@@ -1,7 +1,6 @@
-import { formatCount } from '../../domain/countLabels';
-import { formatDate } from '../../domain/dateLabels';
 import type { DateString } from '../../domain/dates';
 import { MAX_REPEAT_INTERVAL } from '../../domain/recordSchema';
+import { formatShortDate } from '../../domain/repeatLabels';
 import { ERROR_MESSAGES } from '../errorMessages';
 
 const MAX_LISTED_DATE_COUNT = 3;
@@ -23,9 +22,9 @@ export const EDITOR_MESSAGES = {
   proRequired: 'This needs Pro',
 } as const;
 
-/** "Tue, March 9 · Wed, March 10 · Thu, March 11 and 4 more dates". */
+/** "Mar 9 · Mar 10 · Mar 11 and 4 more". */
 export function formatDateList(dates: readonly DateString[], today: DateString): string {
-  const listedDates = dates.slice(0, MAX_LISTED_DATE_COUNT).map((date) => formatDate(date, today));
+  const listedDates = dates.slice(0, MAX_LISTED_DATE_COUNT).map((date) => formatShortDate(date, today));
   const otherCount = dates.length - listedDates.length;
-  return listedDates.join(' · ') + (otherCount > 0 ? ` and ${formatCount(otherCount, 'more date')}` : '');
+  return listedDates.join(' · ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
 }
