@@ -1,5 +1,5 @@
-import { expect, openPreview, openScreen, test } from '../support/browser/preview';
-import { dragFinger, getCenter } from '../support/browser/touch';
+import { expect, openPreview, openScreen, tapButton, test } from '../support/browser/preview';
+import { dragFinger, getCenter, getGridPoint, scrollGridTo } from '../support/browser/touch';
 
 function getTitle(page) {
   return page.getByRole('button', { name: /choose date/ });
@@ -38,4 +38,31 @@ test('a tap on a date of the Year view opens that date', async ({ page }) => {
   await page.touchscreen.tap(heading.x + 2.5 * cellWidth, heading.y + heading.height + cellWidth / 2);
 
   await expect(getTitle(page)).toHaveText('Wed, November 3');
+});
+
+async function paintRange(page, activityName, start, end) {
+  await page.getByLabel(activityName, { exact: true }).tap();
+  await scrollGridTo(page, start);
+  await dragFinger(page, await getGridPoint(page, start), await getGridPoint(page, end));
+  await expect(
+    page.getByRole('button', { name: new RegExp(`^${activityName}, .* to ${end}$`) }),
+  ).toBeVisible();
+}
+
+test('check 7: a date with plans of 2 h and 1.5 h shows 3.5 h and a two-color strip', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample', settings: { hasSeenPaintHint: true } });
+  await openScreen(page, 'Year');
+  await tapButton(page, 'October, 0 h');
+  await tapButton(page, 'October 5, 0 h');
+  await paintRange(page, 'Deep work', '9:05', '11:00');
+  await paintRange(page, 'Reading', '12:05', '13:30');
+
+  await page.getByRole('radio', { name: 'Month' }).tap();
+
+  const date = page.getByRole('button', { name: 'October 5, 3.5 h, Deep work 2 h, Reading 1.5 h' });
+  await expect(date).toHaveText('3.5 h');
+  const fills = await page
+    .getByTestId('month-strip')
+    .evaluateAll((paths) => paths.map((path) => path.getAttribute('fill')));
+  expect(fills).toEqual(['#88A8FF', '#B09DFB']);
 });

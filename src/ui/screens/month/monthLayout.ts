@@ -10,7 +10,7 @@ export const TOTAL_HEIGHT = 20;
 
 const CELL_GAP = 3;
 const MIN_ROW_HEIGHT = 76;
-const MAX_ROW_ASPECT_RATIO = 2;
+const MAX_ROW_ASPECT_RATIO = 2.8;
 const STRIP_INSET_RATIO = 0.11;
 
 export interface MonthCell {

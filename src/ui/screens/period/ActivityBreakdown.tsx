@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { formatCompactDuration } from '../../../domain/timeLabels';
 import { sortTotalsByDuration, type ActivityTotal } from '../../../domain/totals';
@@ -41,36 +41,41 @@ function BreakdownRow({ total, totalMin, maxDurationMin, highlight }: BreakdownR
   const isDimmed = Boolean(highlight?.activityId) && !isHighlighted;
   const tone = isDimmed ? 'textMuted' : 'text';
   const fillOpacity = { opacity: isDimmed ? 0.35 : 1 };
+  const barStyle: ViewStyle = {
+    ...getFillStyle(activity.color, colors),
+    ...fillOpacity,
+    width: `${(durationMin / maxDurationMin) * 100}%`,
+  };
 
   const label = `${activity.name}, ${duration}, ${share}`;
-  const rowClassName = 'min-h-12 flex-row items-center gap-3 rounded-control px-2 py-2';
+  const rowClassName = 'min-h-12 flex-row items-center gap-3 rounded-control px-2 py-1.5';
   const content = (
     <>
       <View style={fillOpacity}>
         <ActivitySwatch activity={activity} size={32} />
       </View>
-      <View className="flex-1 gap-1.5">
+      <View className="flex-1">
         <View className={hasLargeText ? '' : 'flex-row items-center gap-2'}>
           <Text variant="label" tone={tone} numberOfLines={hasLargeText ? 2 : 1} className="shrink grow">
             {activity.name}
           </Text>
-          <View className="flex-row items-baseline gap-1">
-            <Text variant="label" tone={tone} isNumeric>
-              {duration}
-            </Text>
-            <Text variant="caption" tone="textMuted" isNumeric className="min-w-9 text-right">
-              {share}
-            </Text>
-          </View>
+          <Text variant="label" tone={tone} isNumeric>
+            {duration}
+          </Text>
         </View>
-        <View
-          className="h-1.5 min-w-1.5 rounded-full"
-          style={{
-            ...getFillStyle(activity.color, colors),
-            ...fillOpacity,
-            width: `${(durationMin / maxDurationMin) * 100}%`,
-          }}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <View className="h-1.5 min-w-1.5 rounded-full" style={barStyle} />
+          </View>
+          <Text
+            variant="caption"
+            tone="textMuted"
+            isNumeric
+            className={`text-right ${hasLargeText ? 'min-w-[72px]' : 'min-w-9'}`}
+          >
+            {share}
+          </Text>
+        </View>
       </View>
     </>
   );

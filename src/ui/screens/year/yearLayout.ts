@@ -11,6 +11,10 @@ const MONTH_GAP = 11;
 const MIN_CELL_WIDTH = 14.5;
 const MIN_LARGE_TEXT_CELL_WIDTH = 22;
 const MAX_CELL_ASPECT_RATIO = 1.4;
+/** A wider cell may be shorter than it is wide, down to this height. */
+const MIN_WIDE_CELL_HEIGHT = 22;
+/** An area at least this tall for its width, as on an upright tablet, has two columns. */
+const MIN_TALL_ASPECT_RATIO = 2.2;
 /** Four columns are used only if their cells are at least this wide. */
 const MIN_FOUR_COLUMN_CELL_WIDTH = 22;
 
@@ -38,14 +42,17 @@ function getCellWidth(width: number, columnCount: number): number {
   return Math.floor(cellWidth * 2) / 2;
 }
 
-function getColumnCount(width: number, hasLargeText: boolean): number {
+function getColumnCount({ width, height }: Size, hasLargeText: boolean): number {
+  if (height >= width * MIN_TALL_ASPECT_RATIO) {
+    return 2;
+  }
   if (getCellWidth(width, 4) >= MIN_FOUR_COLUMN_CELL_WIDTH) {
     return 4;
   }
   return getCellWidth(width, 3) >= (hasLargeText ? MIN_LARGE_TEXT_CELL_WIDTH : MIN_CELL_WIDTH) ? 3 : 2;
 }
 
-/** Positions the twelve months from `startDate`. Cells are square, or taller to fill `availableSize`. */
+/** Positions the twelve months from `startDate`. The cell height adapts to fill `availableSize`. */
 export function layOutYear(
   startDate: DateString,
   weekStart: Weekday,
@@ -53,7 +60,7 @@ export function layOutYear(
   hasLargeText: boolean,
 ): YearLayout {
   const { width } = availableSize;
-  const columnCount = getColumnCount(width, hasLargeText);
+  const columnCount = getColumnCount(availableSize, hasLargeText);
   const cellWidth = getCellWidth(width, columnCount);
   const monthWidth = 7 * cellWidth;
   const columnStep = (width - 2 * SIDE_INSET - monthWidth) / (columnCount - 1);
@@ -68,7 +75,11 @@ export function layOutYear(
   }));
   const totalWeekCount = rows.reduce((count, row) => count + row.weekCount, 0);
   const fittingHeight = Math.floor((availableSize.height - rows.length * HEADING_HEIGHT) / totalWeekCount);
-  const cellHeight = clamp(fittingHeight, cellWidth, Math.floor(cellWidth * MAX_CELL_ASPECT_RATIO));
+  const cellHeight = clamp(
+    fittingHeight,
+    Math.min(cellWidth, MIN_WIDE_CELL_HEIGHT),
+    Math.floor(cellWidth * MAX_CELL_ASPECT_RATIO),
+  );
 
   function createMonth({ monthStartDate, weeks }: (typeof calendars)[number], left: number, top: number) {
     const cells: YearCell[] = [];

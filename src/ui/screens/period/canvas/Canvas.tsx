@@ -46,6 +46,8 @@ interface TouchTargetProps {
 export function TouchTarget({ frame, label, hint, onPress, children }: TouchTargetProps) {
   return (
     <Pressable
+      // Pressable forwards this to its inner View, which the pragma does not cover.
+      cssInterop={false}
       role="button"
       aria-label={label}
       accessibilityHint={hint}
