@@ -17,6 +17,7 @@ import { nativeLinkService } from './src/platform/nativeLinkService';
 import { nativeWidgetService } from './src/platform/nativeWidgetService';
 import { NotifyKitService } from './src/platform/NotifyKitService';
 import { sqliteDatabaseFile } from './src/platform/sqliteDatabaseFile';
+import { createSettingsStore } from './src/stores/settingsStore';
 
 // Created at module level: a notification can start the process without mounting a component.
 /** @type {import('./src/services/Services').Services} */
@@ -37,8 +38,10 @@ const services = {
   widgets: nativeWidgetService,
 };
 
+const settings = createSettingsStore(services);
+
 function Root() {
-  return <App services={services} />;
+  return <App services={services} settings={settings} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

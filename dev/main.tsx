@@ -4,7 +4,7 @@ import { App } from '../src/App';
 import { commit } from '../src/database/commit';
 import { openDatabase, runWriter } from '../src/database/database';
 import type { Services } from '../src/services/Services';
-import { createSettingsStore } from '../src/stores/settingsStore';
+import { createSettingsStore, type SettingsStore } from '../src/stores/settingsStore';
 import { readTimeState } from '../src/stores/timeStore';
 import { installBrowserWorkarounds } from './browserWorkarounds';
 import { emulateFontScale } from './emulateFontScale';
@@ -14,8 +14,9 @@ import { parsePreviewParameters } from './previewParameters';
 
 declare global {
   interface Window {
-    /** Lets a browser test or the console script the fakes. */
+    /** These let a browser test or the console script the fakes and change the settings. */
     previewServices: Services;
+    previewSettings: SettingsStore;
   }
 }
 
@@ -30,8 +31,10 @@ async function storeFixture(services: Services, fixtureName: FixtureName) {
 async function startPreview() {
   const parameters = parsePreviewParameters(location.search);
   const services = createPreviewServices(parameters);
+  const settings = createSettingsStore(services);
   window.previewServices = services;
-  createSettingsStore(services).setState({
+  window.previewSettings = settings;
+  settings.setState({
     ...(parameters.fixture && { hasSeenPaintHint: true }),
     ...(parameters.pro === '1' && { proUnlocked: true }),
     ...parameters.settings,
@@ -43,7 +46,7 @@ async function startPreview() {
   if (parameters.fontScale !== undefined) {
     emulateFontScale(parameters.fontScale);
   }
-  createRoot(document.getElementById('root')!).render(<App services={services} />);
+  createRoot(document.getElementById('root')!).render(<App services={services} settings={settings} />);
 }
 
 startPreview();

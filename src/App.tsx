@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { createApp } from './createApp';
 import type { Services } from './services/Services';
-import { createSettingsStore } from './stores/settingsStore';
+import type { SettingsStore } from './stores/settingsStore';
 import { AppShell } from './ui/AppShell';
 import { RootProviders } from './ui/RootProviders';
 import { DatabaseErrorScreen } from './ui/screens/startup/DatabaseErrorScreen';
 import { LaunchScreen } from './ui/screens/startup/LaunchScreen';
 
-export function App({ services }: { services: Services }) {
-  const [settings] = useState(() => createSettingsStore(services));
+export function App({ services, settings }: { services: Services; settings: SettingsStore }) {
   const [result, setResult] = useState<Awaited<ReturnType<typeof createApp>> | null>(null);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { saveDailyBackup } from '../../src/actions/backupActions';
 import { App } from '../../src/App';
+import { createSettingsStore } from '../../src/stores/settingsStore';
 import { schema } from '../../src/database/schema';
 import { exportText } from '../support/backups';
 import { registerCleanup } from '../support/cleanup';
@@ -143,7 +144,7 @@ describe('the database error screen', () => {
   const GARBAGE = 'This text is not a SQLite database.';
 
   async function launchApp(services) {
-    const view = render(<App services={services} />);
+    const view = render(<App services={services} settings={createSettingsStore(services)} />);
     registerCleanup(() => view.unmount());
     await flushUpdates();
   }

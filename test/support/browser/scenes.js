@@ -1,38 +1,56 @@
 import { THEME_NAMES } from '../../../src/domain/themes';
 import { openPreview, test, waitForAnimations } from './preview';
 
-const themeVariants = THEME_NAMES.flatMap((theme) =>
-  ['light', 'dark'].map((appearance) => [`${theme}-${appearance}`, { settings: { theme, appearance } }]),
+const THEME_VARIANTS = THEME_NAMES.flatMap((theme) =>
+  ['light', 'dark'].map((appearance) => ({
+    name: `${theme}-${appearance}`,
+    settings: { theme, appearance },
+  })),
 );
 
-const VARIANTS = {
-  ...Object.fromEntries(themeVariants),
-  small: { viewport: { width: 320, height: 568 } },
-  'tablet-landscape': { viewport: { width: 1180, height: 820 } },
-  'tablet-portrait': { viewport: { width: 820, height: 1180 } },
-  'split-view': { viewport: { width: 375, height: 820 } },
-  'large-text': { parameters: { fontScale: '2' } },
-  '12-hour': { parameters: { hourCycle: '12' } },
-};
+const DEVICE_VARIANTS = [
+  { name: 'small', viewport: { width: 320, height: 568 } },
+  { name: 'tablet-landscape', viewport: { width: 1180, height: 820 } },
+  { name: 'tablet-portrait', viewport: { width: 820, height: 1180 } },
+  { name: 'split-view', viewport: { width: 375, height: 820 } },
+  { name: 'large-text', parameters: { fontScale: '2' } },
+  { name: '12-hour', parameters: { hourCycle: '12' } },
+];
 
-const variantNames = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+function isRequested(variant) {
+  return process.env.VARIANTS?.split(',').includes(variant.name) ?? true;
+}
+
+async function saveScreenshot(page, variant, sceneName) {
+  await waitForAnimations(page);
+  await page.screenshot({ path: `output/screenshots/${variant.name}/${sceneName}.png` });
+}
 
 /**
  * Defines one screenshot per variant, saved as output/screenshots/<variant>/<name>.png.
  * `prepare(page)` brings the preview, opened with `parameters`, into the state.
  */
 export function defineScene(name, parameters, prepare = async () => {}) {
-  for (const variantName of variantNames) {
-    const variant = VARIANTS[variantName];
-    test(`${name} ${variantName}`, async ({ page }) => {
+  const themeVariants = THEME_VARIANTS.filter(isRequested);
+  if (themeVariants.length > 0) {
+    test(`${name} themes`, async ({ page }) => {
+      await openPreview(page, parameters);
+      await prepare(page);
+      for (const variant of themeVariants) {
+        await page.evaluate((settings) => window.previewSettings.setState(settings), variant.settings);
+        await saveScreenshot(page, variant, name);
+      }
+    });
+  }
+
+  for (const variant of DEVICE_VARIANTS.filter(isRequested)) {
+    test(`${name} ${variant.name}`, async ({ page }) => {
       if (variant.viewport) {
         await page.setViewportSize(variant.viewport);
       }
-      const settings = { ...parameters.settings, ...variant.settings };
-      await openPreview(page, { ...parameters, ...variant.parameters, settings });
+      await openPreview(page, { ...parameters, ...variant.parameters });
       await prepare(page);
-      await waitForAnimations(page);
-      await page.screenshot({ path: `output/screenshots/${variantName}/${name}.png` });
+      await saveScreenshot(page, variant, name);
     });
   }
 }
