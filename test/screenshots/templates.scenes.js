@@ -3,6 +3,7 @@ import { defineScene } from '../support/browser/scenes';
 
 const PRO = { pro: '1' };
 const SAMPLE = { fixture: 'sample', pro: '1' };
+const STRESS = { fixture: 'stress', pro: '1' };
 const LONGEST_NAME = 'Wednesday night shift with handover call';
 
 /** Defines a scene that opens the Templates screen, taps each of `buttonNames`, then runs `prepare`. */
@@ -75,3 +76,19 @@ defineScene('template-save', SAMPLE, (page) => selectMenuItem(page, 'Save as tem
 defineScene('template-picker', SAMPLE, (page) => selectMenuItem(page, 'Apply template'));
 defineScene('template-picker-empty', PRO, (page) => selectMenuItem(page, 'Apply template'));
 defineScene('copy-day', SAMPLE, (page) => selectMenuItem(page, 'Copy day to…'));
+
+async function saveWeekTemplate(page) {
+  await saveName(page, LONGEST_NAME);
+  await page.getByRole('button', { name: `Apply ${LONGEST_NAME}` }).waitFor();
+}
+
+defineTemplateScene('templates-stress', STRESS, [/^Save this week/], saveWeekTemplate);
+defineTemplateScene('template-apply-stress', STRESS, [/^Save this week/], async (page) => {
+  await saveWeekTemplate(page);
+  await tapButton(page, `Apply ${LONGEST_NAME}`);
+});
+defineTemplateScene('template-editor-stress', STRESS, [/^Save this week/], async (page) => {
+  await saveWeekTemplate(page);
+  await tapButton(page, new RegExp(`^${LONGEST_NAME},`));
+  await page.getByRole('radio', { name: /^Tuesday/ }).tap();
+});

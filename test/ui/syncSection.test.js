@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeCloud } from '../../dev/FakeCloud';
 import { FakeSyncStore } from '../../dev/FakeSyncStore';
-import { formatElapsedTime } from '../../src/ui/screens/settings/syncMessages';
+import { formatElapsedTime } from '../../src/ui/sync/syncMessages';
 import { createTestApp, restartApp } from '../support/createTestApp';
 import { insertPlan } from '../support/records';
 import { flushUpdates, openScreen, pressButton, pressControl, renderApp } from '../support/renderApp';

@@ -8,9 +8,10 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useApp, useSetting, useTime } from '../../hooks/useApp';
+import { formatElapsedTime, formatSyncSummary } from '../../sync/syncMessages';
+import { SyncProblemNotice } from '../../sync/SyncProblemNotice';
+import { getSyncProblem } from '../../sync/syncProblems';
 import { useTheme } from '../../theme/theme';
-import { formatElapsedTime, formatSyncSummary, getSyncProblem } from './syncMessages';
-import { SyncProblemNotice } from './SyncProblemNotice';
 
 function UploadProgressBar({ doneCount, totalCount }: { doneCount: number; totalCount: number }) {
   return (

@@ -9,25 +9,24 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 
-import type { SyncStatus } from '../../../background/sync/syncStatus';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { useApp } from '../../hooks/useApp';
-import type { Tone } from '../../theme/theme';
-import { getProblemText, type SyncProblem } from './syncMessages';
+import type { SyncStatus } from '../../background/sync/syncStatus';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useApp } from '../hooks/useApp';
+import { getProblemText } from './syncMessages';
+import { requiresUserAction, type SyncProblem } from './syncProblems';
 
-/** `danger` marks the problems that stop uploads until the user acts. */
-const ICON_BY_PROBLEM: Record<SyncProblem, { icon: LucideIcon; tone: Tone }> = {
-  offline: { icon: WifiOff, tone: 'textMuted' },
-  retryLater: { icon: Hourglass, tone: 'textMuted' },
-  signedOut: { icon: UserRoundX, tone: 'danger' },
-  storageFull: { icon: HardDrive, tone: 'danger' },
-  accountChanged: { icon: UsersRound, tone: 'danger' },
-  erased: { icon: CloudOff, tone: 'textMuted' },
-  updateNeeded: { icon: CircleArrowUp, tone: 'accent' },
-  invalidRecords: { icon: CloudAlert, tone: 'textMuted' },
-  unknown: { icon: CloudAlert, tone: 'textMuted' },
+const ICON_BY_PROBLEM: Record<SyncProblem, LucideIcon> = {
+  offline: WifiOff,
+  retryLater: Hourglass,
+  signedOut: UserRoundX,
+  storageFull: HardDrive,
+  accountChanged: UsersRound,
+  erased: CloudOff,
+  updateNeeded: CircleArrowUp,
+  invalidRecords: CloudAlert,
+  unknown: CloudAlert,
 };
 
 export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; status: SyncStatus }) {
@@ -37,7 +36,7 @@ export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; s
     <View className="gap-3 px-4 py-3">
       <View accessible role="alert" className="flex-row gap-3">
         <View className="pt-px">
-          <Icon {...ICON_BY_PROBLEM[problem]} />
+          <Icon icon={ICON_BY_PROBLEM[problem]} tone={requiresUserAction(problem) ? 'danger' : 'textMuted'} />
         </View>
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{title}</Text>

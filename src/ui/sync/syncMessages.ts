@@ -1,43 +1,9 @@
-import type { SyncProgress } from '../../../background/sync/SyncSession';
-import type { SyncStatus } from '../../../background/sync/syncStatus';
-import { formatCount } from '../../../domain/countLabels';
-
-export type SyncProblem =
-  | 'offline'
-  | 'retryLater'
-  | 'signedOut'
-  | 'storageFull'
-  | 'accountChanged'
-  | 'erased'
-  | 'updateNeeded'
-  | 'invalidRecords'
-  | 'unknown';
+import type { SyncProgress } from '../../background/sync/SyncSession';
+import type { SyncStatus } from '../../background/sync/syncStatus';
+import { formatCount } from '../../domain/countLabels';
+import { getSyncProblem, type SyncProblem } from './syncProblems';
 
 const MS_PER_MINUTE = 60_000;
-
-/** Returns the one problem to display. A failure comes before undecodable records, which block nothing else. */
-export function getSyncProblem(status: SyncStatus, isSyncOn: boolean): SyncProblem | null {
-  if (!isSyncOn) {
-    return status.isErased ? 'erased' : null;
-  }
-  switch (status.failure?.error) {
-    case 'offline':
-    case 'retryLater':
-    case 'signedOut':
-    case 'storageFull':
-    case 'accountChanged':
-      return status.failure.error;
-    case undefined:
-    case 'cancelled':
-      break;
-    default:
-      return 'unknown';
-  }
-  if (status.newerFormatCount > 0) {
-    return 'updateNeeded';
-  }
-  return status.invalidCount > 0 ? 'invalidRecords' : null;
-}
 
 export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudName: string) {
   const textByProblem: Record<SyncProblem, { title: string; message: string }> = {
