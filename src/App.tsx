@@ -29,12 +29,7 @@ export function App({ services, settings }: { services: Services; settings: Sett
       {result === null && <LaunchScreen />}
       {result?.ok === true && <AppShell app={result.value} />}
       {result?.ok === false && (
-        <DatabaseErrorScreen
-          error={result.error}
-          services={services}
-          settings={settings}
-          onRetry={() => setResult(null)}
-        />
+        <DatabaseErrorScreen error={result.error} services={services} onRetry={() => setResult(null)} />
       )}
     </RootProviders>
   );

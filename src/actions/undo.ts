@@ -2,6 +2,7 @@ import { commit } from '../database/commit';
 import type { Database } from '../database/database';
 import { getStoredPlans } from '../database/planQueries';
 import { getStoredVersions } from '../database/reads';
+import { getSyncStates } from '../database/syncStates';
 import { groupBy } from '../domain/collections';
 import { addsPlanOverlap, isLiveStoredPlan } from '../domain/plans';
 import { hasEqualContent, type AnyRecord, type Plan, type RecordChange } from '../domain/records';
@@ -52,6 +53,13 @@ async function overlapsStoredPlan(database: Database, records: readonly AnyRecor
   });
 }
 
+/** Other devices may hold these records, and never saw this import, so its undo must not delete them there. */
+async function getUnsentImportIds(database: Database, entry: UndoEntry): Promise<Set<string>> {
+  const importedIds = entry.filter(({ isImported }) => isImported).map(({ after }) => after.id);
+  const stateById = await getSyncStates(database, importedIds);
+  return new Set(importedIds.filter((id) => stateById.get(id)?.pending));
+}
+
 /** Reverts the latest action with a new write. A refused entry is discarded, so earlier ones stay reachable. */
 export function undo(context: AppContext) {
   const { database, services, stores } = context;
@@ -69,7 +77,8 @@ export function undo(context: AppContext) {
       popUndoEntry(stores.undo);
       return fail('undoOverlap');
     }
-    const changes = await commit(database, records, services.clock.getNowMs());
+    const retractedIds = await getUnsentImportIds(database, entry);
+    const changes = await commit(database, records, services.clock.getNowMs(), { retractedIds });
     popUndoEntry(stores.undo);
     return succeed(changes);
   });

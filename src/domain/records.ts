@@ -90,6 +90,8 @@ export interface RecordChange {
   /** Null if the record was not stored before. */
   before: AnyRecord | null;
   after: AnyRecord;
+  /** True if `after` came from a backup and kept its `updatedAt`. */
+  isImported?: boolean;
 }
 
 export function pickBlockFields({ activityId, startMin, endMin, note, notify }: BlockFields): BlockFields {

@@ -10,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { replaceDatabase } from '../../../actions/restoreActions';
 import type { OpenError } from '../../../database/database';
 import type { Services } from '../../../services/Services';
-import type { SettingsStore } from '../../../stores/settingsStore';
 import { useRestoreFlow } from '../../backup/useRestoreFlow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -27,7 +26,6 @@ const ARCHIVE_ASSURANCE = 'The unreadable data is kept on this device.';
 interface DatabaseErrorScreenProps {
   error: OpenError;
   services: Services;
-  settings?: SettingsStore;
   onRetry(): void;
 }
 
