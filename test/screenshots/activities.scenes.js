@@ -12,6 +12,12 @@ defineScene('activities-empty', {}, (page) => openScreen(page, 'Activities'));
 
 defineScene('activities-extremes', { fixture: 'stress' }, (page) => openScreen(page, 'Activities'));
 
+defineScene('activities-reorder', { fixture: 'sample' }, async (page) => {
+  await openScreen(page, 'Activities');
+  await tapButton(page, 'Reorder');
+  await tapButton(page, 'Move Meetings up');
+});
+
 defineScene('activity-editor', { fixture: 'sample' }, (page) => openEditor(page, 'Reading'));
 
 defineScene('activity-editor-error', { fixture: 'sample' }, async (page) => {

@@ -23,6 +23,11 @@ async function insertUsedActivity(app, fields) {
   await insertPlan(app, { activityId: activity.id });
 }
 
+async function insertTwoActivities(app) {
+  await insertActivity(app, { name: 'First', sortIndex: 0 });
+  await insertActivity(app, { name: 'Second', sortIndex: 1 });
+}
+
 it('creates an activity with a name, a color and an icon', async () => {
   const app = await renderActivities();
 
@@ -102,11 +107,17 @@ it('lists a deleted activity that a plan still uses as archived', async () => {
   expect(await getActiveActivities(app)).toHaveLength(1);
 });
 
-it('reorders activities without a drag', async () => {
-  const app = await renderActivities(async (newApp) => {
-    await insertActivity(newApp, { name: 'First', sortIndex: 0 });
-    await insertActivity(newApp, { name: 'Second', sortIndex: 1 });
-  });
+it.each(['Move Second up', 'Move First down'])('reorders activities with the button "%s"', async (name) => {
+  const app = await renderActivities(insertTwoActivities);
+
+  await pressButton('Reorder');
+  await pressButton(name);
+
+  expect(await getActiveActivities(app)).toMatchObject([{ name: 'Second' }, { name: 'First' }]);
+});
+
+it('reorders activities with an accessibility action', async () => {
+  const app = await renderActivities(insertTwoActivities);
 
   fireEvent(screen.getByRole('button', { name: 'Second' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveUp' },

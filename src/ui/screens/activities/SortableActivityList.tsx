@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -7,12 +6,14 @@ import Sortable from 'react-native-sortables';
 
 import { reorderActivities } from '../../../actions/activityActions';
 import type { Activity } from '../../../domain/records';
+import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import { ERROR_MESSAGES } from '../../errorMessages';
 import { useApp } from '../../hooks/useApp';
 import { useToast } from '../../overlays/useToast';
 import { ActivityRow } from './ActivityRow';
+import { DragHandle, MoveButtons } from './ReorderControls';
 
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -36,6 +37,7 @@ export function SortableActivityList({
   const toast = useToast();
   // The list keeps the dragged order itself, so after a failed write it is remounted with the stored order.
   const [failureCount, setFailureCount] = useState(0);
+  const [hasMoveButtons, setHasMoveButtons] = useState(false);
 
   async function storeOrder(orderedActivities: Activity[]) {
     const result = await reorderActivities(
@@ -48,9 +50,9 @@ export function SortableActivityList({
     }
   }
 
-  function moveActivity(activity: Activity, offset: number) {
+  function moveActivity(activity: Activity, indexOffset: number) {
     const others = activities.filter((other) => other.id !== activity.id);
-    const index = Math.max(activities.indexOf(activity) + offset, 0);
+    const index = Math.max(activities.indexOf(activity) + indexOffset, 0);
     storeOrder([...others.slice(0, index), activity, ...others.slice(index)]);
   }
 
@@ -62,11 +64,16 @@ export function SortableActivityList({
         detail={getDetail(activity)}
         accessibilityActions={MOVE_ACTIONS}
         accessory={
-          <Sortable.Handle>
-            <View testID="reorder-handle" className="h-[62px] w-14 items-center justify-center">
-              <Icon icon={GripVertical} tone="textMuted" />
-            </View>
-          </Sortable.Handle>
+          hasMoveButtons ? (
+            <MoveButtons
+              activityName={activity.name}
+              isFirst={index === 0}
+              isLast={index === activities.length - 1}
+              onMove={(indexOffset) => moveActivity(activity, indexOffset)}
+            />
+          ) : (
+            <DragHandle />
+          )
         }
         onAccessibilityAction={(event) =>
           moveActivity(activity, event.nativeEvent.actionName === 'moveUp' ? -1 : 1)
@@ -77,25 +84,40 @@ export function SortableActivityList({
   );
 
   return (
-    <Card>
-      <Sortable.Grid
-        key={failureCount}
-        data={activities}
-        renderItem={renderRow}
-        scrollableRef={scrollRef}
-        customHandle
-        overDrag="none"
-        dragActivationDelay={0}
-        dragActivationFailOffset={1000}
-        activeItemScale={1}
-        inactiveItemOpacity={0.7}
-        enableActiveItemSnap={false}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={() => app.services.device.triggerHaptic('lift')}
-        onOrderChange={() => app.services.device.triggerHaptic('tick')}
-        onDragEnd={({ data }) => storeOrder(data)}
-      />
-    </Card>
+    <View>
+      <View className="min-h-11 flex-row items-center pl-4">
+        <Text variant="label" tone="textMuted" role="heading" className="flex-1">
+          In your palette
+        </Text>
+        {activities.length > 1 && (
+          <Button
+            label={hasMoveButtons ? 'Done' : 'Reorder'}
+            variant="link"
+            size="pill"
+            onPress={() => setHasMoveButtons(!hasMoveButtons)}
+          />
+        )}
+      </View>
+      <Card>
+        <Sortable.Grid
+          key={failureCount}
+          data={activities}
+          renderItem={renderRow}
+          scrollableRef={scrollRef}
+          customHandle
+          overDrag="none"
+          dragActivationDelay={0}
+          dragActivationFailOffset={1000}
+          activeItemScale={1}
+          inactiveItemOpacity={0.7}
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={() => app.services.device.triggerHaptic('lift')}
+          onOrderChange={() => app.services.device.triggerHaptic('tick')}
+          onDragEnd={({ data }) => storeOrder(data)}
+        />
+      </Card>
+    </View>
   );
 }
