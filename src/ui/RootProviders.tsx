@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import type { DeviceService } from '../services/DeviceService';
 import type { SettingsStore } from '../stores/settingsStore';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { DialogHost } from './overlays/DialogHost';
 import { createOverlayStore, OverlayStoreContext } from './overlays/overlayStore';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -26,7 +27,7 @@ export function RootProviders({ settings, device, children }: RootProvidersProps
         <ThemeProvider settings={settings} device={device}>
           <OverlayStoreContext value={overlayStore}>
             <TrueSheetProvider>
-              {children}
+              <ErrorBoundary>{children}</ErrorBoundary>
               <DialogHost />
             </TrueSheetProvider>
           </OverlayStoreContext>

@@ -8,6 +8,8 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ListScreen } from '../components/ListScreen';
 import { useLayout } from '../hooks/useLayout';
 import { ActivitiesScreen } from '../screens/activities/ActivitiesScreen';
 import { DayScreen } from '../screens/day/DayScreen';
@@ -18,7 +20,7 @@ import { WeekScreen } from '../screens/week/WeekScreen';
 import { YearScreen } from '../screens/year/YearScreen';
 import { useTheme } from '../theme/theme';
 import { DrawerContent } from './DrawerContent';
-import type { RouteParams } from './routes';
+import { ROUTE_TITLES, type RouteName, type RouteParams } from './routes';
 import { useExternalNavigation } from './useExternalNavigation';
 
 const Drawer = createDrawerNavigator<RouteParams>();
@@ -31,8 +33,16 @@ function FocusGate({ children }: { children: ReactNode }) {
   return useIsFocused() ? children : null;
 }
 
-function renderScreenLayout({ children }: { children: ReactNode }) {
-  return <FocusGate>{children}</FocusGate>;
+/** A screen that fails to render keeps its drawer button, so the other screens stay reachable. */
+function renderScreenLayout({ route, children }: { route: { name: RouteName }; children: ReactNode }) {
+  const renderFrame = (message: ReactNode) => (
+    <ListScreen title={ROUTE_TITLES[route.name]}>{message}</ListScreen>
+  );
+  return (
+    <FocusGate>
+      <ErrorBoundary renderFrame={renderFrame}>{children}</ErrorBoundary>
+    </FocusGate>
+  );
 }
 
 function renderDrawerContent(props: DrawerContentComponentProps) {
