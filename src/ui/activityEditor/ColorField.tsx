@@ -34,6 +34,7 @@ function CustomColorPicker({ text, color, onChange }: ColorFieldProps) {
         sliderThickness={28}
         thumbSize={28}
         boundedThumb
+        colorAnnouncementFormat="hex"
         onCompleteJS={({ hex }) => onChange(hex.slice(0, 7).toUpperCase())}
       >
         <Panel1 style={PANEL_STYLE} />

@@ -35,7 +35,8 @@ export function ListScreen({ title, actions, sidePanel, scrollRef, children }: L
         </Text>
         {actions}
       </View>
-      <ScrollView ref={scrollRef}>
+      {/* By default it would capture the first tap in a descendant sheet whose keyboard is open. */}
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
           className="w-full max-w-2xl gap-5 self-center px-4 pt-1"
           style={{ paddingBottom: insets.bottom + 24 }}

@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -11,9 +11,13 @@ import { ThemeScope } from '../theme/ThemeScope';
 export interface SheetHandle {
   ref: RefObject<TrueSheet | null>;
   scrollRef: RefObject<ScrollView | null>;
-  /** Dismisses the sheet, then calls `onClose`. */
+  /** Dismisses the sheet, then calls `onClose`. Calls during the dismissal return the same promise. */
   close(): Promise<void>;
   handleDismiss(): void;
+}
+
+function warnDismissFailed(error: unknown) {
+  console.warn('TrueSheet.dismiss failed', error);
 }
 
 /** `onClose` is called once, after the sheet has left the screen. It must unmount the sheet. */
@@ -21,6 +25,17 @@ export function useSheet(onClose: () => void): SheetHandle {
   const ref = useRef<TrueSheet>(null);
   const scrollRef = useRef<ScrollView>(null);
   const isClosed = useRef(false);
+  const dismissal = useRef<Promise<void> | null>(null);
+
+  // iOS keeps a sheet on screen, frozen, if it is unmounted while open, as after a render error.
+  useLayoutEffect(
+    () => () => {
+      if (!isClosed.current && !dismissal.current) {
+        ref.current?.dismiss().catch(warnDismissFailed);
+      }
+    },
+    [],
+  );
 
   function handleDismiss() {
     if (!isClosed.current) {
@@ -29,10 +44,16 @@ export function useSheet(onClose: () => void): SheetHandle {
     }
   }
 
-  async function close() {
+  async function dismissSheet() {
     Keyboard.dismiss();
-    await ref.current?.dismiss();
+    await ref.current?.dismiss().catch(warnDismissFailed);
     handleDismiss();
+  }
+
+  function close() {
+    // A second native dismiss resolves at once, which would unmount the sheet during its animation.
+    dismissal.current ??= dismissSheet();
+    return dismissal.current;
   }
 
   return { ref, scrollRef, close, handleDismiss };
@@ -51,6 +72,8 @@ function useSheetCounter(counter: 'openSheetCount' | 'dirtySheetCount', isCounte
 
 const DETENTS = { auto: ['auto' as const], large: [0.92] };
 const MAX_WIDTH = 560;
+/** Without it, native content keeps the full height of the sheet below the header, and its end is unreachable. */
+const CONTENT_STYLE = { flexGrow: 1, flexShrink: 1 };
 const GESTURE_ROOT_STYLE = { flexGrow: 1 };
 
 interface SheetProps {
@@ -100,6 +123,7 @@ export function Sheet({
       scrollableRef={sheet.scrollRef}
       detents={DETENTS[size]}
       initialDetentIndex={0}
+      style={CONTENT_STYLE}
       cornerRadius={28}
       maxContentWidth={MAX_WIDTH}
       backgroundColor={colors.background}
@@ -111,7 +135,12 @@ export function Sheet({
       onDismissAttempt={() => !isBusy && confirmDiscard()}
       onDidDismiss={sheet.handleDismiss}
     >
-      <ScrollView ref={sheet.scrollRef} keyboardShouldPersistTaps="handled" nestedScrollEnabled>
+      <ScrollView
+        ref={sheet.scrollRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        nestedScrollEnabled
+      >
         {/* Android presents a sheet outside the app's gesture root. */}
         <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
           <ThemeScope>

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 
@@ -18,11 +18,15 @@ interface TextFieldProps extends TextInputProps {
 /** A themed, unframed text input. It sets no line height, which misaligns single-line input on iOS. */
 export function TextField({ label, variant = 'body', className = '', ...props }: TextFieldProps) {
   const { colors, colorScheme } = useTheme();
+  const cursorColor = props.cursorColor ?? colors.accent;
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textMuted}
-      cursorColor={colors.accent}
+      cursorColor={cursorColor}
+      selectionHandleColor={cursorColor}
+      // iOS colors the cursor with this prop. On Android it is an opaque highlight that would hide the text.
+      selectionColor={Platform.OS === 'ios' ? cursorColor : undefined}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       {...props}

@@ -10,6 +10,7 @@ import { ProBadge } from '../components/ProBadge';
 import { Row } from '../components/Row';
 import { Sheet, useSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useOverlayStore, type Dialog, type DialogOption } from './overlayStore';
 
 function OptionAccessory({ option }: { option: DialogOption }) {
@@ -23,10 +24,11 @@ function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unkno
   const chosenValue = useRef<unknown>(null);
   const sheet = useSheet(() => onClose(chosenValue.current));
 
-  function chooseOption(option: DialogOption) {
-    chosenValue.current = option.value;
-    sheet.close();
-  }
+  // The buttons still receive taps while the sheet slides out.
+  const chooseValue = useSingleFlight((value: unknown) => {
+    chosenValue.current = value;
+    return sheet.close();
+  });
 
   return (
     <Sheet sheet={sheet} label={dialog.title} size="auto">
@@ -51,11 +53,11 @@ function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unkno
             isDisabled={option.isDisabled}
             isChecked={option.isSelected}
             accessory={<OptionAccessory option={option} />}
-            onPress={() => chooseOption(option)}
+            onPress={() => chooseValue(option.value)}
           />
         ))}
       </Card>
-      <Button label={dialog.cancelLabel ?? 'Cancel'} variant="secondary" onPress={sheet.close} />
+      <Button label={dialog.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => chooseValue(null)} />
     </Sheet>
   );
 }

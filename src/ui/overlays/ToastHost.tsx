@@ -9,6 +9,7 @@ import { FadeInView } from '../components/FadeInView';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp } from '../hooks/useApp';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useUndo } from '../hooks/useUndo';
 import { SHADOWS } from '../theme/theme';
 import { ThemeScope } from '../theme/ThemeScope';
@@ -18,6 +19,7 @@ const TOAST_DURATION_MS = 3000;
 const BUTTON_TOAST_DURATION_MS = 6000;
 /** Clears the palette of the Day view. */
 const BOTTOM_OFFSET = 104;
+const KEYBOARD_GAP = 12;
 
 function hasButton(toast: Toast): boolean {
   return toast.undoEntry !== null || toast.action !== undefined;
@@ -59,6 +61,7 @@ export function ToastHost() {
   const store = useOverlayStore();
   const toast = useStore(store, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) {
@@ -80,7 +83,10 @@ export function ToastHost() {
       <ThemeScope
         testID="toast"
         className="absolute max-w-[92%] self-center"
-        style={{ bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents }}
+        style={{
+          bottom: insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + KEYBOARD_GAP),
+          pointerEvents,
+        }}
       >
         <FadeInView key={toast.message} offsetY={12}>
           <ToastContent toast={toast} />

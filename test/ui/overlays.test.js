@@ -1,0 +1,75 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
+
+import { isEditorOpen, openPlanEditor } from '../support/planEditor';
+import { getPlanTimes } from '../support/records';
+import { flushUpdates, openScreen, pressButton, selectMenuItem } from '../support/renderApp';
+import { renderDay } from '../support/renderDay';
+
+function getNativeSheet() {
+  return screen.UNSAFE_getByType(TrueSheet).instance;
+}
+
+/** Keeps the open sheet in its dismiss animation until the returned function is called. */
+function deferDismissal() {
+  let resolveDismissal;
+  const dismissal = new Promise((resolve) => (resolveDismissal = resolve));
+  getNativeSheet().dismiss.mockReturnValueOnce(dismissal);
+  return async () => {
+    resolveDismissal();
+    await flushUpdates();
+  };
+}
+
+describe('a sheet', () => {
+  it('stays mounted during its dismissal after a second tap on Cancel', async () => {
+    await openPlanEditor();
+    deferDismissal();
+
+    await pressButton('Cancel');
+    await pressButton('Cancel');
+
+    expect(isEditorOpen()).toBe(true);
+  });
+
+  it('closes when the native dismissal is rejected', async () => {
+    await openPlanEditor();
+    getNativeSheet().dismiss.mockRejectedValueOnce(new Error('SHEET_NOT_FOUND'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await pressButton('Cancel');
+
+    expect(isEditorOpen()).toBe(false);
+  });
+
+  it('is dismissed when it is unmounted while open', async () => {
+    await openPlanEditor();
+    const nativeSheet = getNativeSheet();
+
+    await openScreen('Settings');
+
+    expect(nativeSheet.dismiss).toHaveBeenCalledTimes(1);
+  });
+});
+
+it('ignores a dialog option that is tapped during the dismissal', async () => {
+  const { app } = await renderDay({ plans: [['9:00', '10:00']] });
+  await pressButton('More');
+  const finishDismissal = deferDismissal();
+
+  await pressButton('Cancel');
+  await pressButton('Clear day');
+  await finishDismissal();
+
+  expect(await getPlanTimes(app)).toEqual(['9:00-10:00']);
+});
+
+it('shows a toast above the keyboard', async () => {
+  await renderDay({ plans: [['9:00', '10:00']] });
+  await selectMenuItem('Clear day');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
+
+  expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(336);
+});
