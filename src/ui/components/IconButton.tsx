@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
@@ -8,21 +9,35 @@ const BACKGROUND_CLASSES = { plain: '', secondary: 'bg-surface-muted', primary: 
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
+  accessibilityHint?: string;
+  /** Wraps the icon, to draw a badge on it. */
+  Badge?: ComponentType<{ children: ReactNode }>;
   variant?: keyof typeof BACKGROUND_CLASSES;
   isDisabled?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ icon, label, variant = 'plain', isDisabled = false, onPress }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  accessibilityHint,
+  Badge = Fragment,
+  variant = 'plain',
+  isDisabled = false,
+  onPress,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${BACKGROUND_CLASSES[variant]} ${isDisabled ? 'opacity-30' : ''}`}
       onPress={() => onPress()}
     >
-      <Icon icon={icon} tone={variant === 'primary' ? 'onAccent' : 'text'} size={22} />
+      <Badge>
+        <Icon icon={icon} tone={variant === 'primary' ? 'onAccent' : 'text'} size={22} />
+      </Badge>
     </Pressable>
   );
 }

@@ -15,6 +15,8 @@ import { AppLogo } from '../components/AppLogo';
 import { Icon } from '../components/Icon';
 import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
 import { useLayout } from '../hooks/useLayout';
+import { SyncAlertBadge } from '../sync/SyncAlertBadge';
+import { useSyncAlert } from '../sync/useSyncAlert';
 import { DrawerSummary } from './DrawerSummary';
 import { ROUTE_TITLES, type RouteName } from './routes';
 
@@ -39,15 +41,19 @@ interface DrawerItemProps {
 
 function DrawerItem({ routeName, isSelected, isRail, onPress }: DrawerItemProps) {
   const tone = isSelected ? 'accent' : 'text';
+  const syncAlert = useSyncAlert();
+  const isSettings = routeName === 'settings';
+  const icon = <Icon icon={ROUTE_ICONS[routeName]} tone={tone} />;
   return (
     <Pressable
       role="tab"
       aria-label={ROUTE_TITLES[routeName]}
       aria-selected={isSelected}
+      accessibilityHint={isSettings ? syncAlert : undefined}
       className={`items-center rounded-2xl active:opacity-60 ${isRail ? 'gap-1 py-2.5' : 'min-h-12 flex-row gap-3.5 px-3.5'} ${isSelected ? 'bg-surface-muted' : ''}`}
       onPress={onPress}
     >
-      <Icon icon={ROUTE_ICONS[routeName]} tone={tone} />
+      {isSettings ? <SyncAlertBadge>{icon}</SyncAlertBadge> : icon}
       <Text
         variant={isRail ? 'caption' : 'body'}
         weight="semibold"
