@@ -3,7 +3,6 @@ import { LoadError } from './components/LoadError';
 import { ActivitiesContext, useActivitiesQuery } from './hooks/useActivities';
 import { AppInstanceContext } from './hooks/useApp';
 import { Navigator } from './navigation/Navigator';
-import { ToastHost } from './overlays/ToastHost';
 import { PaywallProvider } from './pro/PaywallProvider';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
 
@@ -17,7 +16,6 @@ function AppContent() {
       <PaywallProvider>
         <Navigator />
       </PaywallProvider>
-      <ToastHost />
     </ActivitiesContext>
   );
 }

@@ -73,3 +73,16 @@ it('shows a toast above the keyboard', async () => {
 
   expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(336);
 });
+
+it('opens the date of an undone change from the toast', async () => {
+  await renderDay({ plans: [['9:00', '10:00']] });
+  await selectMenuItem('Clear day');
+  await pressButton('Next day');
+  await openScreen('Activities');
+  await pressButton('Undo');
+  expect(screen.getByText('Undone on Tue, March 9')).toBeOnTheScreen();
+
+  await pressButton('Show');
+
+  expect(screen.getByRole('button', { name: 'Deep work, 9:00 to 10:00' })).toBeOnTheScreen();
+});

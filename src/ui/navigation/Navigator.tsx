@@ -11,6 +11,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ListScreen } from '../components/ListScreen';
 import { useLayout } from '../hooks/useLayout';
+import { ToastHost } from '../overlays/ToastHost';
 import { ActivitiesScreen } from '../screens/activities/ActivitiesScreen';
 import { DayScreen } from '../screens/day/DayScreen';
 import { MonthScreen } from '../screens/month/MonthScreen';
@@ -87,6 +88,7 @@ export function Navigator() {
         <Drawer.Screen name="templates" component={TemplatesScreen} />
         <Drawer.Screen name="settings" component={SettingsScreen} />
       </Drawer.Navigator>
+      <ToastHost />
     </NavigationContainer>
   );
 }
