@@ -16,6 +16,11 @@
   src: url('../assets/fonts/Inter-Bold.ttf');
 }
 
+@font-face {
+  font-family: lucide;
+  src: url('../assets/fonts/lucide.ttf');
+}
+
 html,
 body,
 #root {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { getTextColor } from '../../domain/colors';
+import { ActivityGlyph } from '../components/ActivityGlyph';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';
 import { ACTIVITY_ICONS } from '../theme/activityIcons';
@@ -20,7 +21,7 @@ export function IconField({ icon, color, onChange }: IconFieldProps) {
     <Section title="Icon" footer={icon === null ? undefined : 'Tap the chosen icon again to use none.'}>
       <Card>
         <OptionGrid label="Icon">
-          {[...ACTIVITY_ICONS].map(([key, { label, Glyph }]) => {
+          {[...ACTIVITY_ICONS].map(([key, { label }]) => {
             const isSelected = key === icon;
             return (
               <OptionCell
@@ -33,7 +34,11 @@ export function IconField({ icon, color, onChange }: IconFieldProps) {
                   className="h-10 w-10 items-center justify-center rounded-full"
                   style={isSelected && getFillStyle(color, colors)}
                 >
-                  <Glyph size={20} color={isSelected ? getTextColor(color) : colors.textMuted} />
+                  <ActivityGlyph
+                    icon={key}
+                    size={20}
+                    color={isSelected ? getTextColor(color) : colors.textMuted}
+                  />
                 </View>
               </OptionCell>
             );

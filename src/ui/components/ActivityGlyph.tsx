@@ -1,13 +1,26 @@
-import { ACTIVITY_ICONS } from '../theme/activityIcons';
+/** @jsxImportSource react */
+// The pragma skips nativewind's per-element wrapper; a grid renders these once per block.
+import { Text, type TextStyle } from 'react-native';
 
-interface ActivityGlyphProps {
-  icon: string | null;
+import { getActivityGlyph } from '../theme/activityIcons';
+import { getGlyphStyle } from '../theme/iconFont';
+
+interface GlyphProps {
   color: string;
   size: number;
+  style?: TextStyle;
 }
 
-/** Renders nothing for a null `icon`, or for a key that only a newer app version knows. */
-export function ActivityGlyph({ icon, color, size }: ActivityGlyphProps) {
-  const Glyph = ACTIVITY_ICONS.get(icon ?? '')?.Glyph;
-  return Glyph ? <Glyph color={color} size={size} /> : null;
+export function Glyph({ glyph, color, size, style }: GlyphProps & { glyph: string }) {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(color, size), style]}>
+      {glyph}
+    </Text>
+  );
+}
+
+/** Renders nothing if `icon` has no glyph. */
+export function ActivityGlyph({ icon, ...props }: GlyphProps & { icon: string | null }) {
+  const glyph = getActivityGlyph(icon);
+  return glyph === undefined ? null : <Glyph {...props} glyph={glyph} />;
 }

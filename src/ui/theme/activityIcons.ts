@@ -1,101 +1,56 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Baby from 'lucide-react-native/icons/baby';
-import Bed from 'lucide-react-native/icons/bed';
-import Bike from 'lucide-react-native/icons/bike';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import Brush from 'lucide-react-native/icons/brush';
-import Bus from 'lucide-react-native/icons/bus';
-import Calculator from 'lucide-react-native/icons/calculator';
-import Camera from 'lucide-react-native/icons/camera';
-import Car from 'lucide-react-native/icons/car';
-import Church from 'lucide-react-native/icons/church';
-import Code from 'lucide-react-native/icons/code';
-import Coffee from 'lucide-react-native/icons/coffee';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Dog from 'lucide-react-native/icons/dog';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Flower2 from 'lucide-react-native/icons/flower-2';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Heart from 'lucide-react-native/icons/heart';
-import House from 'lucide-react-native/icons/house';
-import Languages from 'lucide-react-native/icons/languages';
-import Laptop from 'lucide-react-native/icons/laptop';
-import Leaf from 'lucide-react-native/icons/leaf';
-import Mail from 'lucide-react-native/icons/mail';
-import Moon from 'lucide-react-native/icons/moon';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Music from 'lucide-react-native/icons/music';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import Pill from 'lucide-react-native/icons/pill';
-import Plane from 'lucide-react-native/icons/plane';
-import Presentation from 'lucide-react-native/icons/presentation';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import ShowerHead from 'lucide-react-native/icons/shower-head';
-import Star from 'lucide-react-native/icons/star';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Sun from 'lucide-react-native/icons/sun';
-import Tv from 'lucide-react-native/icons/tv';
-import Users from 'lucide-react-native/icons/users';
-import Utensils from 'lucide-react-native/icons/utensils';
-import Wallet from 'lucide-react-native/icons/wallet';
-import WashingMachine from 'lucide-react-native/icons/washing-machine';
-import Waves from 'lucide-react-native/icons/waves';
-import Wrench from 'lucide-react-native/icons/wrench';
-
-/** The keys are stored in `Activity.icon` and synced, so they never change. */
-export const ACTIVITY_ICONS: ReadonlyMap<string, { label: string; Glyph: LucideIcon }> = new Map([
-  ['laptop', { label: 'Laptop', Glyph: Laptop }],
-  ['users', { label: 'People', Glyph: Users }],
-  ['utensils', { label: 'Meal', Glyph: Utensils }],
-  ['dumbbell', { label: 'Dumbbell', Glyph: Dumbbell }],
-  ['book-open', { label: 'Book', Glyph: BookOpen }],
-  ['heart', { label: 'Heart', Glyph: Heart }],
-  ['shopping-bag', { label: 'Shopping bag', Glyph: ShoppingBag }],
-  ['bed', { label: 'Bed', Glyph: Bed }],
-  ['bus', { label: 'Bus', Glyph: Bus }],
-  ['coffee', { label: 'Coffee', Glyph: Coffee }],
-  ['graduation-cap', { label: 'Graduation cap', Glyph: GraduationCap }],
-  ['music', { label: 'Music', Glyph: Music }],
-  ['bike', { label: 'Bike', Glyph: Bike }],
-  ['dog', { label: 'Dog', Glyph: Dog }],
-  ['baby', { label: 'Baby', Glyph: Baby }],
-  ['brush', { label: 'Brush', Glyph: Brush }],
-  ['briefcase', { label: 'Briefcase', Glyph: Briefcase }],
-  ['phone', { label: 'Phone', Glyph: Phone }],
-  ['house', { label: 'House', Glyph: House }],
-  ['leaf', { label: 'Leaf', Glyph: Leaf }],
-  ['code', { label: 'Code', Glyph: Code }],
-  ['pill', { label: 'Pill', Glyph: Pill }],
-  ['plane', { label: 'Plane', Glyph: Plane }],
-  ['gamepad-2', { label: 'Games', Glyph: Gamepad2 }],
-  ['pencil', { label: 'Pencil', Glyph: Pencil }],
-  ['mail', { label: 'Mail', Glyph: Mail }],
-  ['presentation', { label: 'Presentation', Glyph: Presentation }],
-  ['stethoscope', { label: 'Stethoscope', Glyph: Stethoscope }],
-  ['flask-conical', { label: 'Science', Glyph: FlaskConical }],
-  ['calculator', { label: 'Calculator', Glyph: Calculator }],
-  ['languages', { label: 'Languages', Glyph: Languages }],
-  ['footprints', { label: 'Footprints', Glyph: Footprints }],
-  ['waves', { label: 'Waves', Glyph: Waves }],
-  ['mountain', { label: 'Mountain', Glyph: Mountain }],
-  ['flower-2', { label: 'Flower', Glyph: Flower2 }],
-  ['sun', { label: 'Sun', Glyph: Sun }],
-  ['moon', { label: 'Moon', Glyph: Moon }],
-  ['shower-head', { label: 'Shower', Glyph: ShowerHead }],
-  ['cooking-pot', { label: 'Cooking pot', Glyph: CookingPot }],
-  ['washing-machine', { label: 'Washing machine', Glyph: WashingMachine }],
-  ['wrench', { label: 'Wrench', Glyph: Wrench }],
-  ['car', { label: 'Car', Glyph: Car }],
-  ['wallet', { label: 'Wallet', Glyph: Wallet }],
-  ['tv', { label: 'TV', Glyph: Tv }],
-  ['camera', { label: 'Camera', Glyph: Camera }],
-  ['party-popper', { label: 'Party', Glyph: PartyPopper }],
-  ['church', { label: 'Worship', Glyph: Church }],
-  ['star', { label: 'Star', Glyph: Star }],
+/** The keys are stored in `Activity.icon` and synced, so they never change. `glyph` is a character of the icon font. */
+export const ACTIVITY_ICONS: ReadonlyMap<string, { label: string; glyph: string }> = new Map([
+  ['laptop', { label: 'Laptop', glyph: '\uE1CD' }],
+  ['users', { label: 'People', glyph: '\uE1A4' }],
+  ['utensils', { label: 'Meal', glyph: '\uE2F6' }],
+  ['dumbbell', { label: 'Dumbbell', glyph: '\uE3A1' }],
+  ['book-open', { label: 'Book', glyph: '\uE05F' }],
+  ['heart', { label: 'Heart', glyph: '\uE0F2' }],
+  ['shopping-bag', { label: 'Shopping bag', glyph: '\uE15B' }],
+  ['bed', { label: 'Bed', glyph: '\uE2C1' }],
+  ['bus', { label: 'Bus', glyph: '\uE1D4' }],
+  ['coffee', { label: 'Coffee', glyph: '\uE096' }],
+  ['graduation-cap', { label: 'Graduation cap', glyph: '\uE234' }],
+  ['music', { label: 'Music', glyph: '\uE122' }],
+  ['bike', { label: 'Bike', glyph: '\uE1D2' }],
+  ['dog', { label: 'Dog', glyph: '\uE38D' }],
+  ['baby', { label: 'Baby', glyph: '\uE2CE' }],
+  ['brush', { label: 'Brush', glyph: '\uE1D3' }],
+  ['briefcase', { label: 'Briefcase', glyph: '\uE062' }],
+  ['phone', { label: 'Phone', glyph: '\uE133' }],
+  ['house', { label: 'House', glyph: '\uE0F5' }],
+  ['leaf', { label: 'Leaf', glyph: '\uE2DE' }],
+  ['code', { label: 'Code', glyph: '\uE093' }],
+  ['pill', { label: 'Pill', glyph: '\uE3BD' }],
+  ['plane', { label: 'Plane', glyph: '\uE1DE' }],
+  ['gamepad-2', { label: 'Games', glyph: '\uE0DF' }],
+  ['pencil', { label: 'Pencil', glyph: '\uE1F9' }],
+  ['mail', { label: 'Mail', glyph: '\uE10F' }],
+  ['presentation', { label: 'Presentation', glyph: '\uE4AE' }],
+  ['stethoscope', { label: 'Stethoscope', glyph: '\uE2F1' }],
+  ['flask-conical', { label: 'Science', glyph: '\uE0D5' }],
+  ['calculator', { label: 'Calculator', glyph: '\uE1BC' }],
+  ['languages', { label: 'Languages', glyph: '\uE0FE' }],
+  ['footprints', { label: 'Footprints', glyph: '\uE3B9' }],
+  ['waves', { label: 'Waves', glyph: '\uE283' }],
+  ['mountain', { label: 'Mountain', glyph: '\uE231' }],
+  ['flower-2', { label: 'Flower', glyph: '\uE2D4' }],
+  ['sun', { label: 'Sun', glyph: '\uE178' }],
+  ['moon', { label: 'Moon', glyph: '\uE11E' }],
+  ['shower-head', { label: 'Shower', glyph: '\uE37C' }],
+  ['cooking-pot', { label: 'Cooking pot', glyph: '\uE584' }],
+  ['washing-machine', { label: 'Washing machine', glyph: '\uE590' }],
+  ['wrench', { label: 'Wrench', glyph: '\uE1B1' }],
+  ['car', { label: 'Car', glyph: '\uE1D5' }],
+  ['wallet', { label: 'Wallet', glyph: '\uE204' }],
+  ['tv', { label: 'TV', glyph: '\uE195' }],
+  ['camera', { label: 'Camera', glyph: '\uE064' }],
+  ['party-popper', { label: 'Party', glyph: '\uE343' }],
+  ['church', { label: 'Worship', glyph: '\uE3E1' }],
+  ['star', { label: 'Star', glyph: '\uE176' }],
 ]);
+
+/** Returns undefined for a null `icon`, and for a key that only a newer app version knows. */
+export function getActivityGlyph(icon: string | null): string | undefined {
+  return ACTIVITY_ICONS.get(icon ?? '')?.glyph;
+}

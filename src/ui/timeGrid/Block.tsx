@@ -53,6 +53,8 @@ export const Block = memo(function Block({ block, frame, activity, onCommand, ..
   };
   return (
     <Pressable
+      // Pressable forwards this to its inner View, which the pragma does not cover.
+      cssInterop={false}
       role="button"
       aria-label={isOverlapping ? `${label}, overlaps another plan` : label}
       accessibilityHint={block.note || undefined}

@@ -1,7 +1,5 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper; this file renders once per block and uses no class.
-import Repeat from 'lucide-react-native/icons/repeat';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { getTextColor } from '../../domain/colors';
@@ -9,8 +7,9 @@ import { clamp } from '../../domain/dragRanges';
 import type { Activity } from '../../domain/records';
 import { formatDuration, formatTimeRange } from '../../domain/timeLabels';
 import { getDurationMin, type TimeRange } from '../../domain/timeRange';
-import { ActivityGlyph } from '../components/ActivityGlyph';
+import { ActivityGlyph, Glyph } from '../components/ActivityGlyph';
 import { ACTIVITY_ICONS } from '../theme/activityIcons';
+import { REPEAT_GLYPH, WARNING_GLYPH } from '../theme/iconFont';
 import { MIN_LABELED_HEIGHT } from './geometry';
 
 // Heights at a text scale of 1.
@@ -72,8 +71,8 @@ export function BlockContent(props: BlockContentProps) {
           {activity.name}
           {!isStacked && !isNameOnly && <Text style={detailStyle}>{`\u2002${times}`}</Text>}
         </Text>
-        {isOverlapping && <TriangleAlert color={color} size={iconSize} />}
-        {isRepeating && hasDuration && <Repeat color={color} size={12 * textScale} />}
+        {isOverlapping && <Glyph glyph={WARNING_GLYPH} color={color} size={iconSize} />}
+        {isRepeating && hasDuration && <Glyph glyph={REPEAT_GLYPH} color={color} size={12 * textScale} />}
         {hasDuration && (
           <Text allowFontScaling={false} style={detailStyle}>
             {remainingMin === undefined

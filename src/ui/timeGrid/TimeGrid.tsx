@@ -1,3 +1,5 @@
+/** @jsxImportSource react */
+// The pragma skips nativewind's per-element wrapper; this file uses no class.
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -27,6 +29,7 @@ const TOP_PADDING = 14;
 const BOTTOM_PADDING = 28;
 /** The fraction of the viewport above the current time when the grid opens. */
 const NOW_POSITION = 0.35;
+const FILL_STYLE = { flex: 1 };
 const LAYER_STYLE = {
   position: 'absolute',
   top: 0,
@@ -118,10 +121,11 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
 
   return (
     <GestureDetector gesture={gestures.pinch} touchAction="pan-y">
-      <View collapsable={false} className="flex-1" onLayout={handleLayout}>
+      <View collapsable={false} style={FILL_STYLE} onLayout={handleLayout}>
         <Animated.ScrollView
           ref={scroll.ref}
           testID="time-grid-scroll"
+          scrollEnabled={!zoom.hasTwoFingers}
           scrollEventThrottle={16}
           onScroll={scroll.handler}
         >

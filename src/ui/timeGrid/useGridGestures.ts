@@ -1,4 +1,5 @@
 import {
+  GestureStateManager,
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
@@ -38,7 +39,7 @@ export function useGridGestures({
 }: GridGestureOptions) {
   const { begin, cancel, trackPointer, release } = controller;
   const { state: scrollState, viewport } = scroll;
-  const { start: startZoom, update: updateZoom, end: endZoom } = zoom;
+  const { start: startZoom, update: updateZoom, end: endZoom, setHasTwoFingers } = zoom;
   const tapStoppedScroll = useSharedValue(false);
 
   const pinch = usePinchGesture({
@@ -46,11 +47,13 @@ export function useGridGestures({
     onTouchesDown: (event) => {
       if (event.numberOfTouches > 1) {
         cancel();
+        scheduleOnRN(setHasTwoFingers, true);
       }
     },
     onActivate: (event) => scheduleOnRN(startZoom, event.focalY),
     onUpdate: (event) => scheduleOnRN(updateZoom, event.scale),
     onDeactivate: () => scheduleOnRN(endZoom),
+    onFinalize: () => scheduleOnRN(setHasTwoFingers, false),
   });
 
   const paint = usePanGesture({
@@ -88,7 +91,8 @@ export function useGridGestures({
       if (origin) {
         begin({ kind: 'move', origin }, event.y, event.absoluteY);
       } else {
-        cancel();
+        // Android begins this gesture on empty cells too, where it must yield to painting and scrolling.
+        GestureStateManager.fail(event.handlerTag);
       }
     },
     onActivate: trackPointer,

@@ -14,6 +14,9 @@ interface PinchAnchor {
 
 export interface PinchZoom {
   hourHeight: number;
+  /** Scrolling is disabled while this is true; on Android it would otherwise cancel a vertical pinch. */
+  hasTwoFingers: boolean;
+  setHasTwoFingers(hasTwoFingers: boolean): void;
   start(focalY: number): void;
   update(pinchScale: number): void;
   end(): void;
@@ -24,6 +27,7 @@ export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
   const { settings } = useApp().stores;
   const storedHeight = getHourHeight({ hourHeight: useSetting('hourHeight'), snap: useSetting('snap') });
   const [pinchedHeight, setPinchedHeight] = useState<number | null>(null);
+  const [hasTwoFingers, setHasTwoFingers] = useState(false);
   const pinch = useRef<(PinchAnchor & { latestHeight: number }) | null>(null);
 
   useLayoutEffect(() => {
@@ -38,6 +42,8 @@ export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
 
   return {
     hourHeight: pinchedHeight ?? storedHeight,
+    hasTwoFingers,
+    setHasTwoFingers,
     start(focalY) {
       const hourHeight = getHourHeight(settings.getState());
       const focalHours = (scroll.state.get().offsetY + focalY - gridTop) / hourHeight;

@@ -1,26 +1,17 @@
 /** @jsxImportSource react */
 import { useWindowDimensions } from 'react-native';
-import { Circle, Defs, G, Path, Use } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { mixColors } from '../../../domain/colors';
 import { toDateParts, type DateString } from '../../../domain/dates';
 import type { Activity } from '../../../domain/records';
-import { ActivityGlyph } from '../../components/ActivityGlyph';
-import { ACTIVITY_ICONS } from '../../theme/activityIcons';
 import { useTheme } from '../../theme/theme';
 import { toY } from '../../timeGrid/geometry';
 import { Canvas, ShapeLayer } from '../period/canvas/Canvas';
 import { scaleFontSize } from '../period/canvas/gridText';
 import { NumberLayer } from '../period/canvas/NumberLayer';
 import { formatRoundedRectPath, insetFrame, type Paint } from '../period/canvas/shapes';
-import { ICON_SIZE, layOutBlockContent } from './blockContent';
-import {
-  DAY_NUMBER_HEIGHT,
-  WEEKDAY_HEIGHT,
-  type WeekBlock,
-  type WeekColumn,
-  type WeekLayout,
-} from './weekLayout';
+import { DAY_NUMBER_HEIGHT, WEEKDAY_HEIGHT, type WeekColumn, type WeekLayout } from './weekLayout';
 
 const TRACK_RADIUS = 8;
 const BLOCK_RADIUS = 7;
@@ -35,29 +26,6 @@ function formatHiddenPlanMarkers({ trackFrame, hasEarlierPlans, hasLaterPlans }:
   const earlier = `M${left} ${trackFrame.top - 1.5}l4 -4.5l4 4.5z`;
   const later = `M${left} ${trackFrame.top + trackFrame.height + 1.5}l4 4.5l4 -4.5z`;
   return (hasEarlierPlans ? earlier : '') + (hasLaterPlans ? later : '');
-}
-
-/** Defines each activity's icon once and references it from every block that has room for it. */
-function BlockIcons({ blocks, getPaint }: { blocks: readonly WeekBlock[]; getPaint: PaintLookup }) {
-  const icons = blocks.flatMap(({ plan, activity, frame }) => {
-    const position = ACTIVITY_ICONS.has(activity.icon ?? '') ? layOutBlockContent(frame).icon : null;
-    return position ? { planId: plan.id, activity, position } : [];
-  });
-  const activities = [...new Set(icons.map(({ activity }) => activity))];
-  return (
-    <>
-      <Defs>
-        {activities.map((activity) => (
-          <G key={activity.id} id={`icon-${activity.id}`}>
-            <ActivityGlyph icon={activity.icon} color={getPaint(activity).textColor} size={ICON_SIZE} />
-          </G>
-        ))}
-      </Defs>
-      {icons.map(({ planId, activity, position }) => (
-        <Use key={planId} href={`#icon-${activity.id}`} x={position.left} y={position.top} />
-      ))}
-    </>
-  );
 }
 
 interface WeekCanvasProps {
@@ -113,7 +81,6 @@ export function WeekCanvas({ layout, axisHours, today, getPaint }: WeekCanvasPro
         <Path d={overlapsPath} fill="none" stroke={colors.danger} strokeWidth={OVERLAP_STROKE_WIDTH} />
       )}
       {markersPath !== '' && <Path d={markersPath} fill={colors.accent} />}
-      <BlockIcons blocks={blocks} getPaint={getPaint} />
       {todayNumber && (
         <Circle cx={todayNumber.centerX} cy={todayNumber.centerY} r={TODAY_RADIUS} fill={colors.accent} />
       )}

@@ -4,8 +4,9 @@ import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import type { Activity } from '../../../domain/records';
 import { getFirstCharacter } from '../../../domain/text';
 import { formatHour, formatTime } from '../../../domain/timeLabels';
+import { Glyph } from '../../components/ActivityGlyph';
 import { useTime } from '../../hooks/useApp';
-import { ACTIVITY_ICONS } from '../../theme/activityIcons';
+import { getActivityGlyph } from '../../theme/activityIcons';
 import { useTheme } from '../../theme/theme';
 import { toY } from '../../timeGrid/geometry';
 import { getGridTextProps } from '../period/canvas/gridText';
@@ -21,7 +22,7 @@ interface WeekLabelsProps {
   getPaint(activity: Activity): Paint;
 }
 
-/** The hour axis and the text on the blocks. These are native text, which can end in an ellipsis. */
+/** The hour axis and the icons and text on the blocks. These are native text, which can end in an ellipsis. */
 export function WeekLabels({ layout, axisHours, getPaint }: WeekLabelsProps) {
   const { colors } = useTheme();
   const uses24HourClock = useTime('uses24HourClock');
@@ -45,7 +46,13 @@ export function WeekLabels({ layout, axisHours, getPaint }: WeekLabelsProps) {
     const { icon, name, startTime } = layOutBlockContent(frame);
     const { textColor } = getPaint(activity);
     const labels = [];
-    if (icon && !ACTIVITY_ICONS.has(activity.icon ?? '')) {
+    const glyph = getActivityGlyph(activity.icon);
+    if (icon && glyph !== undefined) {
+      const style = { position: 'absolute', ...icon } as const;
+      labels.push(
+        <Glyph key={`icon${plan.id}`} glyph={glyph} color={textColor} size={ICON_SIZE} style={style} />,
+      );
+    } else if (icon) {
       const initial = getFirstCharacter(activity.name).toUpperCase();
       const style = { ...styles.initial, left: icon.left - 2, top: icon.top };
       labels.push(renderLabel(`initial${plan.id}`, initial, textColor, style));
