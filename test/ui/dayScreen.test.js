@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../support/createTestApp';
 import { layOutGrid, performDrag } from '../support/gridGestures';
+import { typeText } from '../support/planEditor';
 import { getPlanTimes, insertActivity, insertPlan } from '../support/records';
 import { pressButton, renderApp, selectMenuItem } from '../support/renderApp';
 import { renderDay } from '../support/renderDay';
@@ -144,4 +145,15 @@ it('shows a plan whose activity has not arrived in a neutral color', async () =>
   expect(screen.getByRole('button', { name: 'Activity, 9:00 to 10:00' })).toHaveStyle({
     backgroundColor: '#C4C4C8',
   });
+});
+
+it('shows the hours of a plan that is saved before the visible hours', async () => {
+  await renderDay({ plans: [['9:00', '10:00']] });
+  await pressButton('Deep work, 9:00 to 10:00');
+
+  await typeText('Start', '4');
+  await typeText('End', '5');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Deep work, 4:00 to 5:00' })).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ import { useGridGestures } from './useGridGestures';
 import { useGridScroll } from './useGridScroll';
 import { usePaintActivity } from './usePaintActivity';
 import { usePinchZoom } from './usePinchZoom';
+import { useRevealChangedBlocks } from './useRevealChangedBlocks';
 
 const TOP_PADDING = 14;
 const BOTTOM_PADDING = 28;
@@ -113,6 +114,8 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
       });
     }
   }
+
+  useRevealChangedBlocks({ blocks, scale, scroll, gridTop, showEarlier, showLater });
 
   function getTargetActivity(target: DragTarget) {
     const block = target.kind === 'paint' ? undefined : blockById.get(target.origin.id);
