@@ -41,7 +41,14 @@ interface RevealOptions extends Pick<DisplayedHours, 'showEarlier' | 'showLater'
 }
 
 /** If no block that the user has just added or moved is in the viewport, shows its hours and scrolls to it. */
-export function useRevealChangedBlocks({ blocks, scale, scroll, gridTop, showEarlier, showLater }: RevealOptions) {
+export function useRevealChangedBlocks({
+  blocks,
+  scale,
+  scroll,
+  gridTop,
+  showEarlier,
+  showLater,
+}: RevealOptions) {
   const { hours } = scale;
   // The scroll is deferred by one render, because showing hidden hours changes `scale`.
   const [scrollTarget, setScrollTarget] = useState<GridBlock | null>(null);
