@@ -30,7 +30,9 @@ function storeDailyBackups(page) {
 function defineSettingsScene(name, visibleText, prepare, parameters = { fixture: 'sample' }) {
   defineScene(name, parameters, async (page) => {
     await openScreen(page, 'Settings');
-    await page.getByText('A backup holds').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await page
+      .getByText('Restore from a file')
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await prepare(page);
     await page.getByText(visibleText).filter({ visible: true }).first().waitFor();
   });

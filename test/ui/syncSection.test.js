@@ -71,7 +71,10 @@ it('shows the progress of an upload', async () => {
   await pressButton(/^Sync now/);
 
   expect(await screen.findByText('Syncing · 4 of 10 sent')).toBeOnTheScreen();
-  expect(screen.getByRole('progressbar', { name: 'Upload' })).toHaveAccessibilityValue({ now: 4, max: 10 });
+  expect(screen.getByRole('progressbar', { name: 'Uploading' })).toHaveAccessibilityValue({
+    now: 40,
+    max: 100,
+  });
   finishSecondSave({ ok: false, error: 'offline' });
   await flushUpdates();
 });

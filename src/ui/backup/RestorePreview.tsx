@@ -5,7 +5,6 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Palette from 'lucide-react-native/icons/palette';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ActivityIndicator } from 'react-native';
 
 import { hasRestoredItems, type RestoreSummary } from '../../domain/backup/computeRestore';
 import { formatCount } from '../../domain/countLabels';
@@ -14,11 +13,10 @@ import { toLocalTime } from '../../domain/localTime';
 import { formatTime } from '../../domain/timeLabels';
 import type { TimeState } from '../../stores/timeStore';
 import { Card } from '../components/Card';
-import { ProgressBar } from '../components/ProgressBar';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
 import { StatusMessage } from '../components/StatusMessage';
-import { useTheme } from '../theme/theme';
+import { TaskRow } from '../components/TaskRow';
 
 const COUNT_ROWS = [
   { key: 'planCount', label: 'Plans', icon: CalendarDays },
@@ -31,7 +29,7 @@ interface RestorePreviewProps {
   pickedName: string | null;
   createdAtMs: number;
   summary: RestoreSummary;
-  assurance: string;
+  effectMessage: string;
   /** Null unless the restore is in progress. */
   restoreFraction: number | null;
   time: TimeState;
@@ -41,23 +39,22 @@ export function RestorePreview({
   pickedName,
   createdAtMs,
   summary,
-  assurance,
+  effectMessage,
   restoreFraction,
   time,
 }: RestorePreviewProps) {
-  const { colors } = useTheme();
   const isRestoring = restoreFraction !== null;
   const { date, minuteOfDay } = toLocalTime(createdAtMs, time.timeZone);
   return (
     <>
       <Card>
-        <Row
+        <TaskRow
           icon={FileClock}
           label={`${formatDate(date, time.today)} at ${formatTime(minuteOfDay, time.uses24HourClock)}`}
           detail={isRestoring ? 'Restoring…' : (pickedName ?? 'Automatic backup')}
-          accessory={isRestoring ? <ActivityIndicator color={colors.accent} /> : undefined}
+          isRunning={isRestoring}
+          progress={restoreFraction ? { label: 'Restoring', fraction: restoreFraction } : null}
         />
-        {isRestoring && <ProgressBar isInRow label="Restoring" fraction={restoreFraction} />}
       </Card>
       {summary.skippedPlanCount > 0 && (
         <Card>
@@ -69,7 +66,7 @@ export function RestorePreview({
         </Card>
       )}
       {hasRestoredItems(summary) ? (
-        <Section title="What comes back" footer={assurance}>
+        <Section title="What comes back" footer={effectMessage}>
           <Card hasDividers>
             {COUNT_ROWS.filter(({ key }) => summary[key] > 0).map(({ key, label, icon }) => (
               <Row key={key} icon={icon} label={label} value={summary[key].toLocaleString('en-US')} />

@@ -29,7 +29,7 @@ export interface RestoreTarget<Value> {
   /** Null if the database did not open. */
   context: AppContext | null;
   /** States what happens to the current data. */
-  assurance: string;
+  effectMessage: string;
   restore(backup: Backup, onProgress: ProgressListener): Promise<Result<Value, 'writeFailed'>>;
   /** Called after the sheet has closed. */
   onRestored(value: Value): void;
@@ -46,7 +46,7 @@ function ProgressStatus({ label, fraction }: { label: string; fraction: number }
   );
 }
 
-function Refusal({ failure, onPickFile }: { failure: PreviewFailure; onPickFile(): unknown }) {
+function RefusalMessage({ failure, onPickFile }: { failure: PreviewFailure; onPickFile(): unknown }) {
   const { title, message } = getRefusalText(failure);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
@@ -109,13 +109,13 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
     <Sheet sheet={sheet} label={TITLE} size="auto" header={header} isBusy={isRestoring}>
       <FieldError message={status === 'writeFailed' ? ERROR_MESSAGES.writeFailed : null} />
       {preview === null && <ProgressStatus label="Checking the backup" fraction={fraction} />}
-      {preview?.ok === false && <Refusal failure={preview} onPickFile={pickAnotherFile} />}
+      {preview?.ok === false && <RefusalMessage failure={preview} onPickFile={pickAnotherFile} />}
       {preview?.ok && (
         <RestorePreview
           pickedName={source.pickedName}
           createdAtMs={preview.value.backup.createdAtMs}
           summary={preview.value.summary}
-          assurance={target.assurance}
+          effectMessage={target.effectMessage}
           restoreFraction={isRestoring ? fraction : null}
           time={readTimeState(target.services)}
         />

@@ -43,7 +43,7 @@ export function TemplateCard({ template, actions, onPress }: TemplateCardProps) 
           {actions}
         </View>
       </View>
-      <View pointerEvents="none" className="px-4 pb-4 pt-2.5">
+      <View pointerEvents="none" className="px-4 pb-3 pt-2.5">
         <LayoutPreview layout={template} />
       </View>
     </Card>

@@ -39,6 +39,7 @@ export function TemplatePickerSheet({ kind, onPick, onClose }: TemplatePickerShe
     <Sheet
       sheet={sheet}
       label="Choose a template"
+      size="auto"
       header={<SheetHeader title="Choose a template" onCancel={sheet.close} />}
     >
       {hasFailed && <LoadError onRetry={retry} />}

@@ -18,6 +18,8 @@ export const TEMPLATE_ERROR_MESSAGES = {
 
 export type TemplateError = keyof typeof TEMPLATE_ERROR_MESSAGES;
 
+export const BLOCK_DELETED_MESSAGE = 'Block deleted';
+
 /** "6 blocks · 10 h 30 min". */
 export function formatBlockSummary(blocks: Layout['blocks']): string {
   if (blocks.length === 0) {
@@ -26,7 +28,7 @@ export function formatBlockSummary(blocks: Layout['blocks']): string {
   return `${formatCount(blocks.length, 'block')} · ${formatDuration(sumDurationMin(blocks))}`;
 }
 
-export interface PlacementCounts {
+interface PlacementCounts {
   addedCount: number;
   skippedCount: number;
 }

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { exportBackup } from '../../../actions/backupActions';
 import { restoreBackup } from '../../../actions/restoreActions';
@@ -11,18 +11,16 @@ import { formatCount } from '../../../domain/countLabels';
 import { EXPORT_ERROR_MESSAGES } from '../../backup/backupMessages';
 import { useRestoreFlow } from '../../backup/useRestoreFlow';
 import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { TaskRow } from '../../components/TaskRow';
 import { useApp } from '../../hooks/useApp';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToast } from '../../overlays/useToast';
-import { useTheme } from '../../theme/theme';
 
 export function BackupSection() {
   const app = useApp();
   const toast = useToast();
-  const { colors } = useTheme();
   /** Null unless an export is in progress. */
   const [exportFraction, setExportFraction] = useState<number | null>(null);
   const isExporting = exportFraction !== null;
@@ -53,27 +51,22 @@ export function BackupSection() {
   const restoreFlow = useRestoreFlow({
     services: app.services,
     context: app,
-    assurance: 'Your current plans stay as they are, and you can undo the restore.',
+    effectMessage: 'Your current plans stay as they are, and you can undo the restore.',
     restore: (backup, onProgress) => restoreBackup(app, backup, onProgress),
     onRestored: reportRestore,
   });
 
   return (
     <View>
-      <Section
-        title="Backup"
-        footer="A backup holds your plans, repeats, activities and templates. Export one to keep a copy off this device."
-      >
+      <Section title="Backup" footer="Export a backup to keep a copy off this device.">
         <Card hasDividers>
-          <View>
-            <Row
-              icon={Upload}
-              label="Export backup"
-              accessory={isExporting ? <ActivityIndicator color={colors.accent} /> : undefined}
-              onPress={handleExport}
-            />
-            {isExporting && <ProgressBar isInRow label="Exporting" fraction={exportFraction} />}
-          </View>
+          <TaskRow
+            icon={Upload}
+            label="Export backup"
+            isRunning={isExporting}
+            progress={isExporting ? { label: 'Exporting', fraction: exportFraction } : null}
+            onPress={handleExport}
+          />
           <Row
             icon={Download}
             label="Restore from a file"

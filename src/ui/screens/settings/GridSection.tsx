@@ -13,7 +13,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useApp, useSetting, useTime } from '../../hooks/useApp';
-import { useDialog } from '../../overlays/useDialog';
+import { ChoiceRow } from './ChoiceRow';
 import { VisibleHoursSheet } from './VisibleHoursSheet';
 
 const SNAP_OPTIONS = SNAP_STEPS_MIN.map((value) => ({
@@ -24,24 +24,11 @@ const SNAP_OPTIONS = SNAP_STEPS_MIN.map((value) => ({
 
 export function GridSection() {
   const { settings } = useApp().stores;
-  const showDialog = useDialog();
   const uses24HourClock = useTime('uses24HourClock');
   const weekStart = useSetting('weekStart');
   const snap = useSetting('snap');
   const visibleHours = [useSetting('visibleStartHour'), useSetting('visibleEndHour')];
   const [isEditingHours, setIsEditingHours] = useState(false);
-
-  async function chooseWeekStart() {
-    const options = listWeekdays(1).map((value) => ({
-      value,
-      label: getWeekdayName(value),
-      isSelected: value === weekStart,
-    }));
-    const chosenWeekday = await showDialog({ title: 'Week starts on', options });
-    if (chosenWeekday !== null) {
-      settings.setState({ weekStart: chosenWeekday });
-    }
-  }
 
   return (
     <View>
@@ -66,11 +53,13 @@ export function GridSection() {
               />
             }
           />
-          <Row
+          <ChoiceRow
             icon={CalendarIcon}
             label="Week starts on"
-            value={getWeekdayName(weekStart)}
-            onPress={chooseWeekStart}
+            values={listWeekdays(1)}
+            value={weekStart}
+            formatValue={getWeekdayName}
+            onChange={(weekday) => settings.setState({ weekStart: weekday })}
           />
         </Card>
       </Section>

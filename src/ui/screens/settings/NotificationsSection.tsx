@@ -3,12 +3,11 @@ import Timer from 'lucide-react-native/icons/timer';
 
 import { LEAD_TIMES_MIN } from '../../../domain/settings';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useApp, useSetting } from '../../hooks/useApp';
 import { NotifyRow } from '../../notifications/NotifyRow';
-import { useDialog } from '../../overlays/useDialog';
+import { ChoiceRow } from './ChoiceRow';
 
 function formatLeadTime(leadMin: number): string {
   return leadMin === 0 ? 'At start' : `${leadMin} min before`;
@@ -16,30 +15,14 @@ function formatLeadTime(leadMin: number): string {
 
 export function NotificationsSection() {
   const { settings } = useApp().stores;
-  const showDialog = useDialog();
   const notificationsOn = useSetting('notificationsOn');
   const notifyByDefault = useSetting('notifyByDefault');
   const leadMin = useSetting('leadMin');
 
-  async function chooseLeadTime() {
-    const chosenLeadMin = await showDialog({
-      title: 'Lead time',
-      message: 'When to notify you about a plan',
-      options: LEAD_TIMES_MIN.map((value) => ({
-        value,
-        label: formatLeadTime(value),
-        isSelected: value === leadMin,
-      })),
-    });
-    if (chosenLeadMin !== null) {
-      settings.setState({ leadMin: chosenLeadMin });
-    }
-  }
-
   return (
     <Section
       title="Notifications"
-      footer={notificationsOn ? 'For a plan you already have, tap it and turn on Notify me.' : undefined}
+      footer={notificationsOn ? 'Each plan also has its own Notify me switch.' : undefined}
     >
       <Card hasDividers>
         <NotifyRow
@@ -54,7 +37,15 @@ export function NotificationsSection() {
             onChange={(isOn) => settings.setState({ notifyByDefault: isOn })}
           />
         )}
-        <Row icon={Timer} label="Lead time" value={formatLeadTime(leadMin)} onPress={chooseLeadTime} />
+        <ChoiceRow
+          icon={Timer}
+          label="Lead time"
+          message="When to notify you about a plan"
+          values={LEAD_TIMES_MIN}
+          value={leadMin}
+          formatValue={formatLeadTime}
+          onChange={(nextLeadMin) => settings.setState({ leadMin: nextLeadMin })}
+        />
       </Card>
     </Section>
   );

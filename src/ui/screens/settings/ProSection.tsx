@@ -2,22 +2,20 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { TaskRow } from '../../components/TaskRow';
 import { useApp, useSetting } from '../../hooks/useApp';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToast } from '../../overlays/useToast';
 import { PURCHASE_NOTICES } from '../../pro/purchaseNotices';
 import { useRequirePro } from '../../pro/useRequirePro';
-import { useTheme } from '../../theme/theme';
 
 export function ProSection() {
   const { purchaseMonitor } = useApp().tasks;
-  const { colors } = useTheme();
   const toast = useToast();
   const requirePro = useRequirePro();
   const isUnlocked = useSetting('proUnlocked');
@@ -52,12 +50,7 @@ export function ProSection() {
             onPress={requirePro}
           />
         )}
-        <Row
-          icon={RotateCcw}
-          label="Restore purchases"
-          accessory={isRestoring ? <ActivityIndicator color={colors.textMuted} /> : undefined}
-          onPress={restorePro}
-        />
+        <TaskRow icon={RotateCcw} label="Restore purchases" isRunning={isRestoring} onPress={restorePro} />
       </Card>
     </Section>
   );

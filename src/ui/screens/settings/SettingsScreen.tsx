@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { ListScreen } from '../../components/ListScreen';
 import { useLayout } from '../../hooks/useLayout';
+import { useSyncAlert } from '../../sync/useSyncAlert';
 import { AboutSection } from './AboutSection';
 import { BackupSection } from './BackupSection';
 import { GridSection } from './GridSection';
@@ -10,15 +13,24 @@ import { SyncSection } from './SyncSection';
 
 export function SettingsScreen() {
   const { isTablet } = useLayout();
+  // Read once on mount, so that the section does not move when its problem is resolved.
+  const [isSyncFirst] = useState(useSyncAlert() !== undefined);
+  // These remount when the layout changes, so they must not render a sheet.
+  const secondarySections = (
+    <>
+      <ProSection />
+      <AboutSection />
+    </>
+  );
   return (
-    <ListScreen title="Settings" sidePanel={<AboutSection />}>
+    <ListScreen title="Settings" sidePanel={secondarySections}>
+      {isSyncFirst && <SyncSection />}
       <LookSection />
       <GridSection />
       <NotificationsSection />
-      <SyncSection />
+      {!isSyncFirst && <SyncSection />}
       <BackupSection />
-      <ProSection />
-      {!isTablet && <AboutSection />}
+      {!isTablet && secondarySections}
     </ListScreen>
   );
 }

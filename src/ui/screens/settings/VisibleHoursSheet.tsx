@@ -52,20 +52,20 @@ function HourPicker({ title, firstHour, value, onChange }: HourPickerProps) {
 export function VisibleHoursSheet({ onClose }: { onClose(): void }) {
   const app = useApp();
   const sheet = useSheet(onClose);
-  const stored = { startHour: useSetting('visibleStartHour'), endHour: useSetting('visibleEndHour') };
-  const [hours, setHours] = useState(stored);
-  const [isRefused, setIsRefused] = useState(false);
+  const storedHours = { startHour: useSetting('visibleStartHour'), endHour: useSetting('visibleEndHour') };
+  const [hours, setHours] = useState(storedHours);
+  const [isRangeInvalid, setIsRangeInvalid] = useState(false);
 
   function changeHours(changes: Partial<typeof hours>) {
     setHours({ ...hours, ...changes });
-    setIsRefused(false);
+    setIsRangeInvalid(false);
   }
 
   async function saveHours() {
     if (setVisibleHours(app, hours.startHour, hours.endHour).ok) {
       await sheet.close();
     } else {
-      setIsRefused(true);
+      setIsRangeInvalid(true);
       sheet.scrollRef.current?.scrollTo({ y: 0 });
     }
   }
@@ -75,10 +75,10 @@ export function VisibleHoursSheet({ onClose }: { onClose(): void }) {
       sheet={sheet}
       label="Visible hours"
       size="auto"
-      isDirty={hours.startHour !== stored.startHour || hours.endHour !== stored.endHour}
+      isDirty={hours.startHour !== storedHours.startHour || hours.endHour !== storedHours.endHour}
       header={<SheetHeader title="Visible hours" onCancel={sheet.close} onConfirm={saveHours} />}
     >
-      <FieldError message={isRefused ? 'Start must be before end' : null} />
+      <FieldError message={isRangeInvalid ? 'Start must be before end' : null} />
       <HourPicker
         title="Start"
         firstHour={0}

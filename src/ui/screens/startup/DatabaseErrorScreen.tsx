@@ -21,7 +21,7 @@ import { ERROR_MESSAGES } from '../../errorMessages';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useDialog } from '../../overlays/useDialog';
 
-const ARCHIVE_ASSURANCE = 'The unreadable data is kept on this device.';
+const ARCHIVE_MESSAGE = 'The unreadable data is kept on this device.';
 
 interface DatabaseErrorScreenProps {
   error: OpenError;
@@ -35,11 +35,8 @@ function RecoveryOptions({ services, onRetry }: Omit<DatabaseErrorScreenProps, '
   const restoreFlow = useRestoreFlow({
     services,
     context: null,
-    assurance: ARCHIVE_ASSURANCE,
-    restore: (backup, onProgress) => {
-      onProgress(0.5);
-      return replaceDatabase(services, backup.records);
-    },
+    effectMessage: ARCHIVE_MESSAGE,
+    restore: (backup) => replaceDatabase(services, backup.records),
     onRestored: onRetry,
   });
 
@@ -61,7 +58,7 @@ function RecoveryOptions({ services, onRetry }: Omit<DatabaseErrorScreenProps, '
 
   return (
     <View className="w-full max-w-sm self-center px-6">
-      <Section title="If it keeps happening" footer={ARCHIVE_ASSURANCE}>
+      <Section title="If it keeps happening" footer={ARCHIVE_MESSAGE}>
         <Card hasDividers>
           <Row icon={History} label="Restore an automatic backup" onPress={restoreFlow.showDailyBackups} />
           <Row icon={Download} label="Restore from a file" onPress={restoreFlow.pickFile} />

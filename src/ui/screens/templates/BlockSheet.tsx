@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import {
   addTemplateBlock,
+  deleteTemplateBlock,
   updateTemplateBlock,
   type TemplateDay,
 } from '../../../actions/templateBlockActions';
@@ -18,11 +19,15 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { useActivities } from '../../hooks/useActivities';
 import { useApp, useTime } from '../../hooks/useApp';
 import { NotifyRow } from '../../notifications/NotifyRow';
+import { useToast } from '../../overlays/useToast';
 import { ActivityChips } from '../../planEditor/ActivityChips';
 import { NoteField } from '../../planEditor/NoteField';
 import { TimeCard } from '../../planEditor/TimeCard';
-import { TEMPLATE_ERROR_MESSAGES, type TemplateError } from '../../templates/templateMessages';
-import { useDeleteBlock } from './useDeleteBlock';
+import {
+  BLOCK_DELETED_MESSAGE,
+  TEMPLATE_ERROR_MESSAGES,
+  type TemplateError,
+} from '../../templates/templateMessages';
 
 export interface BlockTarget {
   day: TemplateDay;
@@ -36,7 +41,7 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
   const app = useApp();
   const sheet = useSheet(onClose);
   const activities = useActivities();
-  const deleteBlock = useDeleteBlock();
+  const toast = useToast();
   const [activityId, setActivityId] = useState(initialFields.activityId);
   const [times, setTimes] = useState(() => createTimeInput(initialFields));
   const [note, setNote] = useState(initialFields.note);
@@ -52,19 +57,37 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
     setSaveError(null);
   }
 
+  /** A toast would be hidden by the sheet, so errors are shown at its top. */
+  function showError(error: TemplateError | null) {
+    setSaveError(error);
+    sheet.scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   async function saveBlock() {
-    setIsTimeErrorShown(!fields);
+    setIsTimeErrorShown(fields === null);
+    if (fields === null) {
+      showError(null);
+      return;
+    }
     const result =
-      fields &&
-      (await (blockId === null
-        ? addTemplateBlock(app, day, fields)
-        : updateTemplateBlock(app, blockId, fields)));
-    if (result?.ok) {
+      blockId === null
+        ? await addTemplateBlock(app, day, fields)
+        : await updateTemplateBlock(app, blockId, fields);
+    if (result.ok) {
       await sheet.close();
-    } else if (result?.error !== 'noteTooLong') {
-      // `NoteField` shows its own error; every other one is at the top of the sheet.
-      setSaveError(result?.error ?? null);
-      sheet.scrollRef.current?.scrollTo({ y: 0 });
+    } else if (result.error !== 'noteTooLong') {
+      // `NoteField` shows `noteTooLong` itself.
+      showError(result.error);
+    }
+  }
+
+  async function deleteBlock(id: string) {
+    const result = await deleteTemplateBlock(app, id);
+    if (result.ok) {
+      await sheet.close();
+      toast.showWithUndo(BLOCK_DELETED_MESSAGE);
+    } else {
+      showError(result.error);
     }
   }
 
@@ -89,12 +112,7 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
       </Card>
       <NoteField value={note} onChange={setNote} />
       {blockId !== null && (
-        <Button
-          label="Delete"
-          icon={Trash}
-          variant="danger"
-          onPress={async () => (await deleteBlock(blockId)) && sheet.close()}
-        />
+        <Button label="Delete" icon={Trash} variant="danger" onPress={() => deleteBlock(blockId)} />
       )}
     </Sheet>
   );

@@ -24,12 +24,12 @@ import { TemplateEditorHeader } from './TemplateEditorHeader';
 import { TemplateGrid } from './TemplateGrid';
 import { TemplateSidePanel } from './TemplateSidePanel';
 import { useAndroidBack } from './useAndroidBack';
-import { useTemplateItems } from './useTemplateItems';
+import { useTemplateMenuItems } from './useTemplateMenuItems';
 import { WeekdaySwitcher } from './WeekdaySwitcher';
 
 const DEFAULT_START_MIN = 9 * 60;
 
-export type EditorSheet = { type: 'block'; target: BlockTarget } | { type: 'copyDay'; day: TemplateDay };
+export type EditorSheet = { type: 'block'; target: BlockTarget } | { type: 'copyWeekday'; day: TemplateDay };
 
 interface TemplateEditorProps {
   template: TemplateWithBlocks;
@@ -68,19 +68,19 @@ export function TemplateEditor({ template, templateSheets, onOpenSheet, onClose 
     icon: Plus,
     onSelect: () => openNewBlock(suggestFreeRange(DEFAULT_START_MIN, snap, dayBlocks)),
   };
-  const copyDayItem: MenuItem = {
+  const copyWeekdayItem: MenuItem = {
     label: `Copy ${getWeekdayName(weekday)} to…`,
     icon: Copy,
     isDisabled: dayBlocks.length === 0,
-    onSelect: () => onOpenSheet({ type: 'copyDay', day }),
+    onSelect: () => onOpenSheet({ type: 'copyWeekday', day }),
   };
-  const templateItems = useTemplateItems(template, templateSheets);
+  const templateItems = useTemplateMenuItems(template, templateSheets);
 
   return (
     <Screen sidePanel={<TemplateSidePanel template={template} />}>
       <TemplateEditorHeader
         template={template}
-        menuItems={[addBlockItem, ...(isWeek ? [copyDayItem] : []), ...templateItems]}
+        menuItems={[addBlockItem, ...(isWeek ? [copyWeekdayItem] : []), ...templateItems]}
         onApply={() => templateSheets.openApply(template)}
         onClose={onClose}
       />

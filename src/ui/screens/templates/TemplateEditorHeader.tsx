@@ -9,6 +9,9 @@ import { COMPACT_TEXT_SCALE, Text } from '../../components/Text';
 import { UndoButton } from '../../components/UndoButton';
 import { formatBlockSummary } from '../../templates/templateMessages';
 
+/** A longer name does not fit one line of title text on a phone. */
+const MAX_TITLE_LENGTH = 16;
+
 interface TemplateEditorHeaderProps {
   template: TemplateWithBlocks;
   menuItems: readonly MenuItem[];
@@ -17,6 +20,7 @@ interface TemplateEditorHeaderProps {
 }
 
 export function TemplateEditorHeader({ template, menuItems, onApply, onClose }: TemplateEditorHeaderProps) {
+  const isLongName = template.name.length > MAX_TITLE_LENGTH;
   const summary =
     template.blocks.length === 0
       ? 'Pick an activity, then drag on the grid'
@@ -40,7 +44,12 @@ export function TemplateEditorHeader({ template, menuItems, onApply, onClose }: 
       </View>
       <View className="flex-row items-center gap-3 pb-2 pl-5 pr-4 pt-0.5">
         <View className="flex-1">
-          <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text
+            variant={isLongName ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
+          >
             {template.name}
           </Text>
           <Text

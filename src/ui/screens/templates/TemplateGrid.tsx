@@ -1,17 +1,16 @@
 import {
+  deleteTemplateBlock,
   moveTemplateBlock,
   paintTemplateBlock,
   resizeTemplateBlock,
   type TemplateDay,
 } from '../../../actions/templateBlockActions';
 import type { TemplateBlock } from '../../../domain/records';
-import type { Result } from '../../../domain/result';
 import type { TimeRange } from '../../../domain/timeRange';
 import { useApp } from '../../hooks/useApp';
-import { useToast } from '../../overlays/useToast';
-import { TEMPLATE_ERROR_MESSAGES, type TemplateError } from '../../templates/templateMessages';
+import { useReportResult } from '../../overlays/useReportResult';
+import { BLOCK_DELETED_MESSAGE, TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
 import { TimeGrid } from '../../timeGrid/TimeGrid';
-import { useDeleteBlock } from './useDeleteBlock';
 
 interface TemplateGridProps {
   day: TemplateDay;
@@ -23,16 +22,7 @@ interface TemplateGridProps {
 /** Connects the time grid to the blocks of one day of a template. */
 export function TemplateGrid({ day, blocks, onPressBlock, onPressEmpty }: TemplateGridProps) {
   const app = useApp();
-  const toast = useToast();
-  const deleteBlock = useDeleteBlock();
-
-  function reportResult(result: Result<unknown, TemplateError>): boolean {
-    if (!result.ok) {
-      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
-    }
-    return result.ok;
-  }
-
+  const reportResult = useReportResult(TEMPLATE_ERROR_MESSAGES);
   return (
     <TimeGrid
       blocks={blocks}
@@ -43,7 +33,9 @@ export function TemplateGrid({ day, blocks, onPressBlock, onPressEmpty }: Templa
       }
       onPressBlock={onPressBlock}
       onPressEmpty={onPressEmpty}
-      onDelete={(block) => deleteBlock(block.id)}
+      onDelete={async (block) =>
+        reportResult(await deleteTemplateBlock(app, block.id), BLOCK_DELETED_MESSAGE)
+      }
     />
   );
 }

@@ -1,24 +1,20 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
 import type { TemplateWithBlocks } from '../../../domain/templates';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
-import { MenuButton, type MenuItem } from '../../components/MenuButton';
+import type { MenuItem } from '../../components/MenuButton';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useSetting } from '../../hooks/useApp';
 import { useDialog } from '../../overlays/useDialog';
-import { TemplateCard } from '../../templates/TemplateCard';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
+import { TemplateListItem } from './TemplateListItem';
 import { UnlockPrompt } from './UnlockPrompt';
 import { useNewTemplateItems } from './useNewTemplateItems';
-import { useTemplateItems } from './useTemplateItems';
 
 const SECTIONS = [
   { kind: 'day', title: 'Days' },
@@ -29,38 +25,6 @@ interface TemplateListProps {
   templates: readonly TemplateWithBlocks[];
   templateSheets: TemplateSheets;
   onEdit(templateId: string): void;
-}
-
-function TemplateItem({
-  template,
-  templateSheets,
-  onEdit,
-}: Omit<TemplateListProps, 'templates'> & { template: TemplateWithBlocks }) {
-  const isLocked = !useSetting('proUnlocked');
-  const editTemplate = () => onEdit(template.id);
-  const menuItems = [
-    { label: 'Edit blocks', icon: Pencil, isLocked, onSelect: editTemplate },
-    ...useTemplateItems(template, templateSheets),
-  ];
-  return (
-    <TemplateCard
-      template={template}
-      actions={
-        <>
-          <Button
-            label="Apply"
-            accessibilityLabel={`Apply ${template.name}`}
-            icon={isLocked ? Lock : undefined}
-            variant="tonal"
-            size="pill"
-            onPress={() => templateSheets.openApply(template)}
-          />
-          <MenuButton title={template.name} label={`More for ${template.name}`} items={menuItems} />
-        </>
-      }
-      onPress={editTemplate}
-    />
-  );
 }
 
 function NewTemplateCard({ items }: { items: readonly MenuItem[] }) {
@@ -101,7 +65,7 @@ export function TemplateList({ templates, templateSheets, onEdit }: TemplateList
       sidePanel={
         isUnlocked &&
         hasTemplates && (
-          <Section title="New template" footer="A template fills only the free time of a date.">
+          <Section title="New template">
             <NewTemplateCard items={newItems} />
           </Section>
         )
@@ -124,11 +88,11 @@ export function TemplateList({ templates, templateSheets, onEdit }: TemplateList
           sectionTemplates.length > 0 && (
             <Section key={kind} title={title}>
               {sectionTemplates.map((template) => (
-                <TemplateItem
+                <TemplateListItem
                   key={template.id}
                   template={template}
                   templateSheets={templateSheets}
-                  onEdit={onEdit}
+                  onEdit={() => onEdit(template.id)}
                 />
               ))}
             </Section>

@@ -11,7 +11,7 @@ export function TemplateSidePanel({ template }: { template: TemplateWithBlocks }
   return (
     <>
       <Section title={`Whole ${template.kind}`}>
-        <Card className="p-4">
+        <Card className="px-4 pb-3 pt-4">
           <LayoutPreview layout={template} />
         </Card>
       </Section>

@@ -7,7 +7,7 @@ import { useTemplates } from '../../hooks/useTemplates';
 import { useRequirePro } from '../../pro/useRequirePro';
 import { useTemplateSheets } from '../../templates/useTemplateSheets';
 import { BlockSheet } from './BlockSheet';
-import { CopyDaySheet } from './CopyDaySheet';
+import { CopyWeekdaySheet } from './CopyWeekdaySheet';
 import { TemplateEditor, type EditorSheet } from './TemplateEditor';
 import { TemplateList } from './TemplateList';
 
@@ -42,7 +42,9 @@ export function TemplatesScreen() {
         />
       )}
       {editorSheet?.type === 'block' && <BlockSheet target={editorSheet.target} onClose={closeEditorSheet} />}
-      {editorSheet?.type === 'copyDay' && <CopyDaySheet day={editorSheet.day} onClose={closeEditorSheet} />}
+      {editorSheet?.type === 'copyWeekday' && (
+        <CopyWeekdaySheet day={editorSheet.day} onClose={closeEditorSheet} />
+      )}
       {templateSheets.sheets}
     </>
   );

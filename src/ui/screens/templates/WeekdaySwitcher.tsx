@@ -8,6 +8,7 @@ import { COMPACT_TEXT_SCALE, Text } from '../../components/Text';
 import { TotalsBar } from '../../components/TotalsBar';
 import { useActivities } from '../../hooks/useActivities';
 import { useSetting } from '../../hooks/useApp';
+import { useLayout } from '../../hooks/useLayout';
 import { formatBlockSummary } from '../../templates/templateMessages';
 
 interface WeekdaySwitcherProps {
@@ -19,8 +20,13 @@ interface WeekdaySwitcherProps {
 /** Selects the edited day of a week template. Each day shows the share of its activities. */
 export function WeekdaySwitcher({ blocks, weekday, onChange }: WeekdaySwitcherProps) {
   const activities = useActivities();
+  const { isNarrow } = useLayout();
   return (
-    <View role="radiogroup" aria-label="Weekday" className="flex-row px-1.5 pb-1">
+    <View
+      role="radiogroup"
+      aria-label="Weekday"
+      className={`flex-row pb-1 ${isNarrow ? 'px-1.5' : 'px-3.5'}`}
+    >
       {listWeekdays(useSetting('weekStart')).map((option) => {
         const dayBlocks = listDayBlocks(blocks, option);
         const isSelected = option === weekday;

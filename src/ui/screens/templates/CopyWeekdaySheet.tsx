@@ -6,29 +6,35 @@ import { copyTemplateDay, type TemplateDay } from '../../../actions/templateBloc
 import { getWeekdayName } from '../../../domain/dateLabels';
 import { listWeekdays, type Weekday } from '../../../domain/dates';
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Sheet, useSheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApp, useSetting } from '../../hooks/useApp';
 import { useToast } from '../../overlays/useToast';
-import { showPlacementToast, TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
+import {
+  showPlacementToast,
+  TEMPLATE_ERROR_MESSAGES,
+  type TemplateError,
+} from '../../templates/templateMessages';
 
 /** Copies one day of a week template to other weekdays of the same template. */
-export function CopyDaySheet({ day, onClose }: { day: TemplateDay; onClose(): void }) {
+export function CopyWeekdaySheet({ day, onClose }: { day: TemplateDay; onClose(): void }) {
   const app = useApp();
   const toast = useToast();
   const sheet = useSheet(onClose);
   const options = listWeekdays(useSetting('weekStart')).filter((weekday) => weekday !== day.dayOffset);
   const [weekdays, setWeekdays] = useState<Weekday[]>([]);
+  const [error, setError] = useState<TemplateError | null>(null);
 
-  async function copyDay() {
+  async function copyWeekday() {
     const result = await copyTemplateDay(app, day, weekdays);
     if (result.ok) {
       await sheet.close();
       showPlacementToast(toast, result.value);
     } else {
-      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
+      setError(result.error);
     }
   }
 
@@ -44,10 +50,11 @@ export function CopyDaySheet({ day, onClose }: { day: TemplateDay; onClose(): vo
           confirmLabel="Copy"
           isConfirmDisabled={weekdays.length === 0}
           onCancel={sheet.close}
-          onConfirm={copyDay}
+          onConfirm={copyWeekday}
         />
       }
     >
+      <FieldError message={error && TEMPLATE_ERROR_MESSAGES[error]} />
       <Card hasDividers>
         {options.map((weekday) => {
           const isChecked = weekdays.includes(weekday);

@@ -6,23 +6,18 @@ import { deleteTemplate } from '../../../actions/templateActions';
 import type { Template } from '../../../domain/records';
 import type { MenuItem } from '../../components/MenuButton';
 import { useApp, useSetting } from '../../hooks/useApp';
-import { useToast } from '../../overlays/useToast';
+import { useReportResult } from '../../overlays/useReportResult';
 import { TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
 
 /** Returns the menu items that the list and the editor share. Delete is available without Pro. */
-export function useTemplateItems(template: Template, templateSheets: TemplateSheets): MenuItem[] {
+export function useTemplateMenuItems(template: Template, templateSheets: TemplateSheets): MenuItem[] {
   const app = useApp();
-  const toast = useToast();
+  const reportResult = useReportResult(TEMPLATE_ERROR_MESSAGES);
   const isLocked = !useSetting('proUnlocked');
 
   async function deleteWithUndo() {
-    const result = await deleteTemplate(app, template.id);
-    if (result.ok) {
-      toast.showWithUndo('Template deleted');
-    } else {
-      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
-    }
+    reportResult(await deleteTemplate(app, template.id), 'Template deleted');
   }
 
   return [

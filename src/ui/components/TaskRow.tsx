@@ -1,0 +1,22 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+import { ProgressBar } from './ProgressBar';
+import { Row, type RowProps } from './Row';
+
+interface TaskRowProps extends Pick<RowProps, 'icon' | 'label' | 'detail' | 'onPress'> {
+  isRunning: boolean;
+  /** `fraction` is 0 to 1, and `label` names the progress bar. */
+  progress?: { label: string; fraction: number } | null;
+}
+
+/** A row for an asynchronous task. It has no chevron, since it opens no other view. */
+export function TaskRow({ isRunning, progress, ...rowProps }: TaskRowProps) {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <Row {...rowProps} accessory={isRunning && <ActivityIndicator color={colors.accent} />} />
+      {progress && <ProgressBar isInRow {...progress} />}
+    </View>
+  );
+}
