@@ -10,12 +10,12 @@ interface ChoiceRowProps<Value> {
   message?: string;
   values: readonly Value[];
   value: Value;
-  formatValue(value: Value): string;
+  formatValue(value: NoInfer<Value>): string;
   onChange(value: Value): void;
 }
 
 /** Shows `value`, and opens a dialog that lists `values`. */
-export function ChoiceRow<Value extends number>({
+export function ChoiceRow<Value>({
   icon,
   label,
   message,
