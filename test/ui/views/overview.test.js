@@ -187,13 +187,13 @@ it('opens Activities from the menu', async () => {
   expect(screen.getByRole('heading', { name: 'Activities' })).toBeOnTheScreen();
 });
 
-it('adds a plan in the next free hour from the menu', async () => {
+it('proposes a plan at the current time from the menu', async () => {
   await renderView(await createAppWithPlans(), 'Week');
 
   await selectMenuItem('Add plan');
 
-  expect(screen.getByLabelText('Start')).toHaveDisplayValue('10:30');
-  expect(screen.getByLabelText('End')).toHaveDisplayValue('11:30');
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('10:15');
+  expect(screen.getByLabelText('End')).toHaveDisplayValue('11:15');
 });
 
 describe('the highlight', () => {

@@ -6,7 +6,7 @@ import type { Frame, Size } from '../period/canvas/shapes';
 
 export const WEEKDAY_ROW_HEIGHT = 22;
 export const DAY_NUMBER_HEIGHT = 30;
-export const TOTAL_HEIGHT = 20;
+const TOTAL_HEIGHT = 20;
 
 const CELL_GAP = 3;
 const MIN_ROW_HEIGHT = 76;

@@ -59,7 +59,7 @@ function BreakdownRow({ total, totalMin, maxDurationMin, highlight }: BreakdownR
           <Text variant="label" tone={tone} numberOfLines={hasLargeText ? 2 : 1} className="shrink grow">
             {activity.name}
           </Text>
-          <Text variant="label" tone={tone} isNumeric>
+          <Text variant="label" tone={tone} isNumeric className="shrink-0">
             {duration}
           </Text>
         </View>

@@ -25,7 +25,7 @@ export interface YearCell {
   frame: Frame;
 }
 
-export interface MiniMonth {
+interface MiniMonth {
   startDate: DateString;
   headingFrame: Frame;
   cells: YearCell[];

@@ -4,6 +4,7 @@ import type { ThemeColors } from '../../../../domain/themes';
 import { getOutlineColor } from '../../../theme/outlineColor';
 
 const DIMMED_COLOR_AMOUNT = 0.16;
+const DIMMED_TEXT_AMOUNT = 0.5;
 
 export interface Size {
   width: number;
@@ -54,7 +55,13 @@ export function createPaint(fill: string, colors: ThemeColors): Paint {
 }
 
 function createDimmedPaint(color: string, colors: ThemeColors): Paint {
-  return { fill: mixColors(colors.surfaceMuted, color, DIMMED_COLOR_AMOUNT), textColor: colors.textMuted };
+  const fill = mixColors(colors.surfaceMuted, color, DIMMED_COLOR_AMOUNT);
+  return {
+    fill,
+    outline: getOutlineColor(color, colors) && colors.border,
+    // A dimmed black or white is too close to `textMuted` for a contrast of 4.5:1.
+    textColor: mixColors(colors.textMuted, colors.text, DIMMED_TEXT_AMOUNT),
+  };
 }
 
 /**
