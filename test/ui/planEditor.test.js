@@ -46,6 +46,27 @@ describe('editing a plan', () => {
     expect(screen.getByText('Saved for Thu, March 11')).toBeTruthy();
   });
 
+  it('opens the picked date from the toast', async () => {
+    const app = await openPlanEditor();
+    await pressButton(/^Date/);
+    await pressControl('checkbox', 'Thu, March 11');
+    await pressButton('Save');
+
+    await pressButton('Show');
+
+    expect(app.stores.view.getState().selectedDate).toBe('2027-03-11');
+  });
+
+  it('selects an activity that is created from the form', async () => {
+    await openPlanEditor();
+
+    await pressButton('New activity');
+    await typeText('Name', 'Piano');
+    await pressButton('Save');
+
+    expect(screen.getByRole('radio', { name: 'Piano' })).toBeChecked();
+  });
+
   it('stores nothing on Cancel', async () => {
     const app = await openPlanEditor();
 
@@ -116,15 +137,23 @@ describe('a new plan', () => {
     expect((await addPlan(app)).notify).toBe(true);
   });
 
-  it('shows the form once the first activity is created from the editor', async () => {
+  it('opens the activity editor first if no activity exists', async () => {
     await renderApp(await createTestApp());
     await selectMenuItem('Add plan');
 
-    await pressButton('New activity');
     await typeText('Name', 'Piano');
     await pressButton('Save');
 
-    expect(screen.getByLabelText('Start')).toBeTruthy();
+    expect(screen.getByRole('radio', { name: 'Piano' })).toBeChecked();
+  });
+
+  it('does not open the form if the first activity is cancelled', async () => {
+    await renderApp(await createTestApp());
+    await selectMenuItem('Add plan');
+
+    await pressButton('Cancel');
+
+    expect(isEditorOpen()).toBe(false);
   });
 });
 
@@ -162,6 +191,31 @@ describe('Ends next day', () => {
     await pressButton('Save');
 
     expect(screen.queryByRole('button', { name: 'Ends next day' })).toBeNull();
+  });
+
+  it('shows the end of the continuation in the editor of the first part', async () => {
+    await openPlanEditor();
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+
+    expect(screen.getByText('Continues until 7:00')).toBeTruthy();
+  });
+
+  it.each([
+    ['Move both parts', ['', '', '23:00', '0:00']],
+    ['Move only this part', ['', '0:00', '23:00', '']],
+  ])('changes its date according to the choice "%s"', async (choice, expectedStarts) => {
+    const app = await openPlanEditor();
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await pressButton(/^Date/);
+    await pressControl('checkbox', 'Thu, March 11');
+    await pressButton('Save');
+    await pressButton(choice);
+
+    expect(await getDailyStarts(app, 4)).toEqual(expectedStarts);
   });
 
   it.each([

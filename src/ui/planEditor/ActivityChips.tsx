@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -6,15 +7,18 @@ import { getTextColor } from '../../domain/colors';
 import { ActivityGlyph } from '../components/ActivityGlyph';
 import { Chip } from '../components/Chip';
 import { ColorDot } from '../components/ColorDot';
+import { Icon } from '../components/Icon';
 import { useActivities } from '../hooks/useActivities';
 
 interface ActivityChipsProps {
   activityId: string;
   onChange(activityId: string): void;
+  /** If defined, the row ends with a chip that calls it. */
+  onAdd?(): void;
 }
 
 /** A row of the active activities. The initial one comes first, also if it is archived, so it is in view. */
-export function ActivityChips({ activityId, onChange }: ActivityChipsProps) {
+export function ActivityChips({ activityId, onChange, onAdd }: ActivityChipsProps) {
   const activities = useActivities();
   const [initialId] = useState(activityId);
   const options = [
@@ -27,8 +31,9 @@ export function ActivityChips({ activityId, onChange }: ActivityChipsProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
     >
-      <View role="radiogroup" aria-label="Activity" className="flex-row gap-2 px-4">
+      <View role="radiogroup" aria-label="Activity" className="flex-row gap-2">
         {options.map(({ id, name, color, icon }) => (
           <Chip
             key={id}
@@ -46,6 +51,9 @@ export function ActivityChips({ activityId, onChange }: ActivityChipsProps) {
           />
         ))}
       </View>
+      {onAdd && (
+        <Chip label="New activity" leading={<Icon icon={Plus} tone="accent" size={16} />} onPress={onAdd} />
+      )}
     </ScrollView>
   );
 }

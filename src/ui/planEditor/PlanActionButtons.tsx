@@ -4,56 +4,81 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
 
+import { duplicatePlan } from '../../actions/planActions';
 import type { Plan } from '../../domain/records';
+import { formatTimeRange } from '../../domain/timeLabels';
 import { getDurationMin } from '../../domain/timeRange';
 import { Button } from '../components/Button';
-import { FieldError } from '../components/FieldError';
 import { Text } from '../components/Text';
+import { useApp, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
-import type { PlanEditor } from './usePlanEditor';
+import { useToast } from '../overlays/useToast';
+import { EDITOR_MESSAGES } from './editorMessages';
+import { useDeletePlan } from './useDeletePlan';
+
+const MIN_SPLIT_DURATION_MIN = 2;
 
 interface PlanActionButtonsProps {
-  editor: PlanEditor;
   plan: Plan;
+  /** Disables all buttons but Delete, because they would discard the unsaved input. */
+  isDirty: boolean;
   onSplit(): void;
   onRunningLate(): void;
+  /** Called after `plan` is duplicated or deleted. */
+  onComplete(): Promise<void>;
 }
 
-/** The commands on the stored plan. All but Delete are disabled while they would drop unsaved input. */
-export function PlanActionButtons({ editor, plan, onSplit, onRunningLate }: PlanActionButtonsProps) {
-  const { hasLargeText } = useLayout();
-  const rowClassName = hasLargeText ? 'gap-2' : 'flex-row gap-2';
-  const className = hasLargeText ? '' : 'flex-1';
-  const sharedProps = { variant: 'secondary', isDisabled: editor.isDirty, className } as const;
+export function PlanActionButtons({
+  plan,
+  isDirty,
+  onSplit,
+  onRunningLate,
+  onComplete,
+}: PlanActionButtonsProps) {
+  const app = useApp();
+  const toast = useToast();
+  const deletePlan = useDeletePlan();
+  const uses24HourClock = useTime('uses24HourClock');
+  const { hasLargeText, isNarrow } = useLayout();
+
+  async function handleDuplicate() {
+    const result = await duplicatePlan(app, plan.id);
+    if (result.ok) {
+      toast.showWithUndo(`Copied to ${formatTimeRange(result.value, uses24HourClock)}`);
+      await onComplete();
+    } else {
+      toast.showError(EDITOR_MESSAGES[result.error]);
+    }
+  }
+
+  async function handleDelete() {
+    if (await deletePlan(plan)) {
+      await onComplete();
+    }
+  }
+
+  // "Running late" does not fit on one line in half of a narrow sheet.
+  const isStacked = hasLargeText || isNarrow;
+  const rowClassName = isStacked ? 'gap-2' : 'flex-row gap-2';
+  const className = isStacked ? '' : 'flex-1';
+  const sharedProps = { variant: 'secondary', isDisabled: isDirty, className } as const;
   return (
     <View className="gap-2">
-      <FieldError message={editor.errors.actions} />
       <View className={rowClassName}>
         <Button
           {...sharedProps}
           label="Split"
           icon={Scissors}
-          isDisabled={editor.isDirty || getDurationMin(plan) < 2}
+          isDisabled={isDirty || getDurationMin(plan) < MIN_SPLIT_DURATION_MIN}
           onPress={onSplit}
         />
         <Button {...sharedProps} label="Running late" icon={ClockArrowDown} onPress={onRunningLate} />
       </View>
       <View className={rowClassName}>
-        <Button
-          {...sharedProps}
-          label="Duplicate"
-          icon={Copy}
-          onPress={() => editor.duplicateAndClose(plan)}
-        />
-        <Button
-          label="Delete"
-          icon={Trash2}
-          variant="danger"
-          className={className}
-          onPress={() => editor.deleteAndClose(plan)}
-        />
+        <Button {...sharedProps} label="Duplicate" icon={Copy} onPress={handleDuplicate} />
+        <Button label="Delete" icon={Trash2} variant="danger" className={className} onPress={handleDelete} />
       </View>
-      {editor.isDirty && (
+      {isDirty && (
         <Text variant="caption" tone="textMuted" className="text-center">
           Save first to split, delay or duplicate this plan.
         </Text>

@@ -5,6 +5,7 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { resolveActivity } from '../../domain/activities';
 import { formatDate } from '../../domain/dateLabels';
 import { formatRepeat, formatShortDate } from '../../domain/repeatLabels';
+import { MINUTES_PER_DAY } from '../../domain/timeRange';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
@@ -15,6 +16,7 @@ import { useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
 import { NotifyRow } from '../notifications/NotifyRow';
 import { ActivityChips } from './ActivityChips';
+import { ContinuationNotice } from './ContinuationNotice';
 import { NoteField } from './NoteField';
 import { TimeCard } from './TimeCard';
 import type { PlanEditor } from './usePlanEditor';
@@ -23,10 +25,11 @@ interface PlanFormFieldsProps {
   editor: PlanEditor;
   onPressDate(): void;
   onPressRepeat(): void;
+  onAddActivity(): void;
 }
 
-export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormFieldsProps) {
-  const { form, errors, opened, updateForm } = editor;
+export function PlanFormFields({ editor, onPressDate, onPressRepeat, onAddActivity }: PlanFormFieldsProps) {
+  const { form, errors, opened, continuation, updateForm } = editor;
   const activities = useActivities();
   const today = useTime('today');
   const weekStart = useSetting('weekStart');
@@ -39,7 +42,7 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormF
   // A narrow row has no room for a rule beside its label.
   const repeatTexts =
     isNarrow && form.repeat
-      ? { detail: [repeatLabel, untilLabel].filter(Boolean).join(' · ') }
+      ? { detail: [repeatLabel, untilLabel].filter(Boolean).join('\n') }
       : { value: repeatLabel, detail: untilLabel };
 
   return (
@@ -51,6 +54,9 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormF
         canEndNextDay={form.canEndNextDay}
         onChange={(times) => updateForm({ times })}
       />
+      {continuation && form.date === opened?.plan.date && form.times.endMin === MINUTES_PER_DAY && (
+        <ContinuationNotice continuation={continuation} />
+      )}
       {errors.times === 'endNotAfterStart' && form.times.endMin < form.times.startMin && (
         <Button
           label="Ends next day"
@@ -60,7 +66,11 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat }: PlanFormF
         />
       )}
       <FieldError message={errors.save} />
-      <ActivityChips activityId={form.activityId} onChange={(activityId) => updateForm({ activityId })} />
+      <ActivityChips
+        activityId={form.activityId}
+        onChange={(activityId) => updateForm({ activityId })}
+        onAdd={onAddActivity}
+      />
       <Card hasDividers>
         <Row icon={CalendarIcon} label="Date" value={formatDate(form.date, today)} onPress={onPressDate} />
         <Row

@@ -1,43 +1,24 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { formatDate } from '../../domain/dateLabels';
-import { addMonths, getWeekday, type DateString, type Weekday } from '../../domain/dates';
-import { parseInterval } from '../../domain/intervals';
 import type { PlanFields } from '../../domain/planInput';
 import type { Frequency } from '../../domain/records';
-import { INTERVAL_UNITS } from '../../domain/repeatLabels';
-import {
-  findRepeatError,
-  isEqualRepeat,
-  normalizeRepeat,
-  type OpenedPlan,
-  type Repeat,
-  type RepeatError,
-} from '../../domain/series';
+import { findRepeatError, isEqualRepeat, type OpenedPlan, type Repeat } from '../../domain/series';
 import { applyTypedTimes } from '../../domain/timeInput';
 import { MINUTES_PER_DAY } from '../../domain/timeRange';
-import { Card } from '../components/Card';
 import { DatePickerSheet } from '../components/DatePickerSheet';
-import { FieldError } from '../components/FieldError';
-import { IntervalRow } from '../components/IntervalRow';
-import { Row } from '../components/Row';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
-import { SwitchRow } from '../components/SwitchRow';
 import { useApp, useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
-import { REPEAT_MESSAGES } from './editorMessages';
 import type { PlanForm } from './planForm';
+import { RepeatFields } from './RepeatFields';
+import { createRepeatForm, toRepeat, type RepeatForm } from './repeatForm';
 import { RepeatSummary } from './RepeatSummary';
-import { WeekdayPicker } from './WeekdayPicker';
-
-const DEFAULT_MONTH_COUNT = 3;
 
 const FREQUENCY_OPTIONS = [
   { value: null, label: 'Never' },
@@ -46,38 +27,10 @@ const FREQUENCY_OPTIONS = [
   { value: 'monthly', label: 'Monthly' },
 ] as const;
 
-interface RepeatForm {
-  freq: Frequency | null;
-  intervalText: string;
-  weekdays: Weekday[];
-  untilDate: DateString | null;
-}
-
-function createRepeatForm(repeat: Repeat | null, anchorDate: DateString): RepeatForm {
-  return {
-    freq: repeat?.freq ?? null,
-    intervalText: String(repeat?.interval ?? 1),
-    weekdays: repeat?.freq === 'weekly' ? repeat.weekdays : [getWeekday(anchorDate)],
-    untilDate: repeat?.untilDate ?? null,
-  };
-}
-
-function toRepeat({ freq, intervalText, weekdays, untilDate }: RepeatForm): Repeat | null {
-  return freq && normalizeRepeat({ freq, interval: parseInterval(intervalText), weekdays, untilDate });
-}
-
 /** An end that is not after the start is previewed as the part until midnight. */
 function toPreviewFields(form: PlanForm, uses24HourClock: boolean): PlanFields {
   const { startMin, endMin } = applyTypedTimes(form.times, uses24HourClock);
   return { ...form, startMin, endMin: endMin > startMin ? endMin : MINUTES_PER_DAY };
-}
-
-function RepeatFieldError({ error }: { error: RepeatError }) {
-  return (
-    <View className="pb-3">
-      <FieldError message={REPEAT_MESSAGES[error]} />
-    </View>
-  );
 }
 
 interface RepeatSheetProps {
@@ -91,7 +44,6 @@ interface RepeatSheetProps {
 export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProps) {
   const { services } = useApp();
   const sheet = useSheet(onClose);
-  const today = useTime('today');
   const uses24HourClock = useTime('uses24HourClock');
   const weekStart = useSetting('weekStart');
   const { isNarrow } = useLayout();
@@ -103,7 +55,7 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
   const repeat = useMemo(() => toRepeat(repeatForm), [repeatForm]);
   const error =
     repeat && findRepeatError({ ...repeat, anchorDate, weekStart: series?.segment.weekStart ?? weekStart });
-  const { freq, intervalText, weekdays, untilDate } = repeatForm;
+  const { freq, untilDate } = repeatForm;
   const updateForm = (changes: Partial<RepeatForm>) =>
     setRepeatForm((previous) => ({ ...previous, ...changes }));
 
@@ -154,43 +106,13 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
           />
         )}
         {freq !== null && (
-          <Card hasDividers>
-            <View>
-              <IntervalRow
-                text={intervalText}
-                unit={INTERVAL_UNITS[freq]}
-                onChangeText={(text) => updateForm({ intervalText: text })}
-              />
-              {error === 'intervalInvalid' && <RepeatFieldError error={error} />}
-            </View>
-            {freq === 'weekly' && (
-              <View>
-                <WeekdayPicker value={weekdays} onChange={(value) => updateForm({ weekdays: value })} />
-                {error === 'weekdaysEmpty' && <RepeatFieldError error={error} />}
-              </View>
-            )}
-            <SwitchRow
-              icon={CalendarOff}
-              label="End date"
-              isOn={untilDate !== null}
-              onChange={(isOn) =>
-                updateForm({ untilDate: isOn ? addMonths(anchorDate, DEFAULT_MONTH_COUNT) : null })
-              }
-            />
-            {untilDate !== null && (
-              <View>
-                <Row
-                  icon={CalendarIcon}
-                  label="Until"
-                  value={formatDate(untilDate, today)}
-                  onPress={openDatePicker}
-                />
-                {(error === 'untilBeforeStart' || error === 'noOccurrences') && (
-                  <RepeatFieldError error={error} />
-                )}
-              </View>
-            )}
-          </Card>
+          <RepeatFields
+            form={{ ...repeatForm, freq }}
+            anchorDate={anchorDate}
+            error={error}
+            onChange={updateForm}
+            onPressUntil={openDatePicker}
+          />
         )}
         {repeat && !error && <RepeatSummary opened={opened} fields={fields} repeat={repeat} />}
       </Sheet>

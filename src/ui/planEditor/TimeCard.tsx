@@ -67,7 +67,7 @@ export function TimeCard({ activity, value, error, canEndNextDay = false, onChan
           <View className={fieldClassName}>
             <TimeField
               label="End"
-              remark={endsNextDay ? 'next day' : undefined}
+              labelSuffix={endsNextDay ? 'next day' : undefined}
               minuteOfDay={value.endMin}
               typedText={value.endText}
               cardColor={activity.color}

@@ -34,8 +34,8 @@ function getKeyboardType(uses24HourClock: boolean) {
 
 interface TimeFieldProps {
   label: string;
-  /** A short remark beside `label`. */
-  remark?: string;
+  /** Displayed after `label`, but not part of the accessible name. */
+  labelSuffix?: string;
   minuteOfDay: number;
   /** Shown instead of `minuteOfDay` unless it is null. */
   typedText: string | null;
@@ -50,7 +50,7 @@ interface TimeFieldProps {
 /** A time that is typed or stepped, on a card in an activity's color. */
 export function TimeField({
   label,
-  remark,
+  labelSuffix,
   minuteOfDay,
   typedText,
   cardColor,
@@ -73,7 +73,7 @@ export function TimeField({
       style={{ backgroundColor, borderColor: isInvalid ? colors.danger : validBorderColor }}
     >
       <Text variant="caption" weight="semibold" numberOfLines={1} className="px-3 pt-2" style={{ color }}>
-        {remark === undefined ? label : `${label} · ${remark}`}
+        {labelSuffix === undefined ? label : `${label} · ${labelSuffix}`}
       </Text>
       <TextField
         label={label}

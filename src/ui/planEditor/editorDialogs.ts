@@ -46,14 +46,33 @@ export function createDeleteScopeDialog(isPro: boolean): Dialog<SeriesScope> {
   };
 }
 
-export function createContinuationDialog(
+function formatPlanTime(plan: Plan, today: DateString, uses24HourClock: boolean): string {
+  return `${formatDate(plan.date, today)} · ${formatTimeRange(plan, uses24HourClock)}`;
+}
+
+export function createMoveContinuationDialog(
+  continuation: Plan,
+  today: DateString,
+  uses24HourClock: boolean,
+): Dialog<'both' | 'first'> {
+  return {
+    title: 'Move the part after midnight too?',
+    message: formatPlanTime(continuation, today, uses24HourClock),
+    options: [
+      { value: 'both', label: 'Move both parts' },
+      { value: 'first', label: 'Move only this part' },
+    ],
+  };
+}
+
+export function createDeleteContinuationDialog(
   continuation: Plan,
   today: DateString,
   uses24HourClock: boolean,
 ): Dialog<'both' | 'first'> {
   return {
     title: 'Delete the part after midnight too?',
-    message: `${formatDate(continuation.date, today)} · ${formatTimeRange(continuation, uses24HourClock)}`,
+    message: formatPlanTime(continuation, today, uses24HourClock),
     options: [
       { value: 'both', label: 'Delete both parts', isDestructive: true },
       { value: 'first', label: 'Delete only this part', isDestructive: true },
@@ -80,7 +99,7 @@ export function createUnmatchedDialog(
 export function createSkippedDialog(dates: readonly DateString[], today: DateString): Dialog<true> {
   return {
     title: `${formatCount(dates.length, 'date')} will be skipped`,
-    message: `Plans overlap on these dates, up to a year ahead:\n${formatDateList(dates, today)}`,
+    message: `Overlaps in the next 12 months:\n${formatDateList(dates, today)}`,
     options: [{ value: true, label: `Save and skip ${dates.length === 1 ? 'it' : 'them'}` }],
     cancelLabel: 'Keep editing',
   };

@@ -7,7 +7,7 @@ import { useDeletionTargets } from '../hooks/useOpenedPlan';
 import { useDialog } from '../overlays/useDialog';
 import { useToast } from '../overlays/useToast';
 import { useRequirePro } from '../pro/useRequirePro';
-import { createContinuationDialog, createDeleteScopeDialog } from './editorDialogs';
+import { createDeleteContinuationDialog, createDeleteScopeDialog } from './editorDialogs';
 import { EDITOR_MESSAGES } from './editorMessages';
 
 const DELETED_MESSAGES: Record<SeriesScope, string> = {
@@ -16,11 +16,8 @@ const DELETED_MESSAGES: Record<SeriesScope, string> = {
   all: 'Series deleted',
 };
 
-/**
- * Returns the function that asks any needed questions, deletes `plan`, and resolves true if it was deleted.
- * A failure is shown in a toast, or is passed to `onError` by a sheet, which would cover the toast.
- */
-export function useDeletePlan(onError?: (message: string) => void): (plan: Plan) => Promise<boolean> {
+/** Returns the function that asks for the scope, deletes `plan`, and resolves true if it was deleted. */
+export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
   const app = useApp();
   const toast = useToast();
   const showDialog = useDialog();
@@ -43,7 +40,7 @@ export function useDeletePlan(onError?: (message: string) => void): (plan: Plan)
     const isCoveredByScope = scope !== 'one' && continuation?.plan.seriesId === plan.seriesId;
     const parts =
       continuation && !isCoveredByScope
-        ? await showDialog(createContinuationDialog(continuation.plan, today, uses24HourClock))
+        ? await showDialog(createDeleteContinuationDialog(continuation.plan, today, uses24HourClock))
         : 'first';
     if (parts === null) {
       return null;
@@ -61,7 +58,7 @@ export function useDeletePlan(onError?: (message: string) => void): (plan: Plan)
       return fail('writeFailed');
     });
     if (result && !result.ok) {
-      (onError ?? toast.showError)(EDITOR_MESSAGES[result.error]);
+      toast.showError(EDITOR_MESSAGES[result.error]);
     }
     return result?.ok ?? false;
   };

@@ -1,44 +1,42 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { duplicatePlan } from '../../actions/planActions';
 import { listActiveActivities } from '../../domain/activities';
 import { formatDate } from '../../domain/dateLabels';
-import type { DateString } from '../../domain/dates';
+import { addDays, type DateString } from '../../domain/dates';
 import type { PlanFields, PlanInput } from '../../domain/planInput';
 import type { Plan } from '../../domain/records';
 import { getRepeat } from '../../domain/series';
 import { parseNote } from '../../domain/text';
 import { applyTypedTimes, type TimeInputError } from '../../domain/timeInput';
-import { formatTimeRange } from '../../domain/timeLabels';
+import { formatTime } from '../../domain/timeLabels';
 import type { TimeRange } from '../../domain/timeRange';
 import type { SheetHandle } from '../components/Sheet';
 import { useActivities } from '../hooks/useActivities';
 import { useApp, useTime } from '../hooks/useApp';
+import { useContinuation } from '../hooks/useContinuation';
 import { useOpenedPlan } from '../hooks/useOpenedPlan';
 import { usePermissionHint } from '../notifications/usePermissionHint';
 import { useToast } from '../overlays/useToast';
 import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
 import { createPlanForm, isFormChanged, parsePlanForm, type PlanForm } from './planForm';
-import { useDeletePlan } from './useDeletePlan';
 import { useSavePlan, type SaveFailure } from './useSavePlan';
 
 export type PlanEditorTarget =
   { kind: 'existing'; plan: Plan } | { kind: 'new'; date: DateString; range: TimeRange };
 
-/** The current error, under the name of the part of the form that shows it. */
+/** The current error, keyed by the form section that shows it. */
 interface EditorErrors {
   times?: TimeInputError;
   save?: string;
   repeat?: string;
-  actions?: string;
 }
 
 export type PlanEditor = ReturnType<typeof usePlanEditor>;
 
 function toEditorErrors(failure: SaveFailure, input: PlanInput, today: DateString): EditorErrors {
   const message = EDITOR_MESSAGES[failure.error];
-  if (failure.error === 'overlap' && input.endsNextDay) {
+  if (failure.error === 'overlap' && (input.endsNextDay || failure.date !== input.date)) {
     return { save: `${message} on ${formatDate(failure.date, today)}` };
   }
   return failure.error in REPEAT_MESSAGES ? { repeat: message } : { save: message };
@@ -72,11 +70,11 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
   const [edits, setEdits] = useState<Partial<PlanForm>>({});
   const [errors, setErrors] = useState<EditorErrors>({});
   const showPermissionHint = usePermissionHint();
-  const savePlan = useSavePlan();
-  const deletePlan = useDeletePlan((message) => showErrors({ actions: message }));
 
   const { opened: latest = null, remoteChange = null } = query.data ?? {};
   const opened = remoteChange === 'deleted' ? null : latest;
+  const continuation = useContinuation(opened?.plan ?? null);
+  const savePlan = useSavePlan(opened, continuation);
   const baseForm = createPlanForm(
     latest?.plan ?? initialFields,
     latest?.series ? getRepeat(latest.series) : null,
@@ -98,6 +96,20 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
     setErrors({});
   }
 
+  /** Shows a toast if all or part of the saved plan is not on the date that the editor opened on. */
+  function reportOtherDate({ date, endMin, endsNextDay }: PlanInput) {
+    const showDateToast = (message: string, selectedDate: DateString) =>
+      toast.showWithAction(message, {
+        label: 'Show',
+        onPress: () => app.stores.view.setState({ selectedDate }),
+      });
+    if (date !== baseForm.date) {
+      showDateToast(`Saved for ${formatDate(date, today)}`, date);
+    } else if (endsNextDay) {
+      showDateToast(`Saved until ${formatTime(endMin, uses24HourClock)} the next day`, addDays(date, 1));
+    }
+  }
+
   async function saveForm(changes: Partial<PlanForm> = {}) {
     Keyboard.dismiss();
     const input = parsePlanForm({ ...form, ...changes }, uses24HourClock);
@@ -111,7 +123,7 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
       showErrors({});
       return;
     }
-    const outcome = await savePlan(opened, input.value, form.repeat);
+    const outcome = await savePlan(input.value, form.repeat);
     if (outcome === null) {
       return;
     }
@@ -119,9 +131,9 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
       showErrors(toEditorErrors(outcome, input.value, today));
       return;
     }
-    // The plan leaves the displayed date. A new repeat has a toast of its own.
-    if (form.date !== baseForm.date && (opened?.series || !form.repeat)) {
-      toast.showWithUndo(`Saved for ${formatDate(form.date, today)}`);
+    // A new repeat has a toast of its own.
+    if (opened?.series || !form.repeat) {
+      reportOtherDate(input.value);
     }
     if (form.notify) {
       showPermissionHint();
@@ -129,27 +141,12 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
     await sheet.close();
   }
 
-  async function duplicateAndClose(plan: Plan) {
-    const result = await duplicatePlan(app, plan.id);
-    if (result.ok) {
-      toast.showWithUndo(`Copied to ${formatTimeRange(result.value, uses24HourClock)}`);
-      await sheet.close();
-    } else {
-      showErrors({ actions: EDITOR_MESSAGES[result.error] });
-    }
-  }
-
-  async function deleteAndClose(plan: Plan) {
-    if (await deletePlan(plan)) {
-      await sheet.close();
-    }
-  }
-
   return {
     form,
     errors,
     /** Null for a new plan, for one that sync has deleted, and until the query has loaded. */
     opened,
+    continuation,
     remoteChange,
     isLoaded: initialPlan === null || query.data !== null,
     hasLoadFailed: query.hasFailed,
@@ -157,7 +154,5 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
     retryLoad: query.retry,
     updateForm,
     saveForm,
-    duplicateAndClose,
-    deleteAndClose,
   };
 }

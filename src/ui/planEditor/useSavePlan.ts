@@ -3,60 +3,88 @@ import { editSeries, startRepeat, stopRepeat } from '../../actions/seriesActions
 import type { SeriesConfirmations } from '../../actions/seriesDrafts';
 import { formatCount } from '../../domain/countLabels';
 import { hasEqualBlockFields, type PlanInput } from '../../domain/planInput';
+import type { Plan } from '../../domain/records';
 import { getRepeat, hasEqualRule, isEqualRepeat, type OpenedPlan, type Repeat } from '../../domain/series';
+import { MINUTES_PER_DAY } from '../../domain/timeRange';
 import { useApp } from '../hooks/useApp';
 import { useDialog } from '../overlays/useDialog';
 import { useToast } from '../overlays/useToast';
 import { useRequirePro } from '../pro/useRequirePro';
-import { createEditScopeDialog, createSkippedDialog, createUnmatchedDialog } from './editorDialogs';
+import {
+  createEditScopeDialog,
+  createMoveContinuationDialog,
+  createSkippedDialog,
+  createUnmatchedDialog,
+} from './editorDialogs';
 
 type SaveResult = Awaited<
   ReturnType<typeof savePlan | typeof startRepeat | typeof editSeries | typeof stopRepeat>
 >;
 
-/** The failures that are answered by a dialog or by the paywall. */
-type Question = { error: 'proRequired' | 'unmatchedExceptions' | 'datesSkipped' };
+/** The failures that a dialog or the paywall can resolve. */
+type RecoverableFailure = { error: 'proRequired' | 'unmatchedExceptions' | 'datesSkipped' };
 
-export type SaveFailure = Exclude<SaveResult, Question | { ok: true }>;
+export type SaveFailure = Exclude<SaveResult, RecoverableFailure | { ok: true }>;
 
 /** Null if the user cancelled a dialog or the paywall. */
 type SaveOutcome = SaveFailure | { ok: true } | null;
 
-/** Returns the function that asks any needed questions and runs the action that fits the change. */
-export function useSavePlan() {
+/**
+ * Returns the function that shows the required dialogs and runs the action that matches the change.
+ * `opened` is null for a new plan. `continuation` is its part after midnight, if it has one.
+ */
+export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null) {
   const app = useApp();
   const toast = useToast();
   const showDialog = useDialog();
   const requirePro = useRequirePro();
 
-  /** Runs `save` again with the user's answer for as long as it fails with a question. */
-  async function saveWithAnswers(
-    save: (answers: SeriesConfirmations) => Promise<SaveResult>,
-    answers: SeriesConfirmations = {},
+  /** Retries `save` with the user's confirmation after each `RecoverableFailure`. */
+  async function saveWithRetry(
+    save: (confirmations: SeriesConfirmations) => Promise<SaveResult>,
+    confirmations: SeriesConfirmations = {},
   ): Promise<SaveOutcome> {
-    const result = await save(answers);
+    const result = await save(confirmations);
     if (result.ok) {
       return result;
     }
     const { today } = app.stores.time.getState();
     switch (result.error) {
       case 'proRequired':
-        return (await requirePro()) ? saveWithAnswers(save, answers) : null;
+        return (await requirePro()) ? saveWithRetry(save, confirmations) : null;
       case 'unmatchedExceptions': {
         const unmatchedExceptions = await showDialog(createUnmatchedDialog(result.dates, today));
-        return unmatchedExceptions && saveWithAnswers(save, { ...answers, unmatchedExceptions });
+        return unmatchedExceptions && saveWithRetry(save, { ...confirmations, unmatchedExceptions });
       }
       case 'datesSkipped': {
         const acceptsSkippedDates = await showDialog(createSkippedDialog(result.dates, today));
-        return acceptsSkippedDates && saveWithAnswers(save, { ...answers, acceptsSkippedDates });
+        return acceptsSkippedDates && saveWithRetry(save, { ...confirmations, acceptsSkippedDates });
       }
       default:
         return result;
     }
   }
 
+  /** Saves one plan or occurrence. If its date changes, offers to move its continuation too. */
+  async function saveSinglePlan(plan: Plan | null, input: PlanInput): Promise<SaveOutcome> {
+    const canMoveContinuation =
+      continuation !== null &&
+      input.date !== plan?.date &&
+      input.endMin === MINUTES_PER_DAY &&
+      continuation.endMin < input.startMin;
+    if (!canMoveContinuation) {
+      return saveWithRetry(() => savePlan(app, plan?.id ?? null, input));
+    }
+    const { today, uses24HourClock } = app.stores.time.getState();
+    const parts = await showDialog(createMoveContinuationDialog(continuation, today, uses24HourClock));
+    const overnightInput = { ...input, endMin: continuation.endMin, endsNextDay: true };
+    return (
+      parts && saveWithRetry(() => savePlan(app, plan?.id ?? null, parts === 'both' ? overnightInput : input))
+    );
+  }
+
   function saveNewRepeat(planId: string | null, input: PlanInput, repeat: Repeat) {
-    return saveWithAnswers(async () => {
+    return saveWithRetry(async () => {
       const result = await startRepeat(app, planId, input, repeat);
       if (result.ok) {
         const skippedCount = result.value.length;
@@ -70,12 +98,7 @@ export function useSavePlan() {
     });
   }
 
-  async function saveOccurrence(
-    { plan }: OpenedPlan,
-    input: PlanInput,
-    repeat: Repeat,
-    previousRepeat: Repeat,
-  ) {
+  async function saveOccurrence(plan: Plan, input: PlanInput, repeat: Repeat, previousRepeat: Repeat) {
     const hasChangedFields = !hasEqualBlockFields(plan, { ...input, note: input.note.trim() });
     const hasChangedRepeat = !isEqualRepeat(repeat, previousRepeat);
     // Without a choice to make, a date belongs to the one occurrence and an end date to the series.
@@ -90,22 +113,20 @@ export function useSavePlan() {
     if (scope === null) {
       return null;
     }
-    return saveWithAnswers((answers) =>
-      scope === 'one'
-        ? savePlan(app, plan.id, input)
-        : editSeries(app, plan.id, { ...answers, scope, input, repeat }),
-    );
+    return scope === 'one'
+      ? saveSinglePlan(plan, input)
+      : saveWithRetry((confirmations) =>
+          editSeries(app, plan.id, { ...confirmations, scope, input, repeat }),
+        );
   }
 
-  return (opened: OpenedPlan | null, input: PlanInput, repeat: Repeat | null): Promise<SaveOutcome> => {
+  return (input: PlanInput, repeat: Repeat | null): Promise<SaveOutcome> => {
     if (!opened?.series) {
-      const planId = opened?.plan.id ?? null;
-      return repeat
-        ? saveNewRepeat(planId, input, repeat)
-        : saveWithAnswers(() => savePlan(app, planId, input));
+      const plan = opened?.plan ?? null;
+      return repeat ? saveNewRepeat(plan?.id ?? null, input, repeat) : saveSinglePlan(plan, input);
     }
     return repeat
-      ? saveOccurrence(opened, input, repeat, getRepeat(opened.series))
-      : saveWithAnswers((answers) => stopRepeat(app, opened.plan.id, input, answers));
+      ? saveOccurrence(opened.plan, input, repeat, getRepeat(opened.series))
+      : saveWithRetry((confirmations) => stopRepeat(app, opened.plan.id, input, confirmations));
   };
 }

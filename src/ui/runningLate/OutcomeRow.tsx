@@ -1,8 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Pin from 'lucide-react-native/icons/pin';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { resolveActivity } from '../../domain/activities';
 import { getTextColor, mixColors } from '../../domain/colors';
@@ -15,37 +14,9 @@ import { useTime } from '../hooks/useApp';
 import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { formatOutcomeNote } from './delayLabels';
+import { FixedSwitch } from './FixedSwitch';
 
 const STATUS_LABELS = { unchanged: 'No change', fixed: 'Fixed' } as const;
-
-interface FixedSwitchProps {
-  label: string;
-  isOn: boolean;
-  /** The colors of the icon and of its circle while the switch is off. */
-  color: string;
-  fill: string;
-  onPress(): void;
-}
-
-function FixedSwitch({ label, isOn, color, fill, onPress }: FixedSwitchProps) {
-  const { colors } = useTheme();
-  return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      className="h-11 w-11 items-center justify-center active:opacity-60"
-      onPress={onPress}
-    >
-      <View
-        className="h-9 w-9 items-center justify-center rounded-full"
-        style={{ backgroundColor: isOn ? colors.accent : fill }}
-      >
-        <Pin size={17} color={isOn ? colors.onAccent : color} fill={isOn ? colors.onAccent : 'none'} />
-      </View>
-    </Pressable>
-  );
-}
 
 interface OutcomeRowProps {
   outcome: DelayOutcome;
