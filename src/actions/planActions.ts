@@ -1,4 +1,5 @@
 import { getDatePlans, getPlan } from '../database/planQueries';
+import { getContinuation } from '../database/seriesQueries';
 import {
   findNextFreeRange,
   hasEqualBlockFields,
@@ -13,18 +14,30 @@ import type { AppContext } from './AppContext';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
 
-/** Returns one stored plan for each of `parts`. The first is a revision of `plan`, unless that is null. */
+/** Returns one stored plan for each of `parts`: revisions of `plan` and `continuation`, or new plans for null. */
 export function createPartPlans(
   context: AppContext,
   plan: Plan | null,
   { first, second }: PlanParts,
+  continuation: Plan | null = null,
 ): Plan[] {
   const { createId } = context.services;
   const firstPlan = plan ? revisePlan(plan, first) : createStandalonePlan(createId(), first.date, first);
-  return second ? [firstPlan, createStandalonePlan(createId(), second.date, second)] : [firstPlan];
+  if (!second) {
+    return [firstPlan];
+  }
+  if (!continuation) {
+    return [firstPlan, createStandalonePlan(createId(), second.date, second)];
+  }
+  // The editor shows the note of the first part only, so a different note on the second must not be lost.
+  const note = continuation.note === plan?.note ? second.note : continuation.note;
+  return [firstPlan, revisePlan(continuation, { ...second, note })];
 }
 
-/** Creates a plan if `planId` is null; otherwise edits that one plan or occurrence. */
+/**
+ * Creates a plan if `planId` is null; otherwise edits that one plan or occurrence. If `input` ends on the
+ * next date and the plan has a continuation, that continuation becomes the second part.
+ */
 export function savePlan(context: AppContext, planId: string | null, input: PlanInput) {
   return runAction(context, async () => {
     const parts = parsePlanInput(input);
@@ -35,8 +48,9 @@ export function savePlan(context: AppContext, planId: string | null, input: Plan
     if (planId !== null && !plan) {
       return fail('planNotFound');
     }
-    const { first } = parts.value;
-    const plans = createPartPlans(context, plan, parts.value);
+    const { first, second } = parts.value;
+    const continuation = plan && second ? await getContinuation(context.database, plan) : null;
+    const plans = createPartPlans(context, plan, parts.value, continuation?.plan);
     // An unchanged occurrence is not stored, so that it keeps following its series.
     const isUnchanged = plan?.date === first.date && hasEqualBlockFields(plan, first);
     const overlap = await findOverlap(context.database, plans, plan);

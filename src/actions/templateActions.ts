@@ -1,14 +1,31 @@
 import { getPlans } from '../database/planQueries';
 import { getLayout, getLiveTemplate } from '../database/templateQueries';
 import { resolveTarget, type ApplyTarget } from '../domain/applyTargets';
+import { getPeriodRange } from '../domain/periods';
 import { createStandalonePlan } from '../domain/plans';
 import type { Template } from '../domain/records';
 import { fail } from '../domain/result';
-import { createTemplateBlock, placeLayout, type LayoutSource } from '../domain/templates';
+import {
+  createLayout,
+  createTemplateBlock,
+  getPlacementRange,
+  placeLayout,
+  type LayoutSource,
+} from '../domain/templates';
 import { parseName } from '../domain/text';
 import type { AppContext } from './AppContext';
 import { createDraft, runAction } from './runAction';
 import { runProAction } from './runProAction';
+
+/** Unlike a copy, a template cannot hold a block after its last midnight, so a period is taken as displayed. */
+async function getTemplateLayout({ database, stores }: AppContext, source: LayoutSource) {
+  const { weekStart } = stores.settings.getState();
+  if (source.type !== 'period') {
+    return getLayout(database, source, weekStart);
+  }
+  const plans = await getPlans(database, getPeriodRange(source.kind, source.date, weekStart));
+  return createLayout(source.kind, plans);
+}
 
 /** Saves a day or a week, duplicates a template, or creates an empty one, depending on `source`. */
 export function createTemplate(context: AppContext, nameText: string, source: LayoutSource) {
@@ -17,8 +34,7 @@ export function createTemplate(context: AppContext, nameText: string, source: La
     if (!name.ok) {
       return name;
     }
-    const { weekStart } = context.stores.settings.getState();
-    const layout = await getLayout(context.database, source, weekStart);
+    const layout = await getTemplateLayout(context, source);
     if (!layout) {
       return fail('templateNotFound');
     }
@@ -81,7 +97,7 @@ export function applyLayout(context: AppContext, source: LayoutSource, target: A
     const { placedBlocks, skippedCount } = placeLayout(
       layout,
       dates,
-      await getPlans(context.database, range),
+      await getPlans(context.database, getPlacementRange(range)),
     );
     const plans = placedBlocks.map(({ date, block }) =>
       createStandalonePlan(context.services.createId(), date, block),

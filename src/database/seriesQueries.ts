@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 
 import { indexById } from '../domain/collections';
 import { addDays, type DateRange } from '../domain/dates';
+import { isContinuation } from '../domain/plans';
 import type { Plan, RepeatSeries } from '../domain/records';
 import { computeSchedule, listSegmentSpans, type Schedule } from '../domain/schedule';
 import { findMatchingSegment, type OpenedPlan, type OpenedSeries } from '../domain/series';
@@ -40,7 +41,7 @@ export async function getContinuation(database: Database, plan: Plan): Promise<O
     return null;
   }
   const nextPlans = await getDatePlans(database, addDays(plan.date, 1));
-  const continuation = nextPlans.find((next) => next.startMin === 0 && next.activityId === plan.activityId);
+  const continuation = nextPlans.find((next) => isContinuation(next, plan));
   return continuation ? getOpenedPlan(database, continuation.id) : null;
 }
 

@@ -1,10 +1,15 @@
 import { Q } from '@nozbe/watermelondb';
 
 import { compareStrings, groupBy } from '../domain/collections';
-import type { Weekday } from '../domain/dates';
+import { addDays, type Weekday } from '../domain/dates';
 import { getPeriodRange } from '../domain/periods';
 import type { TemplateBlock } from '../domain/records';
-import { createLayout, type Layout, type LayoutSource, type TemplateWithBlocks } from '../domain/templates';
+import {
+  createCopyLayout,
+  type Layout,
+  type LayoutSource,
+  type TemplateWithBlocks,
+} from '../domain/templates';
 import { compareByStart } from '../domain/timeRange';
 import type { Database, DatabaseChange } from './database';
 import { getPlans } from './planQueries';
@@ -48,8 +53,9 @@ export async function getLayout(
       return stored && { kind: stored.template.kind, blocks: stored.blocks };
     }
     case 'period': {
-      const plans = await getPlans(database, getPeriodRange(source.kind, source.date, weekStart));
-      return createLayout(source.kind, plans);
+      const range = getPeriodRange(source.kind, source.date, weekStart);
+      const paddedRange = { startDate: addDays(range.startDate, -1), endDate: addDays(range.endDate, 1) };
+      return createCopyLayout(source.kind, range, await getPlans(database, paddedRange));
     }
     case 'empty':
       return { kind: source.kind, blocks: [] };

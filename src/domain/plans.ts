@@ -1,7 +1,7 @@
 import { compareStrings } from './collections';
-import type { DateString } from './dates';
+import { addDays, type DateString } from './dates';
 import { pickBlockFields, type BlockFields, type Plan } from './records';
-import { addsOverlap, compareByStart } from './timeRange';
+import { addsOverlap, compareByStart, MINUTES_PER_DAY } from './timeRange';
 
 export function createStandalonePlan(id: string, date: DateString, fields: BlockFields): Plan {
   return {
@@ -31,6 +31,16 @@ export function addsPlanOverlap(plan: Plan, datePlans: readonly Plan[]): boolean
   const previous = datePlans.find((other) => other.id === plan.id) ?? null;
   const others = datePlans.filter((other) => other.id !== plan.id);
   return addsOverlap(plan, previous, others);
+}
+
+/** Returns true if `next` has the activity of `plan` and starts at the midnight at which `plan` ends. */
+export function isContinuation(next: Plan, plan: Plan): boolean {
+  return (
+    plan.endMin === MINUTES_PER_DAY &&
+    next.startMin === 0 &&
+    next.activityId === plan.activityId &&
+    next.date === addDays(plan.date, 1)
+  );
 }
 
 export function comparePlans(first: Plan, second: Plan): number {

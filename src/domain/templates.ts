@@ -1,12 +1,16 @@
 import { groupBy } from './collections';
-import { getWeekday, type DateString, type Weekday } from './dates';
+import { addDays, getWeekday, type DateRange, type DateString, type Weekday } from './dates';
+import { isContinuation } from './plans';
 import { pickBlockFields, type BlockFields, type Plan, type Template, type TemplateBlock } from './records';
 import { hasOverlap, type TimeRange } from './timeRange';
 
 export type TemplateKind = Template['kind'];
 
 /** A block that belongs to a day of a layout instead of a date. */
-export type LayoutBlock = BlockFields & Pick<TemplateBlock, 'dayOffset'>;
+export interface LayoutBlock extends BlockFields, Pick<TemplateBlock, 'dayOffset'> {
+  /** The part after midnight of a copied plan that ends after the copied day or week. */
+  continuation?: BlockFields;
+}
 
 /** A day or a week without dates: the content of a template, or of a day or week that is being copied. */
 export interface Layout {
@@ -26,7 +30,7 @@ export interface TemplateWithBlocks extends Template {
 
 export interface Placement {
   /** The blocks that fit, each with its date. */
-  placedBlocks: { date: DateString; block: LayoutBlock }[];
+  placedBlocks: { date: DateString; block: BlockFields }[];
   skippedCount: number;
 }
 
@@ -35,11 +39,35 @@ function getDayOffset(kind: TemplateKind, date: DateString): Weekday {
   return kind === 'week' ? getWeekday(date) : 0;
 }
 
+function toLayoutBlock(kind: TemplateKind, plan: Plan): LayoutBlock {
+  return { ...pickBlockFields(plan), dayOffset: getDayOffset(kind, plan.date) };
+}
+
 export function createLayout(kind: TemplateKind, plans: readonly Plan[]): Layout {
-  return {
-    kind,
-    blocks: plans.map((plan) => ({ ...pickBlockFields(plan), dayOffset: getDayOffset(kind, plan.date) })),
-  };
+  return { kind, blocks: plans.map((plan) => toLayoutBlock(kind, plan)) };
+}
+
+/**
+ * Returns the layout that copies `range`. `plans` must include the dates before and after `range`. If a plan
+ * continues after `range`, its continuation is copied, and the continuation of the date before `range` is not.
+ */
+export function createCopyLayout(kind: TemplateKind, range: DateRange, plans: readonly Plan[]): Layout {
+  const rangePlans = plans.filter(({ date }) => date >= range.startDate && date <= range.endDate);
+  const plansBefore = plans.filter(({ date }) => date < range.startDate);
+  const plansAfter = plans.filter(({ date }) => date > range.endDate);
+  const findContinuation = (plan: Plan) => plansAfter.find((next) => isContinuation(next, plan));
+  if (!rangePlans.some(findContinuation)) {
+    return createLayout(kind, rangePlans);
+  }
+  const blocks = rangePlans
+    .filter((plan) => !plansBefore.some((previous) => isContinuation(plan, previous)))
+    .map((plan) => ({ ...toLayoutBlock(kind, plan), continuation: findContinuation(plan) }));
+  return { kind, blocks };
+}
+
+/** Returns the range whose plans `placeLayout` needs: a continuation is on the date after its block. */
+export function getPlacementRange({ startDate, endDate }: DateRange): DateRange {
+  return { startDate, endDate: addDays(endDate, 1) };
 }
 
 export function createTemplateBlock(id: string, templateId: string, block: LayoutBlock): TemplateBlock {
@@ -73,16 +101,31 @@ export function listFittingBlocks<Block extends TimeRange>(
   return fittingBlocks;
 }
 
-/** Places `layout` on each of `dates`, which must be distinct. A block that overlaps a plan is skipped whole. */
+/**
+ * Places `layout` on each of `dates`, which must be distinct and ascending. A block that overlaps a plan is
+ * skipped whole, together with its continuation.
+ */
 export function placeLayout(layout: Layout, dates: readonly DateString[], plans: readonly Plan[]): Placement {
   const blocksByDay = groupBy(layout.blocks, (block) => block.dayOffset);
-  const plansByDate = groupBy(plans, (plan) => plan.date);
+  const occupiedByDate: Map<DateString, readonly TimeRange[]> = groupBy(plans, (plan) => plan.date);
   const placement: Placement = { placedBlocks: [], skippedCount: 0 };
-  for (const date of dates) {
-    const blocks = blocksByDay.get(getDayOffset(layout.kind, date)) ?? [];
-    const fittingBlocks = listFittingBlocks(blocks, plansByDate.get(date) ?? []);
+
+  function placeBlocks<Block extends BlockFields>(date: DateString, blocks: readonly Block[]): Block[] {
+    const occupied = occupiedByDate.get(date) ?? [];
+    const fittingBlocks = listFittingBlocks(blocks, occupied);
+    occupiedByDate.set(date, [...occupied, ...fittingBlocks]);
     placement.placedBlocks.push(...fittingBlocks.map((block) => ({ date, block })));
     placement.skippedCount += blocks.length - fittingBlocks.length;
+    return fittingBlocks;
+  }
+
+  for (const date of dates) {
+    const blocks = blocksByDay.get(getDayOffset(layout.kind, date)) ?? [];
+    for (const { continuation } of placeBlocks(date, blocks)) {
+      if (continuation) {
+        placeBlocks(addDays(date, 1), [continuation]);
+      }
+    }
   }
   return placement;
 }

@@ -1,0 +1,109 @@
+import { savePlan } from '../../src/actions/planActions';
+import { applyLayout, createTemplate } from '../../src/actions/templateActions';
+import { getDatePlans } from '../../src/database/planQueries';
+import { createTestApp, TODAY } from '../support/createTestApp';
+import { getPlanTimes, insertPlan, toMinutes } from '../support/records';
+import { getDate } from '../support/series';
+import { getBlockTimes } from '../support/templates';
+
+const THIS_DAY = { type: 'period', kind: 'day', date: TODAY };
+
+let app;
+let shift;
+
+/** Stores a shift from 19:00 on the date `dayOffset` days after today to 7:00, and returns its first part. */
+async function insertNightShift(dayOffset) {
+  await insertPlan(app, { date: getDate(dayOffset + 1), start: '0:00', end: '7:00' });
+  return insertPlan(app, { date: getDate(dayOffset), start: '19:00', end: '24:00' });
+}
+
+function listPlanTimes(...dayOffsets) {
+  return Promise.all(dayOffsets.map((dayOffset) => getPlanTimes(app, getDate(dayOffset))));
+}
+
+function copyToday(...dayOffsets) {
+  return applyLayout(app, THIS_DAY, { type: 'dates', dates: dayOffsets.map((offset) => getDate(offset)) });
+}
+
+beforeEach(async () => {
+  app = await createTestApp({ isPro: true });
+  shift = await insertNightShift(0);
+});
+
+describe('copying a day that ends with an overnight plan', () => {
+  it('copies the continuation to the date after each target', async () => {
+    await copyToday(5, 6);
+
+    expect(await listPlanTimes(5, 6, 7)).toEqual([
+      ['19:00-24:00'],
+      ['0:00-7:00', '19:00-24:00'],
+      ['0:00-7:00'],
+    ]);
+  });
+
+  it('omits the continuation of the previous date', async () => {
+    await insertNightShift(-1);
+
+    await copyToday(5);
+
+    expect(await listPlanTimes(5)).toEqual([['19:00-24:00']]);
+  });
+
+  it('skips the continuation of a skipped block', async () => {
+    await insertPlan(app, { date: getDate(5), start: '20:00', end: '21:00' });
+
+    await copyToday(5);
+
+    expect(await listPlanTimes(6)).toEqual([[]]);
+  });
+
+  it('skips a continuation that overlaps a plan after the last target', async () => {
+    await insertPlan(app, { date: getDate(6), start: '6:00', end: '8:00' });
+
+    expect((await copyToday(5)).value).toEqual({ addedCount: 1, skippedCount: 1 });
+  });
+
+  it('skips a block that overlaps a copied continuation', async () => {
+    await insertPlan(app, { start: '6:00', end: '8:00' });
+
+    await copyToday(5, 6);
+
+    expect(await listPlanTimes(6)).toEqual([['0:00-7:00', '19:00-24:00']]);
+  });
+});
+
+it('saves a day between two overnight plans as a template of the displayed blocks', async () => {
+  await insertNightShift(-1);
+
+  await createTemplate(app, 'Night', THIS_DAY);
+
+  expect(await getBlockTimes(app)).toEqual(['0:00-7:00', '19:00-24:00']);
+});
+
+describe('saving a plan that has a continuation with endsNextDay', () => {
+  it('changes the end of the continuation', async () => {
+    await savePlan(app, shift.id, { ...shift, endMin: toMinutes('8:00'), endsNextDay: true });
+
+    expect(await listPlanTimes(0, 1)).toEqual([['19:00-24:00'], ['0:00-8:00']]);
+  });
+
+  it('keeps a note that only the continuation has', async () => {
+    const [continuation] = await getDatePlans(app.database, getDate(1));
+    await savePlan(app, continuation.id, { ...continuation, note: 'Handover' });
+
+    await savePlan(app, shift.id, { ...shift, endMin: toMinutes('8:00'), endsNextDay: true });
+
+    expect(await getDatePlans(app.database, getDate(1))).toMatchObject([{ note: 'Handover' }]);
+  });
+
+  it('moves both parts to another date', async () => {
+    await savePlan(app, shift.id, {
+      ...shift,
+      date: getDate(1),
+      endMin: toMinutes('7:00'),
+      endsNextDay: true,
+    });
+
+    expect(await listPlanTimes(0, 1, 2)).toEqual([[], ['19:00-24:00'], ['0:00-7:00']]);
+  });
+});
