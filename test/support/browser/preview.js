@@ -44,14 +44,19 @@ export async function selectMenuItem(page, name) {
   await tapButton(page, name);
 }
 
+/** One transition can start another, so this waits until a whole interval has passed without any. */
 export async function waitForAnimations(page) {
-  await page.waitForTimeout(250);
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
+  let animationCount;
+  do {
+    await page.waitForTimeout(250);
+    animationCount = await page.evaluate(async () => {
+      const animations = document
         .getAnimations()
-        .filter((animation) => animation.effect.getTiming().iterations !== Infinity)
-        .map((animation) => animation.finished),
-    ),
-  );
+        .filter(
+          ({ playState, effect }) => playState === 'running' && effect.getTiming().iterations !== Infinity,
+        );
+      await Promise.allSettled(animations.map(({ finished }) => finished));
+      return animations.length;
+    });
+  } while (animationCount > 0);
 }

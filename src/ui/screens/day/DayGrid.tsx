@@ -4,10 +4,9 @@ import { movePlan, paintPlan, resizePlan } from '../../../actions/gridActions';
 import type { DateString } from '../../../domain/dates';
 import type { PaintStroke } from '../../../domain/dragRanges';
 import type { Plan } from '../../../domain/records';
-import type { Result } from '../../../domain/result';
 import { ERROR_MESSAGES } from '../../errorMessages';
 import { useApp } from '../../hooks/useApp';
-import { useToast } from '../../overlays/useToast';
+import { useReportResult } from '../../overlays/useReportResult';
 import type { PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
 import { useDeletePlan } from '../../planEditor/useDeletePlan';
 import { TimeGrid } from '../../timeGrid/TimeGrid';
@@ -21,16 +20,9 @@ interface DayGridProps {
 /** Connects the time grid to the plans of `date`. */
 export function DayGrid({ date, plans, onOpenEditor }: DayGridProps) {
   const app = useApp();
-  const toast = useToast();
+  const reportResult = useReportResult(ERROR_MESSAGES);
   const deletePlan = useDeletePlan();
   const nowMin = useStore(app.stores.time, (time) => (time.today === date ? time.nowMin : undefined));
-
-  function reportResult(result: Result<unknown, keyof typeof ERROR_MESSAGES>): boolean {
-    if (!result.ok) {
-      toast.showError(ERROR_MESSAGES[result.error]);
-    }
-    return result.ok;
-  }
 
   async function paintStroke(activityId: string, stroke: PaintStroke) {
     const isStored = reportResult(await paintPlan(app, date, activityId, stroke));

@@ -50,7 +50,7 @@ export function DayScreen() {
   ];
 
   return (
-    <Screen sidePanel={<DaySidePanel date={date} totals={totals} />}>
+    <Screen sidePanel={<DaySidePanel date={date} totals={data && totals} />}>
       <PeriodHeader period="day" totalMin={data && sumDurationMin(plans)} menuItems={menuItems} />
       <View className="px-5 pb-2 pt-0.5">
         <TotalsBar totals={totals} />

@@ -1,8 +1,11 @@
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import { useState } from 'react';
 
 import type { DateString } from '../../../domain/dates';
 import type { ActivityTotal } from '../../../domain/totals';
 import { Calendar } from '../../components/Calendar';
+import { Card } from '../../components/Card';
+import { StatusMessage } from '../../components/StatusMessage';
 import { useApp } from '../../hooks/useApp';
 import { useLayout } from '../../hooks/useLayout';
 import { ActivityBreakdown } from '../period/ActivityBreakdown';
@@ -20,13 +23,28 @@ function DateCalendar({ date }: { date: DateString }) {
   );
 }
 
-export function DaySidePanel({ date, totals }: { date: DateString; totals: readonly ActivityTotal[] }) {
+interface DaySidePanelProps {
+  date: DateString;
+  /** Null while the plans are loading. */
+  totals: readonly ActivityTotal[] | null;
+}
+
+export function DaySidePanel({ date, totals }: DaySidePanelProps) {
   // The narrow panel has no room for seven 44-point columns.
   const { isWideTablet } = useLayout();
   return (
     <>
       {isWideTablet && <DateCalendar key={date} date={date} />}
-      <ActivityBreakdown totals={totals} />
+      {totals?.length === 0 && (
+        <Card>
+          <StatusMessage
+            icon={Paintbrush}
+            title="This day is wide open"
+            message="Pick an activity and drag on the grid. Its hours appear here."
+          />
+        </Card>
+      )}
+      <ActivityBreakdown totals={totals ?? []} />
     </>
   );
 }

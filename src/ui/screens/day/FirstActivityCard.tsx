@@ -54,7 +54,7 @@ export function FirstActivityCard() {
   });
 
   return (
-    <View className="absolute inset-0">
+    <View className={`absolute inset-0 ${isNarrow ? 'bg-background' : 'bg-transparent'}`}>
       <ScrollView
         contentContainerClassName={`grow justify-center py-4 pr-4 ${isNarrow ? 'pl-4' : 'pl-[58px]'}`}
       >

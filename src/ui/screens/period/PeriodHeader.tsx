@@ -58,6 +58,7 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
   const title = formatPeriodTitle(period, range, today);
   const isCurrent = isDateInRange(today, range);
   const total = totalMin === null ? '' : formatPlannedTotal(period, totalMin);
+  const subtitleVariant = isNarrow ? 'caption' : 'label';
   const actions = (
     <>
       <UndoButton />
@@ -100,7 +101,7 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
           </Pressable>
           <View pointerEvents="box-none" className="min-h-5 flex-row items-center gap-2">
             <Text
-              variant="label"
+              variant={subtitleVariant}
               weight="medium"
               tone="textMuted"
               numberOfLines={1}
@@ -108,7 +109,12 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
               className="shrink"
             >
               {isCurrent && (
-                <Text variant="label" tone="accent" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+                <Text
+                  variant={subtitleVariant}
+                  weight="semibold"
+                  tone="accent"
+                  maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+                >
                   {period === 'day' ? 'Today' : `This ${period}`}
                 </Text>
               )}
