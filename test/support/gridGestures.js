@@ -8,7 +8,7 @@ import { flushUpdates } from './renderApp';
 const START_MIN = 360;
 const HOUR_HEIGHT = 64;
 
-export function toTouchEvent(time, fields = {}) {
+function toTouchEvent(time, fields = {}) {
   const y = ((toMinutes(time) - START_MIN) * HOUR_HEIGHT) / 60;
   return { x: 100, y, absoluteY: y, numberOfPointers: 1, ...fields };
 }

@@ -1,11 +1,13 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { FadeInView } from '../../components/FadeInView';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
+import { useOverlayStore } from '../../overlays/overlayStore';
 import { SHADOWS } from '../../theme/theme';
 
 const POSITION_STYLE = { position: 'absolute', left: 12, right: 12, bottom: 10 } as const;
@@ -13,6 +15,11 @@ const POSITION_STYLE = { position: 'absolute', left: 12, right: 12, bottom: 10 }
 /** Displayed from the first activity until it is dismissed or a plan is painted. */
 export function PaintHint() {
   const { settings } = useApp().stores;
+  // A toast appears at the same position.
+  const hasToast = useStore(useOverlayStore(), ({ toast }) => toast !== null);
+  if (hasToast) {
+    return null;
+  }
   return (
     <FadeInView offsetY={12} style={POSITION_STYLE}>
       <View
