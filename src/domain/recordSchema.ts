@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { isValidDate, WEEKDAYS } from './dates';
 import type { AnyRecord } from './records';
+import { getEndMarkerId, getOccurrenceId, getOriginalDate, getSegmentId } from './seriesIds';
 import { isWithinLength, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './text';
 import { isValidTimeRange } from './timeRange';
 
@@ -29,6 +30,22 @@ const blockEntries = {
   ),
   notify: v.boolean(),
 };
+
+/** Edits address a series' records by derived ids, so a record with any other id could not be replaced. */
+function hasConsistentId(record: AnyRecord): boolean {
+  if (record.type === 'series') {
+    const getId = record.isEndMarker ? getEndMarkerId : getSegmentId;
+    return !record.seriesId.includes('_') && record.id === getId(record.seriesId, record.anchorDate);
+  }
+  if (record.type !== 'plan') {
+    return true;
+  }
+  const originalDate = getOriginalDate(record.id);
+  if (record.seriesId === null || originalDate === null) {
+    return record.seriesId === null && originalDate === null;
+  }
+  return isValidDate(originalDate) && record.id === getOccurrenceId(record.seriesId, originalDate);
+}
 
 /** Validates a record from an untrusted source: a sync payload or a backup file. */
 export const recordSchema: v.GenericSchema<unknown, AnyRecord> = v.pipe(
@@ -69,5 +86,9 @@ export const recordSchema: v.GenericSchema<unknown, AnyRecord> = v.pipe(
   v.check(
     (record) => !('startMin' in record) || isValidTimeRange(record),
     'Invalid startMin or endMin; expected integers with 0 <= startMin < endMin <= 1440',
+  ),
+  v.check(
+    (record) => hasConsistentId(record),
+    'Invalid id; expected the one that seriesId and the date give',
   ),
 );
