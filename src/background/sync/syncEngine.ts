@@ -27,7 +27,7 @@ export function createSyncEngine({ database, services, stores }: AppContext): Sy
   const status = createSyncStatusStore();
   const cycleRunner = createCoalescedRunner('Sync cycle', EDIT_DELAY_MS, runCycle);
   const statusRunner = createCoalescedRunner('Sync status refresh', 0, () =>
-    refreshSyncStatus(status, database),
+    refreshSyncStatus(status, database, stores.settings.getState().syncOn),
   );
   const retryTimer = createRetryTimer(clock, requestCycle);
   let unsubscribeFromSettings: (() => void) | undefined;

@@ -32,10 +32,14 @@ export function createSyncStatusStore(): SyncStatusStore {
   }));
 }
 
-/** Copies the fields that the database holds into `store`. */
-export async function refreshSyncStatus(store: SyncStatusStore, database: Database): Promise<void> {
+/** Copies the fields that the database holds into `store`. With sync off, every record is pending and none is counted. */
+export async function refreshSyncStatus(
+  store: SyncStatusStore,
+  database: Database,
+  isSyncOn: boolean,
+): Promise<void> {
   const [pendingCount, invalidCount, newerFormatCount, { isErased }] = await Promise.all([
-    getPendingCount(database),
+    isSyncOn ? getPendingCount(database) : 0,
     getDecodeErrorCount(database, 'invalid'),
     getDecodeErrorCount(database, 'newerFormat'),
     getSyncMetadata(database),
