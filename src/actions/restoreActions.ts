@@ -1,5 +1,5 @@
-import { commit } from '../database/commit';
 import { openDatabase, runWriter } from '../database/database';
+import { commitImport } from '../database/imports';
 import { getAllRecords } from '../database/snapshot';
 import { decodeBackup, MAX_BACKUP_SIZE_MB, type Backup } from '../domain/backup/backupFormat';
 import { computeRestore } from '../domain/backup/computeRestore';
@@ -74,7 +74,7 @@ export function restoreBackup(context: AppContext, backup: Backup, onProgress?: 
     const { records, summary } = computeRestore(backup.records, currentRecords);
     onProgress?.(0.7);
     await yieldToEventLoop();
-    const changes = await commit(database, records, services.clock.getNowMs(), { isImport: true });
+    const changes = await commitImport(database, records, services.clock.getNowMs());
     if (changes.length > 0) {
       pushUndoEntry(stores.undo, changes);
     }
@@ -93,8 +93,6 @@ export function replaceDatabase(
     if (!database.ok) {
       throw new Error(`openDatabase failed after archive: ${database.error}`);
     }
-    await runWriter(database.value, () =>
-      commit(database.value, records, clock.getNowMs(), { isImport: true }),
-    );
+    await runWriter(database.value, () => commitImport(database.value, records, clock.getNowMs()));
   });
 }

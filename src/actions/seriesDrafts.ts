@@ -1,6 +1,5 @@
 import type { Database } from '../database/database';
-import { getSchedule } from '../database/planQueries';
-import { getDraftSchedule } from '../database/seriesQueries';
+import { getDraftSchedule, getNewlySkippedOccurrences } from '../database/seriesQueries';
 import { addDays, toSingleDateRange, type DateString } from '../domain/dates';
 import { createSecondSeries } from '../domain/overnightSeries';
 import { hasEqualBlockFields, type PlanParts } from '../domain/planInput';
@@ -114,11 +113,6 @@ export async function listNewlySkippedDates(
     startDate,
     endDate: addDays(editedDate > today ? editedDate : today, SKIP_CHECK_DAY_COUNT),
   };
-  const [current, draft] = await Promise.all([
-    getSchedule(database, range),
-    getDraftSchedule(database, range, records),
-  ]);
-  const skippedIds = new Set(current.skippedOccurrences.map(({ id }) => id));
-  const dates = draft.skippedOccurrences.filter(({ id }) => !skippedIds.has(id)).map(({ date }) => date);
-  return [...new Set(dates)].sort();
+  const occurrences = await getNewlySkippedOccurrences(database, range, records);
+  return [...new Set(occurrences.map(({ date }) => date))].sort();
 }

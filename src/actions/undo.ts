@@ -1,12 +1,20 @@
-import { commit } from '../database/commit';
 import type { Database } from '../database/database';
+import { commitUndo, hasSharedImport } from '../database/imports';
 import { getStoredPlans } from '../database/planQueries';
 import { getStoredVersions } from '../database/reads';
-import { getSyncStates } from '../database/syncStates';
+import { getDraftSchedule } from '../database/seriesQueries';
 import { groupBy } from '../domain/collections';
+import { getEnclosingRange } from '../domain/dates';
 import { addsPlanOverlap, isLiveStoredPlan } from '../domain/plans';
-import { hasEqualContent, type AnyRecord, type Plan, type RecordChange } from '../domain/records';
+import {
+  hasEqualContent,
+  isUndoneException,
+  type AnyRecord,
+  type Plan,
+  type RecordChange,
+} from '../domain/records';
 import { fail, succeed } from '../domain/result';
+import { getOriginalDate } from '../domain/seriesIds';
 import { popUndoEntry, type UndoEntry } from '../stores/undoStore';
 import type { AppContext } from './AppContext';
 import { runExclusively } from './runAction';
@@ -32,17 +40,34 @@ async function isEntryCurrent(database: Database, entry: UndoEntry): Promise<boo
   });
 }
 
-async function overlapsStoredPlan(database: Database, records: readonly AnyRecord[]): Promise<boolean> {
-  const plans = records.filter(
-    (record): record is Plan => record.type === 'plan' && isLiveStoredPlan(record),
-  );
-  const dates = plans.map((plan) => plan.date).sort();
-  const [startDate, endDate] = [dates[0], dates.at(-1)];
-  if (startDate === undefined || endDate === undefined) {
+/** Returns the occurrences that follow their series again once `entry` is reverted, and are then skipped. */
+async function getDisplacedOccurrences(database: Database, entry: UndoEntry): Promise<Plan[]> {
+  // An imported exception can belong to an occurrence that was already skipped before the restore.
+  const records = entry.filter(({ isImported }) => !isImported).map(getRevertedRecord);
+  const occurrenceIds = new Set(records.filter(isUndoneException).map(({ id }) => id));
+  const range = getEnclosingRange([...occurrenceIds].flatMap((id) => getOriginalDate(id) ?? []));
+  if (!range) {
+    return [];
+  }
+  const { skippedOccurrences } = await getDraftSchedule(database, range, records);
+  return skippedOccurrences.filter(({ id }) => occurrenceIds.has(id));
+}
+
+/** Returns true if reverting `entry` brings back a plan or an occurrence where another plan is now stored. */
+async function overlapsStoredPlan(database: Database, entry: UndoEntry): Promise<boolean> {
+  const plans = [
+    ...entry
+      .map(getRevertedRecord)
+      .filter((record) => record.type === 'plan')
+      .filter(isLiveStoredPlan),
+    ...(await getDisplacedOccurrences(database, entry)),
+  ];
+  const range = getEnclosingRange(plans.map((plan) => plan.date));
+  if (!range) {
     return false;
   }
-  const revertedIds = new Set(records.map((record) => record.id));
-  const storedPlans = (await getStoredPlans(database, { startDate, endDate })).filter(isLiveStoredPlan);
+  const revertedIds = new Set(entry.map(({ after }) => after.id));
+  const storedPlans = (await getStoredPlans(database, range)).filter(isLiveStoredPlan);
   const storedByDate = groupBy(storedPlans, (plan) => plan.date);
   return plans.some((plan) => {
     const datePlans = storedByDate.get(plan.date) ?? [];
@@ -53,13 +78,6 @@ async function overlapsStoredPlan(database: Database, records: readonly AnyRecor
   });
 }
 
-/** Other devices may hold these records, and never saw this import, so its undo must not delete them there. */
-async function getUnsentImportIds(database: Database, entry: UndoEntry): Promise<Set<string>> {
-  const importedIds = entry.filter(({ isImported }) => isImported).map(({ after }) => after.id);
-  const stateById = await getSyncStates(database, importedIds);
-  return new Set(importedIds.filter((id) => stateById.get(id)?.pending));
-}
-
 /** Reverts the latest action with a new write. A refused entry is discarded, so earlier ones stay reachable. */
 export function undo(context: AppContext) {
   const { database, services, stores } = context;
@@ -68,17 +86,20 @@ export function undo(context: AppContext) {
     if (!entry) {
       return fail('nothingToUndo');
     }
-    if (!(await isEntryCurrent(database, entry))) {
+    if (hasSharedImport(database, entry) || !(await isEntryCurrent(database, entry))) {
       popUndoEntry(stores.undo);
       return fail('undoChangedRemotely');
     }
-    const records = entry.map(getRevertedRecord);
-    if (await overlapsStoredPlan(database, records)) {
+    if (await overlapsStoredPlan(database, entry)) {
       popUndoEntry(stores.undo);
       return fail('undoOverlap');
     }
-    const retractedIds = await getUnsentImportIds(database, entry);
-    const changes = await commit(database, records, services.clock.getNowMs(), { retractedIds });
+    const changes = await commitUndo(
+      database,
+      entry,
+      entry.map(getRevertedRecord),
+      services.clock.getNowMs(),
+    );
     popUndoEntry(stores.undo);
     return succeed(changes);
   });

@@ -5,34 +5,26 @@ import { getStoredVersions } from './reads';
 import { getSyncStates, toSyncStateWrite } from './syncStates';
 import { writeBatch } from './writeBatch';
 
-const RETRACTED_UPDATED_AT = 0;
-
 /**
  * Stores `records` and their pending flags in one batch, and returns the changes as the undo entry.
  * Must be called inside `runWriter`. If an id occurs twice, the last record is stored. A record that
  * equals its stored version is not written. `updatedAt` increases even if the clock has gone back.
- * With `isImport`, a record that is not stored yet keeps its `updatedAt`, so that sync prefers later versions.
- * The records in `retractedIds` get the lowest `updatedAt`, so that sync prefers any other version.
+ * A record for which `keepsUpdatedAt` returns true is stored with its own `updatedAt` instead.
  */
 export async function commit(
   database: Database,
   records: readonly AnyRecord[],
   nowMs: number,
-  { isImport = false, retractedIds = new Set<string>() } = {},
+  keepsUpdatedAt: (recordId: string, stored: AnyRecord | null) => boolean = () => false,
 ): Promise<RecordChange[]> {
   const uniqueRecords = [...indexById(records).values()];
   const storedById = await getStoredVersions(database, uniqueRecords);
   const changes: RecordChange[] = [];
   for (const record of uniqueRecords) {
     const before = storedById.get(record.id) ?? null;
-    if (before && hasEqualContent(before, record)) {
-      continue;
-    }
-    if (isImport && (!before || before.updatedAt === RETRACTED_UPDATED_AT)) {
-      changes.push({ before, after: record, isImported: true });
-    } else {
-      const updatedAt = retractedIds.has(record.id)
-        ? RETRACTED_UPDATED_AT
+    if (!before || !hasEqualContent(before, record)) {
+      const updatedAt = keepsUpdatedAt(record.id, before)
+        ? record.updatedAt
         : Math.max(nowMs, (before?.updatedAt ?? 0) + 1);
       changes.push({ before, after: { ...record, updatedAt } });
     }

@@ -20,6 +20,8 @@ export interface Database {
   listeners: Set<ChangeListener>;
   /** Memoized by `getSegmentSpans`. `writeBatch` clears it when a series record changes. */
   segmentSpans: Promise<SegmentSpan[]> | null;
+  /** The records that a restore inserted since launch, except those that sync then found in the cloud. */
+  exclusiveImportIds: Set<string>;
 }
 
 export type OpenError = 'newerVersion' | 'openFailed';
@@ -59,6 +61,7 @@ export async function openDatabase(
       watermelon: new WatermelonDatabase({ adapter, modelClasses }),
       listeners: new Set(),
       segmentSpans: null,
+      exclusiveImportIds: new Set(),
     });
   } catch (error) {
     console.warn('openDatabase failed', error);

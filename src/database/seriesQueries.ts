@@ -3,8 +3,14 @@ import { Q } from '@nozbe/watermelondb';
 import { indexById } from '../domain/collections';
 import { addDays, type DateRange } from '../domain/dates';
 import { isContinuation } from '../domain/plans';
-import type { Plan, RepeatSeries } from '../domain/records';
-import { computeSchedule, listSegmentSpans, type Schedule } from '../domain/schedule';
+import type { AnyRecord, Plan, RepeatSeries } from '../domain/records';
+import {
+  compareSpanPrecedence,
+  computeSchedule,
+  listSegmentSpans,
+  type Schedule,
+  type SegmentSpan,
+} from '../domain/schedule';
 import { findMatchingSegment, type OpenedPlan, type OpenedSeries } from '../domain/series';
 import { getOriginalDate } from '../domain/seriesIds';
 import { MINUTES_PER_DAY } from '../domain/timeRange';
@@ -45,23 +51,57 @@ export async function getContinuation(database: Database, plan: Plan): Promise<O
   return continuation ? getOpenedPlan(database, continuation.id) : null;
 }
 
+/** Returns the spans as they would be after committing `draftSeries`. Only the series in it are read. */
+async function getDraftSpans(
+  database: Database,
+  draftSeries: readonly RepeatSeries[],
+): Promise<SegmentSpan[]> {
+  const spans = await getSegmentSpans(database);
+  if (draftSeries.length === 0) {
+    return spans;
+  }
+  const seriesIds = new Set(draftSeries.map(({ seriesId }) => seriesId));
+  const storedSeries = await getRecords(database, 'series', Q.where('series_id', Q.oneOf([...seriesIds])));
+  return [
+    ...spans.filter(({ segment }) => !seriesIds.has(segment.seriesId)),
+    ...listSegmentSpans([...indexById([...storedSeries, ...draftSeries]).values()]),
+  ].sort(compareSpanPrecedence);
+}
+
+async function applyDraft(
+  database: Database,
+  storedPlans: readonly Plan[],
+  range: DateRange,
+  draftRecords: readonly AnyRecord[],
+): Promise<Schedule> {
+  const plans = indexById([...storedPlans, ...draftRecords.filter((record) => record.type === 'plan')]);
+  const spans = await getDraftSpans(
+    database,
+    draftRecords.filter((record) => record.type === 'series'),
+  );
+  return computeSchedule([...plans.values()], spans, range);
+}
+
 /** Returns the schedule of `range` as it would be after committing `draftRecords`. */
 export async function getDraftSchedule(
   database: Database,
   range: DateRange,
-  draftRecords: readonly (Plan | RepeatSeries)[],
+  draftRecords: readonly AnyRecord[],
 ): Promise<Schedule> {
-  const [storedPlans, storedSeries] = await Promise.all([
-    getStoredPlans(database, range),
-    getRecords(database, 'series', Q.where('deleted', false)),
-  ]);
-  const records = [...indexById([...storedPlans, ...storedSeries, ...draftRecords]).values()];
-  const spans = listSegmentSpans(records.filter((record) => record.type === 'series'));
-  return computeSchedule(
-    records.filter((record) => record.type === 'plan'),
-    spans,
-    range,
-  );
+  return applyDraft(database, await getStoredPlans(database, range), range, draftRecords);
+}
+
+/** Returns the occurrences in `range` that are not skipped now and would be after committing `draftRecords`. */
+export async function getNewlySkippedOccurrences(
+  database: Database,
+  range: DateRange,
+  draftRecords: readonly AnyRecord[],
+): Promise<Plan[]> {
+  const storedPlans = await getStoredPlans(database, range);
+  const current = computeSchedule(storedPlans, await getSegmentSpans(database), range);
+  const draft = await applyDraft(database, storedPlans, range, draftRecords);
+  const skippedIds = new Set(current.skippedOccurrences.map(({ id }) => id));
+  return draft.skippedOccurrences.filter(({ id }) => !skippedIds.has(id));
 }
 
 /** Returns a `scheduleUpdatedAt` after that of every segment, also if the clock has gone back. */

@@ -92,6 +92,9 @@ export function mergeServerRecords(
         changes.push({ before, after: record });
       }
       const state = stateById.get(record.id);
+      if (state?.changeTag === null) {
+        database.exclusiveImportIds.delete(record.id);
+      }
       const pending = order < 0;
       if (state?.changeTag !== changeTag || state.pending !== pending) {
         stateWrites.push(

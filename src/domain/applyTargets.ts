@@ -1,4 +1,11 @@
-import { addMonths, listDates, type DateRange, type DateString, type Weekday } from './dates';
+import {
+  addMonths,
+  getEnclosingRange,
+  listDates,
+  type DateRange,
+  type DateString,
+  type Weekday,
+} from './dates';
 import { isValidInterval } from './intervals';
 import { getPeriodRange } from './periods';
 import { fail, succeed, type Result } from './result';
@@ -28,18 +35,18 @@ function resolvePickedDates(
   pickedDates: readonly DateString[],
   weekStart: Weekday,
 ): Result<ResolvedTarget, TargetError> {
-  const sortedDates = [...pickedDates].sort();
-  const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
-  if (firstDate === undefined || lastDate === undefined) {
+  const pickedRange = getEnclosingRange(pickedDates);
+  if (!pickedRange) {
     return fail('noDates');
   }
-  if (isRangeTooLong(firstDate, lastDate)) {
+  const { startDate, endDate } = pickedRange;
+  if (isRangeTooLong(startDate, endDate)) {
     return fail('rangeTooLong');
   }
   const getRange = (date: DateString) => getPeriodRange(kind, date, weekStart);
   return succeed({
-    dates: [...new Set(sortedDates.flatMap((date) => listDates(getRange(date))))],
-    range: { startDate: getRange(firstDate).startDate, endDate: getRange(lastDate).endDate },
+    dates: [...new Set(pickedDates.flatMap((date) => listDates(getRange(date))))].sort(),
+    range: { startDate: getRange(startDate).startDate, endDate: getRange(endDate).endDate },
   });
 }
 

@@ -92,6 +92,13 @@ export function toSingleDateRange(date: DateString): DateRange {
   return { startDate: date, endDate: date };
 }
 
+/** Returns the shortest range that contains all of `dates`, or null if there is none. */
+export function getEnclosingRange(dates: readonly DateString[]): DateRange | null {
+  const sortedDates = [...dates].sort();
+  const [startDate, endDate] = [sortedDates[0], sortedDates.at(-1)];
+  return startDate === undefined || endDate === undefined ? null : { startDate, endDate };
+}
+
 export function isDateInRange(date: DateString, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }

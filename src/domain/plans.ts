@@ -1,6 +1,6 @@
 import { compareStrings } from './collections';
 import { addDays, type DateString } from './dates';
-import { pickBlockFields, type BlockFields, type Plan } from './records';
+import { isUndoneException, pickBlockFields, type BlockFields, type Plan } from './records';
 import { addsOverlap, compareByStart, MINUTES_PER_DAY } from './timeRange';
 
 export function createStandalonePlan(id: string, date: DateString, fields: BlockFields): Plan {
@@ -21,9 +21,9 @@ export function revisePlan(plan: Plan, changes: Partial<BlockFields & Pick<Plan,
   return { ...plan, ...changes, isException: plan.seriesId !== null };
 }
 
-/** Returns false for a tombstone, and for an undone exception, which defers to its series again. */
+/** Returns false for a tombstone and for an undone exception. */
 export function isLiveStoredPlan(plan: Plan): boolean {
-  return !plan.deleted && (plan.seriesId === null || plan.isException);
+  return !plan.deleted && !isUndoneException(plan);
 }
 
 /** Returns true if storing `plan` adds an overlap to `datePlans`, the current plans of `plan.date`. */

@@ -4,7 +4,7 @@ import type { TimeRange } from './timeRange';
 interface BaseRecord {
   /** Matches `[a-zA-Z0-9._]+` and is unique across record types. */
   id: string;
-  /** Epoch milliseconds. Assigned by `commit`; strictly increasing for one id. */
+  /** Epoch milliseconds. Assigned by `commit`; strictly increasing for one id, unless it is retracted. */
   updatedAt: number;
   /** Tombstone flag. Rows are never removed, so that sync can propagate a deletion. */
   deleted: boolean;
@@ -92,6 +92,21 @@ export interface RecordChange {
   after: AnyRecord;
   /** True if `after` came from a backup and kept its `updatedAt`. */
   isImported?: boolean;
+}
+
+/** Returns true for a stored plan that no longer replaces its occurrence, which follows the series again. */
+export function isUndoneException(record: AnyRecord): boolean {
+  return record.type === 'plan' && record.seriesId !== null && !record.isException;
+}
+
+export const RETRACTED_UPDATED_AT = 0;
+
+/**
+ * Returns true for what an undone restore leaves of a record that it inserted and never uploaded. It
+ * stands for an absent record: it is not displayed, and sync prefers any other version.
+ */
+export function isRetracted(record: AnyRecord): boolean {
+  return record.updatedAt === RETRACTED_UPDATED_AT && (record.deleted || isUndoneException(record));
 }
 
 export function pickBlockFields({ activityId, startMin, endMin, note, notify }: BlockFields): BlockFields {

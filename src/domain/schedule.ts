@@ -19,6 +19,14 @@ export interface Schedule {
   skippedOccurrences: Plan[];
 }
 
+/** Of two overlapping occurrences, that of the span that sorts first is displayed. */
+export function compareSpanPrecedence(first: SegmentSpan, second: SegmentSpan): number {
+  return (
+    first.segment.scheduleUpdatedAt - second.segment.scheduleUpdatedAt ||
+    compareStrings(first.segment.id, second.segment.id)
+  );
+}
+
 /**
  * Resolves series records to spans in precedence order. A segment ends before the next live segment
  * of its series and before the earliest live end marker.
@@ -35,11 +43,7 @@ export function listSegmentSpans(seriesRecords: readonly RepeatSeries[]): Segmen
       spans.push({ segment, lastDate: stopDate === undefined ? null : addDays(stopDate, -1) });
     }
   }
-  return spans.sort(
-    (first, second) =>
-      first.segment.scheduleUpdatedAt - second.segment.scheduleUpdatedAt ||
-      compareStrings(first.segment.id, second.segment.id),
-  );
+  return spans.sort(compareSpanPrecedence);
 }
 
 export function listSpanDates(

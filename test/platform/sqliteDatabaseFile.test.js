@@ -1,7 +1,6 @@
 import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 
-import nodeBridge from '@nozbe/watermelondb/adapters/sqlite/sqlite-node/DatabaseBridge';
 import Sqlite from 'better-sqlite3';
 import { NativeModules } from 'react-native';
 
@@ -13,6 +12,7 @@ import { getAllRecords } from '../../src/database/snapshot';
 import { sqliteDatabaseFile } from '../../src/platform/sqliteDatabaseFile';
 import { createTestApp } from '../support/createTestApp';
 import { createDirectories, deleteDirectories, Dirs, FileSystem } from '../support/nodeFileAccess';
+import { closeConnections } from '../support/sqliteConnections';
 import { insertDailyPlans } from '../support/syncDevices';
 
 jest.mock('react-native-file-access', () => require('../support/nodeFileAccess'));
@@ -21,13 +21,6 @@ const DATABASE_PATH = `${Dirs.DocumentDir}/colorblocks.db`;
 const PAGE_SIZE_BYTES = 4096;
 const PLAN_COUNT = 1000;
 const OPEN_FAILED = { ok: false, error: 'openFailed' };
-
-function closeConnections() {
-  for (const [tag, { driver }] of Object.entries(nodeBridge.connections)) {
-    driver.database.instance.close();
-    delete nodeBridge.connections[tag];
-  }
-}
 
 function open(keyValueStore = new MemoryKeyValueStore()) {
   return openDatabase(sqliteDatabaseFile, keyValueStore);

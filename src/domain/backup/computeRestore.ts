@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import type { Activity, AnyRecord, Template, TemplateBlock } from '../records';
+import { isRetracted, type Activity, type AnyRecord, type Template, type TemplateBlock } from '../records';
 import { hasOverlap } from '../timeRange';
 import { RecordSet } from './RecordSet';
 import { restorePlans } from './restorePlans';
@@ -55,8 +55,8 @@ export function computeRestore(
   backupRecords: readonly AnyRecord[],
   currentRecords: readonly AnyRecord[],
 ): { records: AnyRecord[]; summary: RestoreSummary } {
-  const backup = new RecordSet(backupRecords);
-  const current = new RecordSet(currentRecords);
+  const backup = new RecordSet(backupRecords.filter((record) => !isRetracted(record)));
+  const current = new RecordSet(currentRecords.filter((record) => !isRetracted(record)));
   const activities = backup.listRecords('activity').filter((record) => shouldRestore(record, current));
   const templates = backup.listRecords('template').filter((record) => shouldRestore(record, current));
   const templateBlocks = restoreTemplateBlocks(backup, current, templates);
