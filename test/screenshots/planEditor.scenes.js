@@ -27,6 +27,14 @@ async function saveTimes(page, start, end) {
   await tapButton(page, 'Save');
 }
 
+async function openOvernightPlan(page) {
+  await openPlan(page);
+  await saveTimes(page, '23:00', '06:00');
+  await tapButton(page, 'Ends next day');
+  await openSheet(page, /^Meetings, (23:00|11:00 PM)/);
+  await page.getByText(/^Continues until/).waitFor();
+}
+
 async function chooseFrequency(page, name) {
   await openSheet(page, /^Repeat/);
   await page.getByRole('radio', { name }).tap();
@@ -49,13 +57,19 @@ async function changeRemotely(page, changes) {
 
 defineScene('editor', PRO, openOccurrence);
 
-defineScene('editor-new', FREE, (page) => selectMenuItem(page, 'Add plan'));
-
-defineScene('editor-no-activity', {}, (page) => selectMenuItem(page, 'Add plan'));
+defineScene('editor-new', FREE, async (page) => {
+  await selectMenuItem(page, 'Add plan');
+  await waitForButton(page, 'Start later');
+});
 
 defineScene('editor-long-text', { fixture: 'stress' }, (page) => tapButton(page, /^16 Weekly.*, 10:00/));
 
 defineScene('editor-dark-activity', { fixture: 'stress' }, (page) => tapButton(page, /^11 Weekly.*, 8:30/));
+
+defineScene('editor-light-activity', { fixture: 'stress' }, async (page) => {
+  await openSheet(page, /^11 Weekly.*, 8:30/);
+  await page.getByRole('radio', { name: /^10 Weekly/ }).tap();
+});
 
 defineScene('editor-invalid-time', FREE, async (page) => {
   await openPlan(page);
@@ -104,11 +118,10 @@ defineScene('editor-delete-scope', FREE, async (page) => {
   await waitForButton(page, 'This one');
 });
 
+defineScene('editor-overnight', FREE, openOvernightPlan);
+
 defineScene('editor-delete-overnight', FREE, async (page) => {
-  await openPlan(page);
-  await saveTimes(page, '23:00', '06:00');
-  await tapButton(page, 'Ends next day');
-  await openSheet(page, /^Meetings, (23:00|11:00 PM)/);
+  await openOvernightPlan(page);
   await tapButton(page, 'Delete');
   await waitForButton(page, 'Delete both parts');
 });

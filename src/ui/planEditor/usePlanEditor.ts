@@ -16,6 +16,7 @@ import { useActivities } from '../hooks/useActivities';
 import { useApp, useTime } from '../hooks/useApp';
 import { useContinuation } from '../hooks/useContinuation';
 import { useOpenedPlan } from '../hooks/useOpenedPlan';
+import { useOpenDate } from '../navigation/useOpenDate';
 import { usePermissionHint } from '../notifications/usePermissionHint';
 import { useToast } from '../overlays/useToast';
 import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
@@ -62,6 +63,7 @@ function useInitialFields(target: PlanEditorTarget): PlanFields {
 export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
   const app = useApp();
   const toast = useToast();
+  const openDate = useOpenDate();
   const today = useTime('today');
   const uses24HourClock = useTime('uses24HourClock');
   const [initialPlan] = useState(target.kind === 'existing' ? target.plan : null);
@@ -98,11 +100,8 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
 
   /** Shows a toast if all or part of the saved plan is not on the date that the editor opened on. */
   function reportOtherDate({ date, endMin, endsNextDay }: PlanInput) {
-    const showDateToast = (message: string, selectedDate: DateString) =>
-      toast.showWithAction(message, {
-        label: 'Show',
-        onPress: () => app.stores.view.setState({ selectedDate }),
-      });
+    const showDateToast = (message: string, linkedDate: DateString) =>
+      toast.showWithAction(message, { label: 'Show', onPress: () => openDate(linkedDate) });
     if (date !== baseForm.date) {
       showDateToast(`Saved for ${formatDate(date, today)}`, date);
     } else if (endsNextDay) {
