@@ -17,9 +17,11 @@ function parseActivityInput(input: ActivityInput, activities: ActivityIndex, act
   }
   const hasName = (activity: Activity) => activity.name.toLowerCase() === name.value.toLowerCase();
   // Sync can merge two activities with one name; both must remain editable.
-  const namesakes = [...activities.values()].filter((activity) => !activity.deleted && hasName(activity));
-  if (namesakes.length > 0 && !namesakes.some((activity) => activity.id === activityId)) {
-    return fail(namesakes.every((activity) => activity.archived) ? 'nameArchived' : 'nameDuplicate');
+  const sameNameActivities = [...activities.values()].filter(
+    (activity) => !activity.deleted && hasName(activity),
+  );
+  if (sameNameActivities.length > 0 && !sameNameActivities.some((activity) => activity.id === activityId)) {
+    return fail(sameNameActivities.every((activity) => activity.archived) ? 'nameArchived' : 'nameDuplicate');
   }
   const color = parseColor(input.color);
   return color === null ? fail('colorInvalid') : succeed({ name: name.value, color, icon: input.icon });

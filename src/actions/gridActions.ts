@@ -64,14 +64,6 @@ export function resizePlan(context: AppContext, planId: string, edge: RangeEdge,
   );
 }
 
-/** Deletes one plan or one occurrence. */
-export function deletePlan(context: AppContext, planId: string) {
-  return runAction(context, async () => {
-    const plan = await getPlan(context.database, planId);
-    return plan ? createDraft([revisePlan(plan, { deleted: true })]) : fail('planNotFound');
-  });
-}
-
 /**
  * Deletes every plan in `range` and returns their count. Skipped occurrences are deleted too;
  * otherwise they would appear once the plans that displaced them are gone.

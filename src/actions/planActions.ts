@@ -1,12 +1,7 @@
 import { getDatePlans, getPlan } from '../database/planQueries';
 import { getContinuation } from '../database/seriesQueries';
-import {
-  findNextFreeRange,
-  hasEqualBlockFields,
-  parsePlanInput,
-  type PlanInput,
-  type PlanParts,
-} from '../domain/planInput';
+import { findNextFreeRange } from '../domain/freeRanges';
+import { hasEqualBlockFields, parsePlanInput, type PlanInput, type PlanParts } from '../domain/planInput';
 import { createStandalonePlan, revisePlan } from '../domain/plans';
 import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';

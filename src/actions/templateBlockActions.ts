@@ -36,7 +36,7 @@ function validateBlock(block: TemplateBlock, previous: TemplateBlock | null, oth
   return addsOverlap(block, previous, others) ? fail('overlap') : succeed({ ...block, note: note.value });
 }
 
-/** `getFields` receives the day's blocks and returns null if there is no room among them. */
+/** `getFields` receives the day's blocks and returns null if they leave no free range. */
 function insertBlock(
   context: AppContext,
   day: TemplateDay,

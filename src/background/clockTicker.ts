@@ -1,8 +1,7 @@
 import type { AppContext } from '../actions/AppContext';
+import { MS_PER_MINUTE } from '../domain/dates';
 import { readTimeState } from '../stores/timeStore';
 import type { BackgroundTask } from './BackgroundTask';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Updates the time store each minute and on foreground. A view that was on today follows the date change. */
 export function createClockTicker({ services, stores }: AppContext): BackgroundTask {

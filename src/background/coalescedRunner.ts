@@ -1,3 +1,5 @@
+import type { DeviceService } from '../services/DeviceService';
+
 export interface CoalescedRunner {
   /** Requests a run after `delayMs`. Requests made before that run starts share it. */
   schedule(): void;
@@ -47,4 +49,12 @@ export function createCoalescedRunner(
       return flush();
     },
   };
+}
+
+/** Requests a run, and starts it at once in the background, where the system can suspend the process before a timer fires. */
+export function scheduleBeforeSuspension(runner: CoalescedRunner, device: DeviceService): void {
+  runner.schedule();
+  if (!device.isInForeground()) {
+    runner.flush();
+  }
 }

@@ -2,6 +2,7 @@ import type { AppContext } from '../actions/AppContext';
 import { saveDailyBackup } from '../actions/backupActions';
 import type { BackgroundTask } from './BackgroundTask';
 import { createCoalescedRunner } from './coalescedRunner';
+import { subscribeToKeys } from './subscribeToKeys';
 
 /** Keeps the backup clear of the queries and renders of a launch or a resume. */
 const BACKUP_DELAY_MS = 5000;
@@ -22,9 +23,7 @@ export function createDailyBackup(context: AppContext): DailyBackupTask {
         context.services.device.subscribeToForeground(runner.schedule),
         // A session can be shorter than the delay.
         context.services.device.subscribeToBackground(runner.flush),
-        context.stores.time.subscribe(
-          (time, previousTime) => time.today !== previousTime.today && runner.schedule(),
-        ),
+        subscribeToKeys(context.stores.time, ['today'], runner.schedule),
       ];
       runner.schedule();
     },

@@ -14,7 +14,7 @@ import {
 import type { NotificationAccess } from '../services/NotificationService';
 import { readTimeState } from '../stores/timeStore';
 import type { BackgroundTask } from './BackgroundTask';
-import { createCoalescedRunner } from './coalescedRunner';
+import { createCoalescedRunner, scheduleBeforeSuspension } from './coalescedRunner';
 import { subscribeToKeys } from './subscribeToKeys';
 import { TriggerLog } from './triggerLog';
 
@@ -109,11 +109,7 @@ export function createNotificationScheduler({
   }
 
   function requestRun() {
-    runner.schedule();
-    // In the background, the system can suspend the process before a timer fires.
-    if (!device.isInForeground()) {
-      runner.flush();
-    }
+    scheduleBeforeSuspension(runner, device);
   }
 
   function handleDatabaseChange(change: DatabaseChange) {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MS_PER_DAY } from '../domain/localTime';
+import { MS_PER_DAY } from '../domain/dates';
 import type { PlanNotification } from '../domain/notifications';
 import type { KeyValueStore } from '../services/KeyValueStore';
 

@@ -5,7 +5,8 @@ import { affectsPlans, getPlans } from '../database/planQueries';
 import { createWidgetSnapshot, getSnapshotRange, type WidgetSettings } from '../domain/widgetSnapshot';
 import { readTimeState, type TimeState } from '../stores/timeStore';
 import type { BackgroundTask } from './BackgroundTask';
-import { createCoalescedRunner } from './coalescedRunner';
+import { createCoalescedRunner, scheduleBeforeSuspension } from './coalescedRunner';
+import { subscribeToKeys } from './subscribeToKeys';
 
 const PUBLISH_DELAY_MS = 1000;
 
@@ -35,11 +36,7 @@ export function createWidgetPublisher({ database, services, stores }: AppContext
   }
 
   function requestPublish() {
-    runner.schedule();
-    // In the background, the system can suspend the process before a timer fires.
-    if (!services.device.isInForeground()) {
-      runner.flush();
-    }
+    scheduleBeforeSuspension(runner, services.device);
   }
 
   function handleDatabaseChange(change: DatabaseChange) {
@@ -49,20 +46,12 @@ export function createWidgetPublisher({ database, services, stores }: AppContext
     }
   }
 
-  function createKeyListener<State>(keys: readonly (keyof State)[]) {
-    return (state: State, previousState: State) => {
-      if (keys.some((key) => state[key] !== previousState[key])) {
-        requestPublish();
-      }
-    };
-  }
-
   return {
     start() {
       unsubscribers = [
         subscribeToChanges(database, handleDatabaseChange),
-        stores.settings.subscribe(createKeyListener<WidgetSettings>(SETTINGS_KEYS)),
-        stores.time.subscribe(createKeyListener<TimeState>(TIME_KEYS)),
+        subscribeToKeys(stores.settings, SETTINGS_KEYS, requestPublish),
+        subscribeToKeys(stores.time, TIME_KEYS, requestPublish),
         services.device.subscribeToForeground(requestPublish),
         services.device.subscribeToBackground(runner.flush),
       ];

@@ -23,10 +23,7 @@ export async function isActivityInUse(database: Database, activityId: string): P
     getTemplates(database),
     getSegmentSpans(database),
   ]);
-  const isUsedBySeries = spans.some(
-    ({ segment, lastDate }) =>
-      segment.activityId === activityId && (lastDate === null || lastDate >= segment.anchorDate),
-  );
+  const isUsedBySeries = spans.some(({ segment }) => segment.activityId === activityId);
   const isUsedByTemplate = templates.some(({ blocks }) =>
     blocks.some((block) => block.activityId === activityId),
   );

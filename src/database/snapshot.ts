@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { PAGE_SIZE, yieldToEventLoop, type ProgressListener } from '../domain/backup/progress';
+import { PAGE_SIZE, type ProgressListener } from '../domain/backup/progress';
+import { yieldToEventLoop } from '../domain/eventLoop';
 import { RECORD_TYPES, type AnyRecord } from '../domain/records';
 import { runWriter, subscribeToChanges, type Database } from './database';
 import { getRecords } from './reads';

@@ -19,7 +19,9 @@ export interface DateParts {
 
 export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
+
 const EPOCH_WEEKDAY = 4;
 const DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
@@ -62,13 +64,18 @@ export function getMonthLength(year: number, month: number): number {
   return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / MS_PER_DAY;
 }
 
+/** Returns the number of months from January of year 0 to the month of `date`. */
+export function toMonthIndex(date: DateString): number {
+  const { year, month } = toDateParts(date);
+  return year * 12 + month - 1;
+}
+
 /** The day is clamped to the length of the target month: January 31 plus one month is February 28. */
 export function addMonths(date: DateString, monthCount: number): DateString {
-  const parts = toDateParts(date);
-  const monthIndex = parts.year * 12 + parts.month - 1 + monthCount;
+  const monthIndex = toMonthIndex(date) + monthCount;
   const year = Math.floor(monthIndex / 12);
   const month = (monthIndex % 12) + 1;
-  return fromDateParts({ year, month, day: Math.min(parts.day, getMonthLength(year, month)) });
+  return fromDateParts({ year, month, day: Math.min(toDateParts(date).day, getMonthLength(year, month)) });
 }
 
 export function toWeekday(value: number): Weekday {

@@ -1,3 +1,4 @@
+import { findFreeGap } from './freeRanges';
 import { getDurationMin, MINUTES_PER_DAY, type TimeRange } from './timeRange';
 
 // Gesture callbacks call these functions on the UI thread, and actions call them on the JS thread.
@@ -19,22 +20,6 @@ export function clamp(value: number, minValue: number, maxValue: number): number
 function roundToStep(minute: number, snapMin: number): number {
   'worklet';
   return Math.round(minute / snapMin) * snapMin;
-}
-
-/** Returns the maximal free range that contains `minute`, or null if `minute` is occupied. */
-export function findFreeGap(minute: number, occupied: readonly TimeRange[]): TimeRange | null {
-  'worklet';
-  const gap = { startMin: 0, endMin: MINUTES_PER_DAY };
-  for (const range of occupied) {
-    if (range.endMin <= minute) {
-      gap.startMin = Math.max(gap.startMin, range.endMin);
-    } else if (range.startMin > minute) {
-      gap.endMin = Math.min(gap.endMin, range.startMin);
-    } else {
-      return null;
-    }
-  }
-  return gap;
 }
 
 /**
@@ -91,28 +76,4 @@ export function getResizedRange(
   const laterStarts = others.map((other) => other.startMin).filter((startMin) => startMin >= range.endMin);
   const endMin = clamp(lineMin, range.startMin + minDurationMin, Math.min(MINUTES_PER_DAY, ...laterStarts));
   return { startMin: range.startMin, endMin };
-}
-
-const NEW_RANGE_DURATION_MIN = 60;
-
-/**
- * Returns the initial times of a new plan: up to an hour of the first free gap at or after the cell of
- * `fromMin`, else of the first free gap of the day. On a full day the result overlaps.
- */
-export function suggestFreeRange(
-  fromMin: number,
-  snapMin: number,
-  occupied: readonly TimeRange[],
-): TimeRange {
-  const cellStartMin = Math.floor(fromMin / snapMin) * snapMin;
-  const endMinutes = occupied.map((range) => range.endMin).sort((first, second) => first - second);
-  const candidates = [fromMin, ...endMinutes.filter((endMin) => endMin > fromMin), 0, ...endMinutes];
-  for (const minute of candidates.filter((candidate) => candidate < MINUTES_PER_DAY)) {
-    const gap = findFreeGap(minute, occupied);
-    if (gap) {
-      const startMin = minute === fromMin ? Math.max(cellStartMin, gap.startMin) : minute;
-      return { startMin, endMin: Math.min(startMin + NEW_RANGE_DURATION_MIN, gap.endMin) };
-    }
-  }
-  return { startMin: cellStartMin, endMin: Math.min(cellStartMin + NEW_RANGE_DURATION_MIN, MINUTES_PER_DAY) };
 }

@@ -1,8 +1,4 @@
-import { fromDateParts, toDayNumber, type DateString } from './dates';
-import { MINUTES_PER_DAY } from './timeRange';
-
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+import { fromDateParts, MS_PER_DAY, MS_PER_MINUTE, toDayNumber, type DateString } from './dates';
 
 export interface LocalTime {
   date: DateString;

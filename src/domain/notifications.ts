@@ -1,7 +1,7 @@
 import { resolveActivity, type ActivityIndex } from './activities';
-import { addDays, type DateRange, type DateString } from './dates';
+import { addDays, MS_PER_DAY, MS_PER_MINUTE, type DateRange, type DateString } from './dates';
 import { formatDeepLink } from './deepLinks';
-import { MS_PER_DAY, MS_PER_MINUTE, toInstantMs } from './localTime';
+import { toInstantMs } from './localTime';
 import type { Plan } from './records';
 import { formatTimeRange } from './timeLabels';
 

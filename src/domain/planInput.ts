@@ -2,13 +2,7 @@ import { addDays, type DateString } from './dates';
 import { pickBlockFields, type BlockFields } from './records';
 import { fail, succeed, type Result } from './result';
 import { parseNote } from './text';
-import {
-  compareByStart,
-  getDurationMin,
-  isValidTimeRange,
-  MINUTES_PER_DAY,
-  type TimeRange,
-} from './timeRange';
+import { isValidTimeRange, MINUTES_PER_DAY } from './timeRange';
 
 /** The fields of a plan that the user edits. */
 export interface PlanFields extends BlockFields {
@@ -60,16 +54,4 @@ export function parsePlanInput(input: PlanInput): Result<PlanParts, 'endNotAfter
   return isValidTimeRange(first) && isValidTimeRange(second)
     ? succeed({ first, second })
     : fail('endNotAfterStart');
-}
-
-/** Returns the first range after `range`, of the same duration, that overlaps none of `others`, or null. */
-export function findNextFreeRange(range: TimeRange, others: readonly TimeRange[]): TimeRange | null {
-  const durationMin = getDurationMin(range);
-  let startMin = range.endMin;
-  for (const other of [...others].sort(compareByStart)) {
-    if (other.endMin > startMin && other.startMin < startMin + durationMin) {
-      startMin = other.endMin;
-    }
-  }
-  return startMin + durationMin <= MINUTES_PER_DAY ? { startMin, endMin: startMin + durationMin } : null;
 }

@@ -6,6 +6,7 @@ import {
   getWeekday,
   toDateParts,
   toDayNumber,
+  toMonthIndex,
   toWeekday,
   type DateString,
 } from './dates';
@@ -60,11 +61,6 @@ function listWeeklyDates(rule: RecurrenceRule, firstDate: DateString, lastDate: 
   const dayOffsets = [...new Set(weekdays)].map((weekday) => toWeekday(weekday - rule.weekStart)).sort();
   const originDay = toDayNumber(rule.anchorDate) - getWeekColumn(rule.anchorDate, rule.weekStart);
   return listCyclicDates(originDay, rule.interval * 7, dayOffsets, firstDate, lastDate);
-}
-
-function toMonthIndex(date: DateString): number {
-  const { year, month } = toDateParts(date);
-  return year * 12 + month - 1;
 }
 
 function listMonthlyDates(rule: RecurrenceRule, firstDate: DateString, lastDate: DateString): DateString[] {

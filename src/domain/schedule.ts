@@ -29,7 +29,7 @@ export function compareSpanPrecedence(first: SegmentSpan, second: SegmentSpan): 
 
 /**
  * Resolves series records to spans in precedence order. A segment ends before the next live segment
- * of its series and before the earliest live end marker.
+ * of its series and before the earliest live end marker; it has no span if that leaves no date.
  */
 export function listSegmentSpans(seriesRecords: readonly RepeatSeries[]): SegmentSpan[] {
   const liveRecords = seriesRecords.filter((record) => !record.deleted);
@@ -40,7 +40,11 @@ export function listSegmentSpans(seriesRecords: readonly RepeatSeries[]): Segmen
         .filter((other) => other.isEndMarker || other.anchorDate > segment.anchorDate)
         .map((other) => other.anchorDate)
         .sort();
-      spans.push({ segment, lastDate: stopDate === undefined ? null : addDays(stopDate, -1) });
+      if (stopDate === undefined) {
+        spans.push({ segment, lastDate: null });
+      } else if (stopDate > segment.anchorDate) {
+        spans.push({ segment, lastDate: addDays(stopDate, -1) });
+      }
     }
   }
   return spans.sort(compareSpanPrecedence);

@@ -36,8 +36,16 @@ export function findMatchingSegment(records: readonly RepeatSeries[], date: Date
   );
 }
 
+export function isLiveSegment(record: RepeatSeries): boolean {
+  return !record.deleted && !record.isEndMarker;
+}
+
+export function isLiveEndMarker(record: RepeatSeries): boolean {
+  return !record.deleted && record.isEndMarker;
+}
+
 export function listLiveSegments(records: readonly RepeatSeries[]): RepeatSeries[] {
-  return records.filter((record) => !record.deleted && !record.isEndMarker);
+  return records.filter(isLiveSegment);
 }
 
 export function getFirstAnchorDate(records: readonly RepeatSeries[]): DateString {
@@ -46,9 +54,7 @@ export function getFirstAnchorDate(records: readonly RepeatSeries[]): DateString
 
 /** Returns the repeat of `segment` with explicit weekdays. An end marker in `records` is its end date. */
 export function getRepeat({ records, segment }: Pick<OpenedSeries, 'records' | 'segment'>): Repeat {
-  const endDates = records
-    .filter((record) => record.isEndMarker && !record.deleted)
-    .map((marker) => addDays(marker.anchorDate, -1));
+  const endDates = records.filter(isLiveEndMarker).map((marker) => addDays(marker.anchorDate, -1));
   if (segment.untilDate !== null) {
     endDates.push(segment.untilDate);
   }

@@ -1,5 +1,5 @@
 import { resolveActivity, type ActivityIndex } from './activities';
-import { groupBy, splitIntoChunks } from './collections';
+import { splitIntoChunks } from './collections';
 import { getTextColor } from './colors';
 import { formatDate, getMonthName, getWeekdayName } from './dateLabels';
 import {
@@ -12,14 +12,13 @@ import {
   type DateString,
   type Weekday,
 } from './dates';
-import { formatDateSummary } from './dateSummaries';
+import { createDateSummarizer, formatDateSummary, type DateSummary } from './dateSummaries';
 import { getMonthRange, getPeriodRange, listMonthRows } from './periods';
 import type { Plan } from './records';
 import type { Settings } from './settings';
 import { THEMES, type ColorScheme } from './themes';
 import { formatBlockLabel, formatCompactDuration, formatTime, formatTimeRange } from './timeLabels';
-import { getDurationMin } from './timeRange';
-import { listActivityTotals } from './totals';
+import { sumDurationMin } from './timeRange';
 import type {
   WidgetBlock,
   WidgetColors,
@@ -51,10 +50,6 @@ export function getSnapshotRange(today: DateString, weekStart: Weekday): DateRan
   };
 }
 
-function sumDurations(plans: readonly Plan[]): number {
-  return plans.reduce((totalMin, plan) => totalMin + getDurationMin(plan), 0);
-}
-
 function getWidgetColors({ theme, appearance }: WidgetSettings, systemScheme: ColorScheme): WidgetColors {
   const { surface, surfaceMuted, text, textMuted, accent } =
     THEMES[theme][appearance === 'system' ? systemScheme : appearance];
@@ -77,18 +72,16 @@ function createBlock(plan: Plan, { activities, uses24HourClock }: SnapshotInput)
   };
 }
 
-function createDay(date: DateString, plans: Plan[], weekMaxMin: number, input: SnapshotInput): WidgetDay {
-  const totalMin = sumDurations(plans);
-  const totalLabel = formatCompactDuration(totalMin);
-  const totals = listActivityTotals(plans, input.activities);
+function createDay(summary: DateSummary, weekMaxMin: number, input: SnapshotInput): WidgetDay {
+  const { date, plans, totalMin, totals } = summary;
   return {
     date,
     // The widget displays a title only on its own date, so it never needs the year.
     title: formatDate(date, date),
     dayLabel: String(toDateParts(date).day),
     weekdayLabel: getWeekdayName(getWeekday(date)).charAt(0),
-    totalLabel,
-    accessibilityLabel: formatDateSummary({ date, plans, totalMin, totals }),
+    totalLabel: formatCompactDuration(totalMin),
+    accessibilityLabel: formatDateSummary(summary),
     barFraction: totalMin === 0 ? 0 : totalMin / weekMaxMin,
     segments: totals.map(({ activity, durationMin }) => ({
       color: activity.color,
@@ -98,8 +91,13 @@ function createDay(date: DateString, plans: Plan[], weekMaxMin: number, input: S
   };
 }
 
-function createWeek(dates: DateString[], plans: readonly Plan[]): WidgetWeek {
-  return { dates, totalLabel: formatCompactDuration(sumDurations(plans)), hasPlans: plans.length > 0 };
+function createWeek(summaries: readonly DateSummary[]): WidgetWeek {
+  const plans = summaries.flatMap((summary) => summary.plans);
+  return {
+    dates: summaries.map(({ date }) => date),
+    totalLabel: formatCompactDuration(sumDurationMin(plans)),
+    hasPlans: plans.length > 0,
+  };
 }
 
 function createMonth(date: DateString, input: SnapshotInput): WidgetMonth {
@@ -108,7 +106,7 @@ function createMonth(date: DateString, input: SnapshotInput): WidgetMonth {
   return {
     ...range,
     title: getMonthName(toDateParts(date).month),
-    totalLabel: formatCompactDuration(sumDurations(plans)),
+    totalLabel: formatCompactDuration(sumDurationMin(plans)),
     hasPlans: plans.length > 0,
     rows: listMonthRows(date, input.settings.weekStart),
   };
@@ -117,9 +115,8 @@ function createMonth(date: DateString, input: SnapshotInput): WidgetMonth {
 /** Computes every total, label and color that the widgets draw. The result holds no notes. */
 export function createWidgetSnapshot(input: SnapshotInput): WidgetSnapshot {
   const { settings, today } = input;
-  const plansByDate = groupBy(input.plans, (plan) => plan.date);
-  const listPlans = (date: DateString) => plansByDate.get(date) ?? [];
-  const datesByWeek = splitIntoChunks(listDates(getSnapshotRange(today, settings.weekStart)), 7);
+  const dates = listDates(getSnapshotRange(today, settings.weekStart));
+  const summariesByWeek = splitIntoChunks(dates.map(createDateSummarizer(input.plans, input.activities)), 7);
 
   return {
     version: SNAPSHOT_VERSION,
@@ -128,11 +125,11 @@ export function createWidgetSnapshot(input: SnapshotInput): WidgetSnapshot {
     uses24HourClock: input.uses24HourClock,
     lightColors: getWidgetColors(settings, 'light'),
     darkColors: getWidgetColors(settings, 'dark'),
-    days: datesByWeek.flatMap((dates) => {
-      const weekMaxMin = Math.max(...dates.map((date) => sumDurations(listPlans(date))));
-      return dates.map((date) => createDay(date, listPlans(date), weekMaxMin, input));
+    days: summariesByWeek.flatMap((summaries) => {
+      const weekMaxMin = Math.max(...summaries.map(({ totalMin }) => totalMin));
+      return summaries.map((summary) => createDay(summary, weekMaxMin, input));
     }),
-    weeks: datesByWeek.map((dates) => createWeek(dates, dates.flatMap(listPlans))),
+    weeks: summariesByWeek.map(createWeek),
     months: [createMonth(today, input), createMonth(addMonths(today, 1), input)],
   };
 }

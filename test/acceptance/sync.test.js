@@ -3,10 +3,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeCloud } from '../../dev/FakeCloud';
 import { FakeNotificationService } from '../../dev/FakeNotificationService';
 import { FakeSyncStore } from '../../dev/FakeSyncStore';
-import { deletePlan, paintPlan } from '../../src/actions/gridActions';
+import { paintPlan } from '../../src/actions/gridActions';
 import { getActivities } from '../../src/database/activityQueries';
 import { createTestApp, TODAY } from '../support/createTestApp';
-import { getPlanTimes, insertActivity, insertPlan, insertSeries, toMinutes } from '../support/records';
+import {
+  deletePlan,
+  getPlanTimes,
+  insertActivity,
+  insertPlan,
+  insertSeries,
+  toMinutes,
+} from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { syncApps } from '../support/syncDevices';
 

@@ -1,7 +1,6 @@
 import { createActivity, deleteActivity, updateActivity } from '../../src/actions/activityActions';
-import { deletePlan } from '../../src/actions/gridActions';
 import { createTestApp } from '../support/createTestApp';
-import { insertActivity, insertPlan, insertRecords, insertSeries } from '../support/records';
+import { deletePlan, insertActivity, insertPlan, insertRecords, insertSeries } from '../support/records';
 
 const INPUT = { name: 'Deep work', color: '#88A8FF', icon: null };
 

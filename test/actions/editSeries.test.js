@@ -1,10 +1,10 @@
 import { deletePlans } from '../../src/actions/deletePlans';
-import { deletePlan, movePlan } from '../../src/actions/gridActions';
+import { movePlan } from '../../src/actions/gridActions';
 import { stopRepeat } from '../../src/actions/seriesActions';
 import { getDatePlans } from '../../src/database/planQueries';
 import { getOpenedPlan } from '../../src/database/seriesQueries';
 import { getRepeat } from '../../src/domain/series';
-import { getPlanTimes, insertPlan, insertSeries, toMinutes, toRange } from '../support/records';
+import { deletePlan, getPlanTimes, insertPlan, insertSeries, toMinutes, toRange } from '../support/records';
 import {
   buildInput,
   changeSeries,

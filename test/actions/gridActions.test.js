@@ -1,8 +1,8 @@
-import { clearPlans, deletePlan, movePlan, paintPlan, resizePlan } from '../../src/actions/gridActions';
+import { clearPlans, movePlan, paintPlan, resizePlan } from '../../src/actions/gridActions';
 import { getDatePlans } from '../../src/database/planQueries';
 import { toSingleDateRange } from '../../src/domain/dates';
 import { createTestApp, TODAY } from '../support/createTestApp';
-import { getPlanTimes, insertPlan, insertSeries, toMinutes } from '../support/records';
+import { deletePlan, getPlanTimes, insertPlan, insertSeries, toMinutes } from '../support/records';
 
 function paintStroke(app, from, to) {
   return paintPlan(app, TODAY, 'activity', { anchorMin: toMinutes(from), pointerMin: toMinutes(to) });

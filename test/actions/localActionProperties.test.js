@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { clearPlans, deletePlan, movePlan, paintPlan, resizePlan } from '../../src/actions/gridActions';
+import { clearPlans, movePlan, paintPlan, resizePlan } from '../../src/actions/gridActions';
 import { duplicatePlan, savePlan, splitPlan } from '../../src/actions/planActions';
 import { undo } from '../../src/actions/undo';
 import { getPlan, getPlans } from '../../src/database/planQueries';
@@ -8,7 +8,7 @@ import { toSingleDateRange } from '../../src/domain/dates';
 import { getDurationMin, hasOverlap, isValidTimeRange } from '../../src/domain/timeRange';
 import { runCleanups } from '../support/cleanup';
 import { createTestApp, TODAY } from '../support/createTestApp';
-import { insertPlan, insertSeries } from '../support/records';
+import { deletePlan, insertPlan, insertSeries } from '../support/records';
 
 const RANGE = { startDate: TODAY, endDate: '2027-03-11' };
 const OPTIONS = { numRuns: 40 };

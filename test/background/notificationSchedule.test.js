@@ -1,4 +1,3 @@
-import { deletePlan } from '../../src/actions/gridActions';
 import { getOccurrenceId } from '../../src/domain/seriesIds';
 import {
   advanceClock,
@@ -6,7 +5,7 @@ import {
   getPendingNotifications,
   getTriggerTimes,
 } from '../support/notifications';
-import { insertActivity, insertPlan, insertSeries } from '../support/records';
+import { deletePlan, insertActivity, insertPlan, insertSeries } from '../support/records';
 
 const NOON_PLAN = { start: '12:00', end: '13:00', notify: true };
 

@@ -1,5 +1,5 @@
 import { updateActivity } from '../../src/actions/activityActions';
-import { deletePlan, movePlan } from '../../src/actions/gridActions';
+import { movePlan } from '../../src/actions/gridActions';
 import { undo } from '../../src/actions/undo';
 import { restartApp } from '../support/createTestApp';
 import {
@@ -8,7 +8,7 @@ import {
   getPendingNotifications,
   getTriggerTimes,
 } from '../support/notifications';
-import { insertActivity, insertPlan, insertRecords, toMinutes } from '../support/records';
+import { deletePlan, insertActivity, insertPlan, insertRecords, toMinutes } from '../support/records';
 
 /** Returns an app with a 15-minute lead time whose plan at 12:00 is scheduled for 11:45. */
 async function createAppWithScheduledPlan() {

@@ -1,8 +1,7 @@
-import { deletePlan } from '../../src/actions/gridActions';
 import { getRepeatPreview } from '../../src/database/repeatPreview';
 import { getOpenedPlan } from '../../src/database/seriesQueries';
 import { createTestApp, TODAY } from '../support/createTestApp';
-import { insertPlan } from '../support/records';
+import { deletePlan, insertPlan } from '../support/records';
 import { buildInput, buildRepeat, createSeriesApp, getDate } from '../support/series';
 
 function getPreview(app, request) {

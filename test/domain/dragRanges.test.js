@@ -1,4 +1,5 @@
-import { getMovedRange, getPaintRange, getResizedRange, suggestFreeRange } from '../../src/domain/dragRanges';
+import { getMovedRange, getPaintRange, getResizedRange } from '../../src/domain/dragRanges';
+import { suggestFreeRange } from '../../src/domain/freeRanges';
 import { toMinutes, toRange } from '../support/records';
 
 /** Converts "9:00-10:15" to a range. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { MS_PER_MINUTE, toInstantMs, toLocalTime } from '../../src/domain/localTime';
+import { MS_PER_MINUTE } from '../../src/domain/dates';
+import { toInstantMs, toLocalTime } from '../../src/domain/localTime';
 import { toMinutes } from '../support/records';
 
 const TIME_ZONES = ['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Pacific/Kiritimati'];

@@ -1,8 +1,7 @@
 import { exportBackup } from '../../src/actions/backupActions';
 import { pickBackupSource, previewRestore, restoreBackup } from '../../src/actions/restoreActions';
 import { getAllRecords } from '../../src/database/snapshot';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../../src/domain/dates';
 
 /** Returns the text of the exported file, and advances the clock so that later edits are newer than it. */
 export async function exportText(app) {

@@ -1,3 +1,4 @@
+import { deletePlans } from '../../src/actions/deletePlans';
 import { commit } from '../../src/database/commit';
 import { runWriter } from '../../src/database/database';
 import { getDatePlans } from '../../src/database/planQueries';
@@ -78,6 +79,11 @@ export async function insertSeries(
     },
   ]);
   return segment;
+}
+
+/** Deletes one plan or one occurrence, as the user does. */
+export function deletePlan(app, planId) {
+  return deletePlans(app, planId, { scope: 'one' });
 }
 
 /** Returns the displayed plans of `date` as strings such as "9:00-10:15". */

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { deletePlan, movePlan } from '../../src/actions/gridActions';
+import { movePlan } from '../../src/actions/gridActions';
 import { getDatePlans } from '../../src/database/planQueries';
 import { TODAY } from '../support/createTestApp';
 import { getFieldText, openEditor, typeText } from '../support/planEditor';
-import { insertActivity, insertPlan, toMinutes, toRange } from '../support/records';
+import { deletePlan, insertActivity, insertPlan, toMinutes, toRange } from '../support/records';
 import { flushUpdates, pressButton } from '../support/renderApp';
 import { createSyncedPair, syncApps } from '../support/syncDevices';
 

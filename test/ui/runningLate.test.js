@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { deletePlan } from '../../src/actions/gridActions';
 import { createTestApp, TODAY } from '../support/createTestApp';
-import { getPlanTimes, insertActivity, insertPlan } from '../support/records';
+import { deletePlan, getPlanTimes, insertActivity, insertPlan } from '../support/records';
 import { flushUpdates, pressButton, pressControl, renderApp, selectMenuItem } from '../support/renderApp';
 
 const MORNING = [

@@ -19,8 +19,3 @@ export interface SyncSession {
 }
 
 export type CycleResult<Value = void> = { ok: true; value: Value } | CycleFailure;
-
-/** Lets touch handlers and rendering run between two pages. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

@@ -1,7 +1,8 @@
 import { mergeServerRecords } from '../../database/syncMerge';
 import { getSyncMetadata } from '../../database/syncMetadata';
+import { yieldToEventLoop } from '../../domain/eventLoop';
 import { fail, succeed } from '../../domain/result';
-import { yieldToEventLoop, type CycleResult, type SyncSession } from './SyncSession';
+import { type CycleResult, type SyncSession } from './SyncSession';
 
 /** Fetches and merges one page at a time. Each page commits with its token, so a restart resumes after it. */
 export async function pullChanges(session: SyncSession): Promise<CycleResult> {

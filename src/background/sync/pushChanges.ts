@@ -1,10 +1,11 @@
 import { getPendingCount, getPendingStates } from '../../database/syncStates';
 import { getUploads, storeSaveOutcomes, type Upload } from '../../database/syncUploads';
+import { yieldToEventLoop } from '../../domain/eventLoop';
 import { fail, succeed } from '../../domain/result';
 import { encodePayload } from '../../domain/syncPayload';
 import type { SaveOutcome, SyncErrorCode, SyncRecord } from '../../services/SyncStore';
 import { checkAccount } from './checkAccount';
-import { yieldToEventLoop, type CycleResult, type SyncSession } from './SyncSession';
+import { type CycleResult, type SyncSession } from './SyncSession';
 
 const MAX_PASS_COUNT = 3;
 

@@ -1,11 +1,12 @@
 import { finishSyncReset, getSyncMetadata, updateSyncMetadata } from '../../database/syncMetadata';
 import { resetSyncStatePage } from '../../database/syncStates';
+import { yieldToEventLoop } from '../../domain/eventLoop';
 import { fail, succeed } from '../../domain/result';
 import { DECODER_VERSION } from '../../domain/syncPayload';
 import { checkAccount } from './checkAccount';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { yieldToEventLoop, type CycleResult, type SyncSession } from './SyncSession';
+import { type CycleResult, type SyncSession } from './SyncSession';
 
 const MAX_ATTEMPT_COUNT = 3;
 

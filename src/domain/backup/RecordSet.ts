@@ -10,7 +10,6 @@ function isMovedException(plan: Plan): boolean {
 
 /** An in-memory index over every record of a backup or a database, including tombstones. */
 export class RecordSet {
-  /** The spans that contain at least one date. */
   readonly spans: readonly SegmentSpan[];
 
   private readonly recordById: ReadonlyMap<string, AnyRecord>;
@@ -26,9 +25,7 @@ export class RecordSet {
     this.movedPlansByOriginalDate = groupBy(this.listRecords('plan').filter(isMovedException), (plan) =>
       getOriginalDate(plan.id),
     );
-    this.spans = listSegmentSpans(this.listRecords('series')).filter(
-      ({ segment, lastDate }) => lastDate === null || lastDate >= segment.anchorDate,
-    );
+    this.spans = listSegmentSpans(this.listRecords('series'));
   }
 
   hasRecord(id: string): boolean {

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
+import { yieldToEventLoop } from '../eventLoop';
 import type { AnyRecord } from '../records';
 import { recordSchema } from '../recordSchema';
 import { fail, succeed, type Failure, type Success } from '../result';
-import { PAGE_SIZE, yieldToEventLoop, type ProgressListener } from './progress';
+import { PAGE_SIZE, type ProgressListener } from './progress';
 
 const FORMAT_NAME = 'color-blocks-backup';
 /** Increase it with every change to a record's fields: an older app would drop the fields that it does not know. */

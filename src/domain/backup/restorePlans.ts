@@ -2,10 +2,11 @@ import { toSingleDateRange } from '../dates';
 import { isLiveStoredPlan } from '../plans';
 import type { Plan } from '../records';
 import { computeSchedule } from '../schedule';
+import { isLiveSegment } from '../series';
 import { getOriginalDate } from '../seriesIds';
 import { hasOverlap } from '../timeRange';
 import type { RecordSet } from './RecordSet';
-import { getRescheduledSeriesIds, isLiveSegment } from './restoreSeries';
+import { getRescheduledSeriesIds } from './restoreSeries';
 
 interface PlanRestore {
   records: Plan[];
@@ -58,7 +59,7 @@ function listDeletedOccurrences(backup: RecordSet, current: RecordSet, restoredS
 
 export function restorePlans(backup: RecordSet, current: RecordSet, restoredSeries: RecordSet): PlanRestore {
   const rescheduledIds = getRescheduledSeriesIds(backup, current);
-  // An occurrence whose schedule is in the backup gave way to the backup's plans then, and does so again.
+  // An occurrence whose schedule is in the backup was displaced by the backup's plans then, and is displaced again.
   const hasPrecedence = (plan: Plan) =>
     plan.seriesId === null || plan.isException || rescheduledIds.has(plan.seriesId);
   const overlapsCurrentPlan = (plan: Plan) =>

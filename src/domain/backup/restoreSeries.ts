@@ -1,19 +1,12 @@
-import { groupBy } from '../collections';
+import { groupBy, indexById } from '../collections';
 import type { DateString } from '../dates';
 import type { RepeatSeries } from '../records';
 import { listSegmentSpans, type SegmentSpan } from '../schedule';
+import { isLiveEndMarker, isLiveSegment } from '../series';
 import { hasOverlap } from '../timeRange';
 import type { RecordSet } from './RecordSet';
 
 const MAX_DATE: DateString = '9999-12-31';
-
-export function isLiveSegment(record: RepeatSeries): boolean {
-  return !record.deleted && !record.isEndMarker;
-}
-
-function isLiveEndMarker(record: RepeatSeries): boolean {
-  return !record.deleted && record.isEndMarker;
-}
 
 /** Returns the ids of the current series that were created, or given other times or another rule, since the backup. */
 export function getRescheduledSeriesIds(backup: RecordSet, current: RecordSet): Set<string> {
@@ -50,7 +43,7 @@ function getLastDate({ segment, lastDate }: SegmentSpan): DateString {
   return [lastDate ?? MAX_DATE, segment.untilDate ?? MAX_DATE].sort()[0]!;
 }
 
-/** Returns true if, on a date that it gains by the restore, `span` may take the time of an occurrence of `other`. */
+/** Returns true if, on a date that it gains by the restore, `span` may displace an occurrence of `other`. */
 function canDisplace(span: SegmentSpan, previous: SegmentSpan | undefined, other: SegmentSpan): boolean {
   const lastSharedDate = [getLastDate(span), getLastDate(other)].sort()[0]!;
   return (
@@ -65,15 +58,13 @@ function canDisplace(span: SegmentSpan, previous: SegmentSpan | undefined, other
 
 /**
  * Of two overlapping occurrences, the one with the later `scheduleUpdatedAt` is skipped. A restored segment
- * therefore gets a later value than each series that has taken its time since the backup.
+ * therefore gets a later value than each series that was scheduled at an overlapping time since the backup.
  */
 function lowerPrecedence(writes: RepeatSeries[], backup: RecordSet, current: RecordSet): RepeatSeries[] {
   const rescheduledIds = getRescheduledSeriesIds(backup, current);
   const rescheduledSpans = current.spans.filter(({ segment }) => rescheduledIds.has(segment.seriesId));
   const previousById = new Map(current.spans.map((span) => [span.segment.id, span]));
-  const recordById = new Map(
-    [...current.listRecords('series'), ...writes].map((record) => [record.id, record]),
-  );
+  const recordById = indexById([...current.listRecords('series'), ...writes]);
   let scheduleUpdatedAt = Math.max(...rescheduledSpans.map(({ segment }) => segment.scheduleUpdatedAt));
   return listSegmentSpans([...recordById.values()])
     .filter((span) =>

@@ -1,9 +1,8 @@
 import type { SyncProgress } from '../../background/sync/SyncSession';
 import type { SyncStatus } from '../../background/sync/syncStatus';
 import { formatCount } from '../../domain/countLabels';
+import { MS_PER_MINUTE } from '../../domain/dates';
 import { getSyncProblem, type SyncProblem } from './syncProblems';
-
-const MS_PER_MINUTE = 60_000;
 
 export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudName: string) {
   const textByProblem: Record<SyncProblem, { title: string; message: string }> = {

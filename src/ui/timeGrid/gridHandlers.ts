@@ -1,4 +1,5 @@
-import { findFreeGap, suggestFreeRange, type PaintStroke, type RangeEdge } from '../../domain/dragRanges';
+import { type PaintStroke, type RangeEdge } from '../../domain/dragRanges';
+import { findFreeGap, suggestFreeRange } from '../../domain/freeRanges';
 import type { TimeRange } from '../../domain/timeRange';
 import type { BlockCommand } from './Block';
 import type { Drag } from './drag';

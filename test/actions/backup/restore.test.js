@@ -1,5 +1,5 @@
 import { deleteActivity, updateActivity } from '../../../src/actions/activityActions';
-import { deletePlan, movePlan } from '../../../src/actions/gridActions';
+import { movePlan } from '../../../src/actions/gridActions';
 import { restoreBackup } from '../../../src/actions/restoreActions';
 import { createTemplate, deleteTemplate } from '../../../src/actions/templateActions';
 import { deleteTemplateBlock } from '../../../src/actions/templateBlockActions';
@@ -8,7 +8,7 @@ import { getRecord } from '../../../src/database/reads';
 import { getLiveTemplate } from '../../../src/database/templateQueries';
 import { exportText, previewText, restoreText } from '../../support/backups';
 import { createTestApp, TODAY } from '../../support/createTestApp';
-import { getPlanTimes, insertActivity, insertPlan } from '../../support/records';
+import { deletePlan, getPlanTimes, insertActivity, insertPlan } from '../../support/records';
 import { createSyncedApp, createSyncedPair, syncApps } from '../../support/syncDevices';
 
 /** Returns the backup of an app that has one plan for each of `planFields`. */

@@ -1,5 +1,5 @@
 import { deletePlans } from '../../../src/actions/deletePlans';
-import { clearPlans, deletePlan, movePlan } from '../../../src/actions/gridActions';
+import { clearPlans, movePlan } from '../../../src/actions/gridActions';
 import { editSeries, startRepeat, stopRepeat } from '../../../src/actions/seriesActions';
 import { undo } from '../../../src/actions/undo';
 import { getPlan } from '../../../src/database/planQueries';
@@ -7,7 +7,7 @@ import { addDays, toSingleDateRange } from '../../../src/domain/dates';
 import { getOccurrenceId } from '../../../src/domain/seriesIds';
 import { exportText, restoreText } from '../../support/backups';
 import { createTestApp, TODAY } from '../../support/createTestApp';
-import { getPlanTimes, insertPlan, insertSeries, toRange } from '../../support/records';
+import { deletePlan, getPlanTimes, insertPlan, insertSeries, toRange } from '../../support/records';
 import { createSyncedPair, syncApps } from '../../support/syncDevices';
 
 const DAILY = { freq: 'daily', interval: 1, weekdays: [], untilDate: null };

@@ -1,10 +1,17 @@
 import { deleteActivity } from '../../../src/actions/activityActions';
-import { deletePlan, movePlan } from '../../../src/actions/gridActions';
+import { movePlan } from '../../../src/actions/gridActions';
 import { undo } from '../../../src/actions/undo';
 import { getRecord } from '../../../src/database/reads';
 import { mergeServerRecords } from '../../../src/database/syncMerge';
 import { encodePayload } from '../../../src/domain/syncPayload';
-import { getPlanTimes, insertActivity, insertPlan, insertRecords, toMinutes } from '../../support/records';
+import {
+  deletePlan,
+  getPlanTimes,
+  insertActivity,
+  insertPlan,
+  insertRecords,
+  toMinutes,
+} from '../../support/records';
 import { createSyncedPair, getCloudRecord, putCloudRecord, syncApps } from '../../support/syncDevices';
 
 const MS_PER_YEAR = 365 * 86_400_000;

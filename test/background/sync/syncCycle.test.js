@@ -2,9 +2,9 @@ import { copyFileSync } from 'node:fs';
 
 import { FakeCloud } from '../../../dev/FakeCloud';
 import { FakeSyncStore } from '../../../dev/FakeSyncStore';
-import { deletePlan, movePlan } from '../../../src/actions/gridActions';
+import { movePlan } from '../../../src/actions/gridActions';
 import { createTestApp, restartApp } from '../../support/createTestApp';
-import { getPlanTimes, insertPlan, toMinutes } from '../../support/records';
+import { deletePlan, getPlanTimes, insertPlan, toMinutes } from '../../support/records';
 import {
   createSyncedApp,
   getSyncStatus,

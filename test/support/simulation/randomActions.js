@@ -1,6 +1,6 @@
 import { createActivity, deleteActivity, updateActivity } from '../../../src/actions/activityActions';
 import { deletePlans } from '../../../src/actions/deletePlans';
-import { clearPlans, deletePlan, movePlan, paintPlan, resizePlan } from '../../../src/actions/gridActions';
+import { clearPlans, movePlan, paintPlan, resizePlan } from '../../../src/actions/gridActions';
 import { savePlan, splitPlan } from '../../../src/actions/planActions';
 import { editSeries, startRepeat, stopRepeat } from '../../../src/actions/seriesActions';
 import {
@@ -21,6 +21,7 @@ import { getTemplates } from '../../../src/database/templateQueries';
 import { addDays, toSingleDateRange } from '../../../src/domain/dates';
 import { pickBlockFields } from '../../../src/domain/records';
 import { TODAY } from '../createTestApp';
+import { deletePlan } from '../records';
 
 /** The actions use few dates and hours, so that the devices often edit the same record or time range. */
 const EDITED_DAY_COUNT = 5;

@@ -1,5 +1,5 @@
 import type { DateString } from '../../../domain/dates';
-import { suggestFreeRange } from '../../../domain/dragRanges';
+import { suggestFreeRange } from '../../../domain/freeRanges';
 import type { Plan } from '../../../domain/records';
 import { useApp } from '../../hooks/useApp';
 import type { PlanEditorTarget } from '../../planEditor/PlanEditorSheet';

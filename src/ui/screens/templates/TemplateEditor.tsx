@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { TemplateDay } from '../../../actions/templateBlockActions';
 import { listActiveActivities } from '../../../domain/activities';
 import { getWeekdayName } from '../../../domain/dateLabels';
-import { suggestFreeRange } from '../../../domain/dragRanges';
+import { suggestFreeRange } from '../../../domain/freeRanges';
 import { listDayBlocks, type TemplateWithBlocks } from '../../../domain/templates';
 import type { TimeRange } from '../../../domain/timeRange';
 import { listActivityTotals } from '../../../domain/totals';
