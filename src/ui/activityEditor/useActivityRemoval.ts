@@ -4,23 +4,18 @@ import { deleteActivity, setActivityArchived } from '../../actions/activityActio
 import type { Activity } from '../../domain/records';
 import { useApp } from '../hooks/useApp';
 import { useDialog } from '../overlays/useDialog';
-import { useToast } from '../overlays/useToast';
+import { useReportResult } from '../overlays/useReportResult';
 import { ACTIVITY_MESSAGES } from './activityMessages';
 
 /** Each returned function reports its result in a toast and resolves true if it stored a change. */
 export function useActivityRemoval() {
   const app = useApp();
-  const toast = useToast();
+  const reportResult = useReportResult(ACTIVITY_MESSAGES);
   const showDialog = useDialog();
 
   async function setArchived(activity: Activity, archived: boolean): Promise<boolean> {
     const result = await setActivityArchived(app, activity.id, archived);
-    if (result.ok) {
-      toast.showWithUndo(`${activity.name} ${archived ? 'archived' : 'unarchived'}`);
-    } else {
-      toast.showError(ACTIVITY_MESSAGES[result.error]);
-    }
-    return result.ok;
+    return reportResult(result, `${activity.name} ${archived ? 'archived' : 'unarchived'}`);
   }
 
   async function offerArchive(activity: Activity): Promise<boolean> {
@@ -36,14 +31,10 @@ export function useActivityRemoval() {
 
   async function deleteOrOfferArchive(activity: Activity): Promise<boolean> {
     const result = await deleteActivity(app, activity.id);
-    if (result.ok) {
-      toast.showWithUndo(`${activity.name} deleted`);
-    } else if (result.error === 'activityInUse') {
+    if (!result.ok && result.error === 'activityInUse') {
       return offerArchive(activity);
-    } else {
-      toast.showError(ACTIVITY_MESSAGES[result.error]);
     }
-    return result.ok;
+    return reportResult(result, `${activity.name} deleted`);
   }
 
   return { setArchived, deleteOrOfferArchive };

@@ -11,7 +11,7 @@ import { Card, Divider } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { ERROR_MESSAGES } from '../../errorMessages';
 import { useApp } from '../../hooks/useApp';
-import { useToast } from '../../overlays/useToast';
+import { useReportResult } from '../../overlays/useReportResult';
 import { ActivityRow } from './ActivityRow';
 import { DragHandle, MoveButtons } from './ReorderControls';
 
@@ -34,7 +34,7 @@ export function SortableActivityList({
   onPressActivity,
 }: SortableActivityListProps) {
   const app = useApp();
-  const toast = useToast();
+  const reportResult = useReportResult(ERROR_MESSAGES);
   // The list keeps the dragged order itself, so after a failed write it is remounted with the stored order.
   const [failureCount, setFailureCount] = useState(0);
   const [hasMoveButtons, setHasMoveButtons] = useState(false);
@@ -44,8 +44,7 @@ export function SortableActivityList({
       app,
       orderedActivities.map((activity) => activity.id),
     );
-    if (!result.ok) {
-      toast.showError(ERROR_MESSAGES[result.error]);
+    if (!reportResult(result)) {
       setFailureCount((count) => count + 1);
     }
   }
