@@ -86,3 +86,12 @@ it('opens the date of an undone change from the toast', async () => {
 
   expect(screen.getByRole('button', { name: 'Deep work, 9:00 to 10:00' })).toBeOnTheScreen();
 });
+
+it('hides a toast with a button when a sheet opens', async () => {
+  await renderDay({ plans: [['9:00', '10:00']] });
+  await selectMenuItem('Clear day');
+
+  await pressButton(/choose date/);
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});

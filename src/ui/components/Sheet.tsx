@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } fr
 import { Keyboard, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { mixColors } from '../../domain/colors';
 import { useOverlayStore } from '../overlays/overlayStore';
 import { useDialog } from '../overlays/useDialog';
 import { useTheme } from '../theme/theme';
@@ -100,7 +101,10 @@ export function Sheet({
   isBusy = false,
   children,
 }: SheetProps) {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
+  // A dark sheet is lighter than the screen, so that its edge shows against the dimmed backdrop.
+  const backgroundColor =
+    colorScheme === 'dark' ? mixColors(colors.background, colors.surface, 0.5) : colors.background;
   const showDialog = useDialog();
 
   useSheetCounter('openSheetCount', true);
@@ -126,8 +130,8 @@ export function Sheet({
       style={CONTENT_STYLE}
       cornerRadius={28}
       maxContentWidth={MAX_WIDTH}
-      backgroundColor={colors.background}
-      backgroundStyle={{ backgroundColor: colors.background }}
+      backgroundColor={backgroundColor}
+      backgroundStyle={{ backgroundColor }}
       grabberOptions={{ color: colors.border, adaptive: false }}
       accessibilityOptions={{ paneTitle: label }}
       dismissible={!isDirty && !isBusy}

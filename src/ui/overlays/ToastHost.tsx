@@ -73,6 +73,17 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [store, toast]);
 
+  // A toast with a button receives touches, so it would block the controls of a sheet that opens beneath it.
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.openSheetCount > previous.openSheetCount && state.toast && hasButton(state.toast)) {
+          store.setState({ toast: null });
+        }
+      }),
+    [store],
+  );
+
   if (!toast) {
     return null;
   }
