@@ -17,6 +17,8 @@ import { ERROR_MESSAGES } from '../errorMessages';
 import { useActivities } from '../hooks/useActivities';
 import { useApp, useSetting, useTime } from '../hooks/useApp';
 import { useToast } from '../overlays/useToast';
+import { getFillStyle } from '../theme/fillStyle';
+import { useTheme } from '../theme/theme';
 import { ActivityCard } from './ActivityCard';
 import { TimeField } from './TimeField';
 import { getTimeExample } from './timeMessages';
@@ -42,6 +44,7 @@ interface SplitSheetProps {
 export function SplitSheet({ plan, onSplit, onClose }: SplitSheetProps) {
   const app = useApp();
   const toast = useToast();
+  const { colors } = useTheme();
   const sheet = useSheet(onClose);
   const snap = useSetting('snap');
   const uses24HourClock = useTime('uses24HourClock');
@@ -121,9 +124,13 @@ export function SplitSheet({ plan, onSplit, onClose }: SplitSheetProps) {
         />
       </ActivityCard>
       <FieldError message={error} />
-      <View aria-hidden className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+      <View aria-hidden className="h-3 flex-row gap-0.5">
         {parts.map((part, index) => (
-          <View key={index} style={{ flex: getDurationMin(part), backgroundColor: activity.color }} />
+          <View
+            key={index}
+            className="rounded-full"
+            style={[{ flex: getDurationMin(part) }, getFillStyle(activity.color, colors)]}
+          />
         ))}
       </View>
       <Card hasDividers>

@@ -63,15 +63,13 @@ export function TimeField({
   const { isNarrow } = useLayout();
   const uses24HourClock = useTime('uses24HourClock');
   const [isFocused, setIsFocused] = useState(false);
-  const color = getTextColor(cardColor);
-  const backgroundColor = getFieldColor(cardColor, color);
-  const validBorderColor = isFocused ? color : backgroundColor;
+  // The danger color can match `cardColor`, so an invalid field takes the theme's surface as its background.
+  const color = isInvalid ? colors.danger : getTextColor(cardColor);
+  const backgroundColor = isInvalid ? colors.surface : getFieldColor(cardColor, color);
+  const borderColor = isInvalid || isFocused ? color : backgroundColor;
 
   return (
-    <View
-      className="overflow-hidden rounded-control border-2"
-      style={{ backgroundColor, borderColor: isInvalid ? colors.danger : validBorderColor }}
-    >
+    <View className="overflow-hidden rounded-control border-2" style={{ backgroundColor, borderColor }}>
       <Text variant="caption" weight="semibold" numberOfLines={1} className="px-3 pt-2" style={{ color }}>
         {labelSuffix === undefined ? label : `${label} · ${labelSuffix}`}
       </Text>
