@@ -31,3 +31,11 @@ for (const [syncStatus, expectedText] of Object.entries(EXPECTED_TEXT_BY_STATUS)
     await scrollToSection(page);
   });
 }
+
+defineScene('sync-alert-badge', { fixture: 'sample', syncStatus: 'full' }, async (page) => {
+  await openScreen(page, 'Settings');
+  await page.getByRole('switch', { name: /^Sync with iCloud/ }).tap();
+  await page.getByText(EXPECTED_TEXT_BY_STATUS.full).waitFor();
+  await openScreen(page, 'Day');
+  await openScreen(page, 'Settings');
+});

@@ -72,10 +72,18 @@ defineTemplateScene('template-copy-weekday', SAMPLE, [/^Regular week,/, 'More', 
   page.getByRole('checkbox', { name: 'Friday' }).tap(),
 );
 
-defineScene('template-save', SAMPLE, (page) => selectMenuItem(page, 'Save as template'));
-defineScene('template-picker', SAMPLE, (page) => selectMenuItem(page, 'Apply template'));
-defineScene('template-picker-empty', PRO, (page) => selectMenuItem(page, 'Apply template'));
-defineScene('copy-day', SAMPLE, (page) => selectMenuItem(page, 'Copy day to…'));
+/** Defines a scene that selects `itemName` in the Day view's menu and waits for the sheet with `title`. */
+function defineDayMenuScene(name, parameters, itemName, title) {
+  defineScene(name, parameters, async (page) => {
+    await selectMenuItem(page, itemName);
+    await page.getByRole('heading', { name: title, exact: true }).waitFor();
+  });
+}
+
+defineDayMenuScene('template-save', SAMPLE, 'Save as template', 'Save as template');
+defineDayMenuScene('template-picker', SAMPLE, 'Apply template', 'Templates');
+defineDayMenuScene('template-picker-empty', PRO, 'Apply template', 'Templates');
+defineDayMenuScene('copy-day', SAMPLE, 'Copy day to…', 'Copy day');
 
 async function saveWeekTemplate(page) {
   await saveName(page, LONGEST_NAME);

@@ -173,3 +173,45 @@ it.each([
 ])('formats %d elapsed minutes as "%s"', (elapsedMin, expectedText) => {
   expect(formatElapsedTime(0, elapsedMin * 60_000)).toBe(expectedText);
 });
+
+describe('alert badge', () => {
+  async function renderAfterFailure(error) {
+    const app = await createSyncedApp();
+    await insertPlan(app);
+    app.services.syncStore.failNext('saveRecords', { error });
+    await syncApps(app);
+    await renderApp(app);
+    return app;
+  }
+
+  it.each(['signedOut', 'storageFull'])('appears outside Settings after the error %s', async (error) => {
+    await renderAfterFailure(error);
+
+    expect(screen.getByTestId('sync-alert-badge')).toBeOnTheScreen();
+    expect(screen.getByHintText('Sync needs your attention in Settings')).toBeOnTheScreen();
+  });
+
+  it.each(['offline', 'retryLater'])('does not appear after the transient error %s', async (error) => {
+    await renderAfterFailure(error);
+
+    expect(screen.queryByTestId('sync-alert-badge')).toBeNull();
+  });
+
+  it('disappears after a successful sync', async () => {
+    await renderAfterFailure('storageFull');
+    await openScreen('Settings');
+
+    await pressButton(/^Sync now/);
+
+    await screen.findByText('Up to date');
+    expect(screen.queryByTestId('sync-alert-badge')).toBeNull();
+  });
+
+  it('leads to Settings with Sync as the first section', async () => {
+    await renderAfterFailure('storageFull');
+
+    await openScreen('Settings');
+
+    expect(screen.getAllByRole('heading', { name: /^(Sync|Look)$/ })[0]).toHaveTextContent('Sync');
+  });
+});

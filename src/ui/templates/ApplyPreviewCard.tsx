@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { ResolvedTarget } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
 import { toSingleDateRange } from '../../domain/dates';
-import { placeLayout, type Layout, type Placement } from '../../domain/templates';
+import { getPlacementRange, placeLayout, type Layout, type Placement } from '../../domain/templates';
+import { formatTime } from '../../domain/timeLabels';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { useTime } from '../hooks/useApp';
@@ -16,13 +17,16 @@ import { formatBlockSummary } from './templateMessages';
 /** Returns null while the plans of `target` are loading. */
 function usePlacement(layout: Layout | null, target: ResolvedTarget | null): Placement | null {
   const today = useTime('today');
-  const { data } = usePlans(target?.range ?? toSingleDateRange(today), target !== null);
+  const { data } = usePlans(
+    target ? getPlacementRange(target.range) : toSingleDateRange(today),
+    target !== null,
+  );
   return useMemo(() => {
     if (!layout || !target || !data) {
       return null;
     }
-    const isLoaded =
-      data.range.startDate <= target.range.startDate && data.range.endDate >= target.range.endDate;
+    const { startDate, endDate } = getPlacementRange(target.range);
+    const isLoaded = data.range.startDate <= startDate && data.range.endDate >= endDate;
     return isLoaded ? placeLayout(layout, target.dates, data.plans) : null;
   }, [layout, target, data]);
 }
@@ -33,7 +37,7 @@ function CountTile({ count, label }: { count: number | undefined; label: string 
     <View
       accessible
       aria-label={`${count === undefined ? 'No blocks' : formatCount(count, 'block')} ${label}`}
-      className="flex-1 rounded-control bg-surface-muted px-3 py-2"
+      className="shrink grow rounded-control bg-surface-muted px-3 py-2"
     >
       <Text variant="heading" tone={count ? 'text' : 'textMuted'} isNumeric>
         {countText}
@@ -56,18 +60,26 @@ interface ApplyPreviewCardProps {
 /** Shows what is applied, and how many of its blocks would be added and skipped. */
 export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps) {
   const placement = usePlacement(layout, target);
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
+  const uses24HourClock = useTime('uses24HourClock');
+  const continuation = layout?.blocks.find((block) => block.continuation)?.continuation;
   return (
     <Card className="gap-2.5 px-4 pb-4 pt-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text weight="bold" numberOfLines={2} className="shrink">
+        <Text weight="bold" className="shrink">
           {name}
         </Text>
         <Text variant="caption" tone="textMuted">
           {layout && formatBlockSummary(layout.blocks)}
         </Text>
       </View>
-      {layout && !isNarrow && <LayoutPreview layout={layout} />}
+      {layout && !isNarrow && !hasLargeText && <LayoutPreview layout={layout} />}
+      {continuation && (
+        <Text
+          variant="caption"
+          tone="textMuted"
+        >{`Includes the part after midnight, until ${formatTime(continuation.endMin, uses24HourClock)}`}</Text>
+      )}
       <View className="flex-row gap-2">
         <CountTile count={placement?.placedBlocks.length} label="to add" />
         <CountTile count={placement?.skippedCount} label="skipped for overlap" />

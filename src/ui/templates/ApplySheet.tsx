@@ -16,7 +16,7 @@ import { useRequirePro } from '../pro/useRequirePro';
 import { ApplyPreviewCard } from './ApplyPreviewCard';
 import { IntervalFields, type IntervalDateField } from './IntervalFields';
 import { PickedDatesField } from './PickedDatesField';
-import { createTargetForm, toApplyTarget, type TargetForm } from './targetForm';
+import { createTargetForm, getIntervalRange, toApplyTarget, type TargetForm } from './targetForm';
 import { showPlacementToast, TEMPLATE_ERROR_MESSAGES, type TemplateError } from './templateMessages';
 
 export interface ApplyRequest {
@@ -74,7 +74,8 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
     }
   }
 
-  const title = isCopy ? `Copy ${kind}` : 'Apply template';
+  const confirmLabel = isCopy ? 'Copy' : 'Apply';
+  const title = `${confirmLabel} ${kind}`;
   return (
     <>
       <Sheet
@@ -84,7 +85,7 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
         header={
           <SheetHeader
             title={title}
-            confirmLabel={isCopy ? 'Copy' : 'Apply'}
+            confirmLabel={confirmLabel}
             onCancel={sheet.close}
             onConfirm={applySource}
           />
@@ -122,9 +123,9 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
       </Sheet>
       {pickedField && (
         <DatePickerSheet
-          title={pickedField === 'startDate' ? 'From' : 'Until'}
-          date={form[pickedField]}
-          onPick={(pickedDate) => changeForm({ [pickedField]: pickedDate })}
+          title={pickedField === 'start' ? 'From' : 'Until'}
+          date={getIntervalRange(form)[pickedField === 'start' ? 'startDate' : 'endDate']}
+          onPick={(pickedDate) => changeForm({ [pickedField]: { type: 'date', date: pickedDate } })}
           onClose={() => setPickedField(null)}
         />
       )}

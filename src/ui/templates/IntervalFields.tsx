@@ -4,7 +4,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { TargetError } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
 import { formatDate, formatDateRange } from '../../domain/dateLabels';
-import { addDays } from '../../domain/dates';
 import { getPeriodRange } from '../../domain/periods';
 import type { TemplateKind } from '../../domain/templates';
 import { Card } from '../components/Card';
@@ -14,12 +13,12 @@ import { Row } from '../components/Row';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
-import type { TargetForm } from './targetForm';
+import { getIntervalRange, PRESET_WEEK_COUNTS, type TargetForm } from './targetForm';
 import { TEMPLATE_ERROR_MESSAGES } from './templateMessages';
 
-const PRESET_WEEK_COUNTS = [4, 12, 26, 52];
+const DURATION_OPTIONS = PRESET_WEEK_COUNTS.map((value) => ({ value, label: formatCount(value, 'week') }));
 
-export type IntervalDateField = 'startDate' | 'untilDate';
+export type IntervalDateField = 'start' | 'end';
 
 interface IntervalFieldsProps {
   kind: TemplateKind;
@@ -32,12 +31,9 @@ interface IntervalFieldsProps {
 /** The fields of "every Nth week until a date". */
 export function IntervalFields({ kind, form, error, onChange, onPickDate }: IntervalFieldsProps) {
   const today = useTime('today');
-  const firstPeriod = getPeriodRange(kind, form.startDate, useSetting('weekStart'));
+  const { startDate, endDate } = getIntervalRange(form);
+  const firstPeriod = getPeriodRange(kind, startDate, useSetting('weekStart'));
   const { isNarrow, hasLargeText } = useLayout();
-  const presets = PRESET_WEEK_COUNTS.map((weekCount) => ({
-    value: addDays(firstPeriod.startDate, weekCount * 7 - 1),
-    label: formatCount(weekCount, 'week'),
-  }));
   const errorMessage = error && TEMPLATE_ERROR_MESSAGES[error];
   return (
     <>
@@ -53,23 +49,23 @@ export function IntervalFields({ kind, form, error, onChange, onPickDate }: Inte
         <Row
           icon={CalendarDays}
           label="From"
-          value={kind === 'day' ? formatDate(form.startDate, today) : formatDateRange(firstPeriod, today)}
-          onPress={() => onPickDate('startDate')}
+          value={kind === 'day' ? formatDate(startDate, today) : formatDateRange(firstPeriod, today)}
+          onPress={() => onPickDate('start')}
         />
         <Row
           icon={CalendarCheck}
           label="Until"
-          value={formatDate(form.untilDate, today)}
-          onPress={() => onPickDate('untilDate')}
+          value={formatDate(endDate, today)}
+          onPress={() => onPickDate('end')}
         />
       </Card>
       <FieldError message={error === 'intervalInvalid' ? null : errorMessage} />
       <SegmentedControl
         label="Duration"
-        options={presets}
-        value={form.untilDate}
+        options={DURATION_OPTIONS}
+        value={form.end.type === 'weekCount' ? form.end.weekCount : null}
         isDense={isNarrow || hasLargeText}
-        onChange={(untilDate) => onChange({ untilDate })}
+        onChange={(weekCount) => weekCount !== null && onChange({ end: { type: 'weekCount', weekCount } })}
       />
     </>
   );

@@ -32,9 +32,7 @@ export function TemplateCard({ template, actions, onPress }: TemplateCardProps) 
         className={`gap-2 pl-4 pr-1.5 pt-3 ${hasLargeText ? '' : 'flex-row items-center'}`}
       >
         <View aria-hidden pointerEvents="none" className="min-h-11 shrink grow justify-center">
-          <Text weight="bold" numberOfLines={2}>
-            {template.name}
-          </Text>
+          <Text weight="bold">{template.name}</Text>
           <Text variant="caption" tone="textMuted">
             {summary}
           </Text>

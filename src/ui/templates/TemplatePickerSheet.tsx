@@ -12,6 +12,8 @@ import { useTemplates } from '../hooks/useTemplates';
 import { useAppNavigation } from '../navigation/routes';
 import { TemplateCard } from './TemplateCard';
 
+const TITLE = 'Templates';
+
 interface TemplatePickerSheetProps {
   kind: TemplateKind;
   /** Called after the sheet has closed, so it may open another. */
@@ -38,9 +40,9 @@ export function TemplatePickerSheet({ kind, onPick, onClose }: TemplatePickerShe
   return (
     <Sheet
       sheet={sheet}
-      label="Choose a template"
+      label={TITLE}
       size="auto"
-      header={<SheetHeader title="Choose a template" onCancel={sheet.close} />}
+      header={<SheetHeader title={TITLE} onCancel={sheet.close} />}
     >
       {hasFailed && <LoadError onRetry={retry} />}
       {templates?.length === 0 && (

@@ -1,19 +1,20 @@
 import type { ApplyTarget } from '../../domain/applyTargets';
-import { addDays, type DateString, type Weekday } from '../../domain/dates';
-import { parseInterval } from '../../domain/intervals';
+import { addDays, type DateRange, type DateString, type Weekday } from '../../domain/dates';
+import { isValidInterval, parseInterval } from '../../domain/intervals';
 import { getPeriodRange } from '../../domain/periods';
 import type { TemplateKind } from '../../domain/templates';
 
-const DEFAULT_WEEK_COUNT = 4;
+export const PRESET_WEEK_COUNTS = [4, 12, 26, 52] as const;
 
 /** The inputs of both target types, so that switching between them loses nothing. */
 export interface TargetForm {
   type: ApplyTarget['type'];
   /** For a week layout, the first date of each picked week. */
   dates: readonly DateString[];
-  startDate: DateString;
   intervalText: string;
-  untilDate: DateString;
+  /** `afterSource` is one interval after `date`, the source of a copy, so that the copies keep its cycle. */
+  start: { type: 'date' | 'afterSource'; date: DateString };
+  end: { type: 'date'; date: DateString } | { type: 'weekCount'; weekCount: number };
 }
 
 export function createTargetForm(
@@ -23,19 +24,28 @@ export function createTargetForm(
   isCopy: boolean,
 ): TargetForm {
   const periodStart = getPeriodRange(kind, date, weekStart).startDate;
-  // `date` is the source of a copy, where every block would be skipped.
-  const startDate = isCopy ? addDays(periodStart, 7) : periodStart;
   return {
     type: 'dates',
+    // `date` is the source of a copy, where every block would be skipped.
     dates: isCopy ? [] : [periodStart],
-    startDate,
     intervalText: '1',
-    untilDate: addDays(startDate, DEFAULT_WEEK_COUNT * 7 - 1),
+    start: { type: isCopy ? 'afterSource' : 'date', date: periodStart },
+    end: { type: 'weekCount', weekCount: PRESET_WEEK_COUNTS[0] },
   };
 }
 
-export function toApplyTarget({ type, dates, startDate, intervalText, untilDate }: TargetForm): ApplyTarget {
-  return type === 'dates'
-    ? { type, dates }
-    : { type, startDate, intervalWeeks: parseInterval(intervalText), untilDate };
+/** Returns the From and Until dates of the interval target. */
+export function getIntervalRange({ intervalText, start, end }: TargetForm): DateRange {
+  const interval = parseInterval(intervalText);
+  const intervalDays = (isValidInterval(interval) ? interval : 1) * 7;
+  const startDate = start.type === 'afterSource' ? addDays(start.date, intervalDays) : start.date;
+  return { startDate, endDate: end.type === 'date' ? end.date : addDays(startDate, end.weekCount * 7 - 1) };
+}
+
+export function toApplyTarget(form: TargetForm): ApplyTarget {
+  if (form.type === 'dates') {
+    return { type: 'dates', dates: form.dates };
+  }
+  const { startDate, endDate } = getIntervalRange(form);
+  return { type: 'interval', startDate, intervalWeeks: parseInterval(form.intervalText), untilDate: endDate };
 }

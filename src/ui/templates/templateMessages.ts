@@ -25,7 +25,8 @@ export function formatBlockSummary(blocks: Layout['blocks']): string {
   if (blocks.length === 0) {
     return 'No blocks yet';
   }
-  return `${formatCount(blocks.length, 'block')} · ${formatDuration(sumDurationMin(blocks))}`;
+  const parts = blocks.flatMap((block) => (block.continuation ? [block, block.continuation] : [block]));
+  return `${formatCount(parts.length, 'block')} · ${formatDuration(sumDurationMin(parts))}`;
 }
 
 interface PlacementCounts {

@@ -180,6 +180,41 @@ describe('Day and Week menus', () => {
     expect(await getPlanTimes(app, '2027-03-16')).toEqual(['9:00-10:00']);
   });
 
+  it('starts a repeated copy one interval after its source', async () => {
+    await renderApp(app);
+    await selectMenuItem('Copy day to…');
+
+    await pressControl('radio', 'Until a date');
+    await pressButton('Increase interval');
+    await pressButton('Copy');
+
+    expect(await getPlanTimes(app, '2027-03-16')).toEqual([]);
+    expect(await getPlanTimes(app, '2027-03-23')).toEqual(['9:00-10:00']);
+  });
+
+  it('keeps a picked start date when the interval changes', async () => {
+    await renderApp(app);
+    await selectMenuItem('Copy day to…');
+    await pressControl('radio', 'Until a date');
+    await pressButton(/^From,/);
+    await pressDate('Fri, March 19');
+
+    await pressButton('Increase interval');
+
+    expect(screen.getByRole('button', { name: 'From, Fri, March 19' })).toBeOnTheScreen();
+  });
+
+  it('previews the part of an overnight plan after midnight', async () => {
+    const { activityId } = await insertPlan(app, { start: '22:00', end: '24:00' });
+    await insertPlan(app, { activityId, date: '2027-03-10', start: '0:00', end: '6:00' });
+    await renderApp(app);
+
+    await selectMenuItem('Copy day to…');
+
+    expect(await screen.findByText('Includes the part after midnight, until 6:00')).toBeOnTheScreen();
+    expect(screen.getByText('3 blocks · 9 h')).toBeOnTheScreen();
+  });
+
   it('proposes the weekday as the name of a saved day', async () => {
     await renderApp(app);
 

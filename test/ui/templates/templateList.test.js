@@ -124,7 +124,7 @@ describe('without Pro', () => {
 
     await pressButton('Buy Pro for $9.99');
 
-    expect(await screen.findByRole('heading', { name: 'Apply template' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Apply day' })).toBeOnTheScreen();
   });
 
   it('does not open the editor if the paywall is dismissed', async () => {

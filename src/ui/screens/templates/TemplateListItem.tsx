@@ -5,6 +5,7 @@ import type { TemplateWithBlocks } from '../../../domain/templates';
 import { Button } from '../../components/Button';
 import { MenuButton } from '../../components/MenuButton';
 import { useSetting } from '../../hooks/useApp';
+import { useLayout } from '../../hooks/useLayout';
 import { TemplateCard } from '../../templates/TemplateCard';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
 import { useTemplateMenuItems } from './useTemplateMenuItems';
@@ -17,6 +18,7 @@ interface TemplateListItemProps {
 
 export function TemplateListItem({ template, templateSheets, onEdit }: TemplateListItemProps) {
   const isLocked = !useSetting('proUnlocked');
+  const { isNarrow } = useLayout();
   const menuItems = [
     { label: 'Edit blocks', icon: Pencil, isLocked, onSelect: onEdit },
     ...useTemplateMenuItems(template, templateSheets),
@@ -29,7 +31,7 @@ export function TemplateListItem({ template, templateSheets, onEdit }: TemplateL
           <Button
             label="Apply"
             accessibilityLabel={`Apply ${template.name}`}
-            icon={isLocked ? Lock : undefined}
+            icon={isLocked && !isNarrow ? Lock : undefined}
             variant="tonal"
             size="pill"
             onPress={() => templateSheets.openApply(template)}
