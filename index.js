@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 
 import { AppRegistry, Platform } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
@@ -23,6 +23,7 @@ import { createSettingsStore } from './src/stores/settingsStore';
 /** @type {import('./src/services/Services').Services} */
 const services = {
   clock: nativeClock,
+  // Version 7 ids are ordered by time, so inserts append to the primary key index.
   createId: () => createUuid().replaceAll('-', ''),
   databaseFile: sqliteDatabaseFile,
   device: nativeDeviceService,

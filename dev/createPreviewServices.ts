@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 
 import type { Clock } from '../src/services/Clock';
 import type { KeyValueStore } from '../src/services/KeyValueStore';
