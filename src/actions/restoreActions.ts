@@ -39,7 +39,7 @@ export function getDailyBackupSource(fileStore: FileStore, fileName: string): Ba
 }
 
 /**
- * Reads and validates `source`, and summarizes what a restore would bring back. Stores nothing.
+ * Reads and validates `source`, and summarizes what a restore would add. Stores nothing.
  * `context` is null if the database did not open; the summary is then that of a restore into an empty one.
  */
 export async function previewRestore(

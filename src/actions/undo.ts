@@ -53,7 +53,7 @@ async function getDisplacedOccurrences(database: Database, entry: UndoEntry): Pr
   return skippedOccurrences.filter(({ id }) => occurrenceIds.has(id));
 }
 
-/** Returns true if reverting `entry` brings back a plan or an occurrence where another plan is now stored. */
+/** Returns true if reverting `entry` restores a plan or an occurrence where another plan is now stored. */
 async function overlapsStoredPlan(database: Database, entry: UndoEntry): Promise<boolean> {
   const plans = [
     ...entry

@@ -13,7 +13,7 @@ import type { TemplateKind } from './templates';
 
 export const MAX_APPLY_YEARS = 2;
 
-/** Where a layout is applied. For a week layout, a date stands for the week that contains it. */
+/** Where a layout is applied. For a week layout, a date denotes the week that contains it. */
 export type ApplyTarget =
   | { type: 'dates'; dates: readonly DateString[] }
   | { type: 'interval'; startDate: DateString; intervalWeeks: number; untilDate: DateString };

@@ -103,7 +103,7 @@ export const RETRACTED_UPDATED_AT = 0;
 
 /**
  * Returns true for what an undone restore leaves of a record that it inserted and never uploaded. It
- * stands for an absent record: it is not displayed, and sync prefers any other version.
+ * represents an absent record: it is not displayed, and sync prefers any other version.
  */
 export function isRetracted(record: AnyRecord): boolean {
   return record.updatedAt === RETRACTED_UPDATED_AT && (record.deleted || isUndoneException(record));

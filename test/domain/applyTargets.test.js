@@ -21,7 +21,7 @@ it('sorts picked dates and drops duplicates', () => {
 it.each([
   [MONDAY, '2027-03-08', '2027-03-14'],
   [SUNDAY, '2027-03-07', '2027-03-13'],
-])('with week start %i, a picked date stands for %s to %s', (weekStart, startDate, endDate) => {
+])('with week start %i, a picked date resolves to %s to %s', (weekStart, startDate, endDate) => {
   const { value } = resolveTarget('week', { type: 'dates', dates: ['2027-03-09'] }, weekStart);
 
   expect(value.range).toEqual({ startDate, endDate });

@@ -5,7 +5,7 @@ import { RecordSet } from './RecordSet';
 import { restorePlans } from './restorePlans';
 import { restoreSeries } from './restoreSeries';
 
-/** The numbers of items that the user gets back. Tombstones are not counted. */
+/** The numbers of items that a restore adds. Tombstones are not counted. */
 export interface RestoreSummary {
   planCount: number;
   seriesCount: number;
@@ -48,7 +48,7 @@ function restoreTemplateBlocks(
 }
 
 /**
- * Returns the records to store so that everything in the backup that is missing or deleted comes back.
+ * Returns the records to store so that everything in the backup that is missing or deleted is restored.
  * A record that is live in `currentRecords` keeps its content. Both inputs include tombstones.
  */
 export function computeRestore(

@@ -38,7 +38,7 @@ async function editFollowing(app, dayOffset, changes, repeat = DAILY) {
 }
 
 describe('a series that was ended after the export', () => {
-  it.each(['all', 'following'])('comes back after deleting %s', async (scope) => {
+  it.each(['all', 'following'])('is restored after deleting %s', async (scope) => {
     const app = await createAppWithSeries();
     const text = await exportText(app);
     await deletePlans(app, getId(2), { scope });
@@ -49,7 +49,7 @@ describe('a series that was ended after the export', () => {
     expect(await getFourDays(app)).toEqual([NINE, NINE, NINE, NINE]);
   });
 
-  it('comes back with the exceptions in the backup', async () => {
+  it('is restored with the exceptions in the backup', async () => {
     const app = await createAppWithSeries();
     await movePlan(app, getId(1), 13 * 60);
     await deletePlan(app, getId(2));
@@ -93,7 +93,7 @@ describe('a series that was ended after the export', () => {
     expect(await getFourDays(app)).toEqual(['9:30-11:00', NINE, '9:30-11:00', NINE]);
   });
 
-  it('comes back on the other device', async () => {
+  it('is restored on the other device', async () => {
     const { phone, tablet } = await createSyncedPair();
     await insertSeries(phone, { seriesId: 'gym' });
     const text = await exportText(phone);
@@ -129,7 +129,7 @@ describe('a series that was split after the export', () => {
     expect(await getFourDays(app)).toEqual([NINE, NINE, '', NINE]);
   });
 
-  it('comes back in its split form when it was then deleted', async () => {
+  it('is restored in its split form when it was then deleted', async () => {
     const app = await createAppWithSeries();
     const text = await exportText(app);
     await editFollowing(app, 2, toRange('13:00', '14:00'));
