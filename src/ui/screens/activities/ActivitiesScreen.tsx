@@ -22,6 +22,7 @@ import { useArchivedActivities } from '../../hooks/useArchivedActivities';
 import { useCurrentWeekPlans } from '../../hooks/usePlans';
 import { ActivityRow } from './ActivityRow';
 import { SortableActivityList } from './SortableActivityList';
+import { WeekSidePanel } from './WeekSidePanel';
 
 export function ActivitiesScreen() {
   const activities = useActivities();
@@ -46,6 +47,7 @@ export function ActivitiesScreen() {
       <ListScreen
         title="Activities"
         scrollRef={scrollRef}
+        sidePanel={<WeekSidePanel totals={weekPlans ? weekTotals : null} />}
         actions={
           <>
             <UndoButton />
