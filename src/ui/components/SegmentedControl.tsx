@@ -8,7 +8,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
-  /** Uses caption text, for a narrow container. */
+  /** Uses caption text and sizes each segment by its label, for a narrow container. */
   isDense?: boolean;
   className?: string;
   onChange(value: Value): void;
@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            className="flex-1 py-1.5 active:opacity-60"
+            className={`py-1.5 active:opacity-60 ${isDense ? 'shrink grow' : 'flex-1'}`}
             onPress={() => onChange(option.value)}
           >
             <View
