@@ -4,7 +4,7 @@ import { formatDate } from '../../domain/dateLabels';
 import type { DateString } from '../../domain/dates';
 import type { RecordChange } from '../../domain/records';
 import { ERROR_MESSAGES } from '../errorMessages';
-import { useAppNavigation } from '../navigation/routes';
+import { useOpenDate } from '../navigation/useOpenDate';
 import { useToast } from '../overlays/useToast';
 import { useApp } from './useApp';
 
@@ -18,13 +18,8 @@ function listPlanDates(changes: readonly RecordChange[]): DateString[] {
 export function useUndo(): () => Promise<void> {
   const app = useApp();
   const toast = useToast();
-  const navigation = useAppNavigation();
+  const openDate = useOpenDate();
   const { view, time } = app.stores;
-
-  function openDate(selectedDate: DateString) {
-    view.setState({ selectedDate });
-    navigation.navigate('day');
-  }
 
   function reportUndo(dates: DateString[]) {
     const [firstDate] = dates;
