@@ -72,18 +72,18 @@ defineTemplateScene('template-copy-weekday', SAMPLE, [/^Regular week,/, 'More', 
   page.getByRole('checkbox', { name: 'Friday' }).tap(),
 );
 
-/** Defines a scene that selects `itemName` in the Day view's menu and waits for the sheet with `title`. */
-function defineDayMenuScene(name, parameters, itemName, title) {
+/** Defines a scene that selects `itemName` in the Day view's menu and waits for a sheet that shows `text`. */
+function defineDayMenuScene(name, parameters, itemName, text) {
   defineScene(name, parameters, async (page) => {
     await selectMenuItem(page, itemName);
-    await page.getByRole('heading', { name: title, exact: true }).waitFor();
+    await page.getByRole('dialog').getByText(text).first().waitFor();
   });
 }
 
-defineDayMenuScene('template-save', SAMPLE, 'Save as template', 'Save as template');
-defineDayMenuScene('template-picker', SAMPLE, 'Apply template', 'Templates');
-defineDayMenuScene('template-picker-empty', PRO, 'Apply template', 'Templates');
-defineDayMenuScene('copy-day', SAMPLE, 'Copy day to…', 'Copy day');
+defineDayMenuScene('template-save', SAMPLE, 'Save as template', 'Saves the plans of');
+defineDayMenuScene('template-picker', SAMPLE, 'Apply template', 'Focus day');
+defineDayMenuScene('template-picker-empty', PRO, 'Apply template', 'No day templates yet');
+defineDayMenuScene('copy-day', SAMPLE, 'Copy day to…', 'Pick dates');
 
 async function saveWeekTemplate(page) {
   await saveName(page, LONGEST_NAME);

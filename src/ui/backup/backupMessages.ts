@@ -23,7 +23,7 @@ const REFUSALS = {
   },
   notBackup: {
     title: 'This isn’t a Color Blocks backup',
-    message: 'Pick a file saved with Export backup. Its name looks like color-blocks-2027-01-31.json.',
+    message: 'Pick a .json file saved with Export backup.',
   },
   truncated: {
     title: 'This backup is incomplete',

@@ -1,7 +1,4 @@
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Check from 'lucide-react-native/icons/check';
-import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
@@ -12,6 +9,7 @@ import { Sheet, useSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useSetting } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
+import { PRO_FEATURES } from './proFeatures';
 import { ProIllustration } from './ProIllustration';
 import type { PurchaseNotice } from './purchaseNotices';
 import { usePaywall, type Paywall } from './usePaywall';
@@ -19,20 +17,14 @@ import { usePaywall, type Paywall } from './usePaywall';
 /** In a shorter window the illustration would push the Buy button out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 700;
 
-const FEATURES = [
-  { icon: Repeat, title: 'Repeating plans', detail: 'Daily, weekly or monthly, at any interval.' },
-  { icon: LayoutTemplate, title: 'Day templates', detail: 'Save a good day and use it again.' },
-  { icon: CalendarRange, title: 'Week templates', detail: 'Lay out a whole week in two taps.' },
-];
-
-function FeatureRow({ icon, title, detail }: (typeof FEATURES)[number]) {
+function FeatureRow({ icon, label, detail }: (typeof PRO_FEATURES)[number]) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="h-11 w-11 items-center justify-center rounded-control bg-surface-muted">
         <Icon icon={icon} tone="accent" />
       </View>
       <View className="flex-1">
-        <Text weight="bold">{title}</Text>
+        <Text weight="bold">{label}</Text>
         <Text variant="label" weight="medium" tone="textMuted">
           {detail}
         </Text>
@@ -112,8 +104,8 @@ export function PaywallSheet({ onClose }: { onClose(): void }) {
             One purchase, yours to keep. No subscription.
           </Text>
         </View>
-        {FEATURES.map((feature) => (
-          <FeatureRow key={feature.title} {...feature} />
+        {PRO_FEATURES.map((feature) => (
+          <FeatureRow key={feature.label} {...feature} />
         ))}
       </View>
       <View className="gap-2 px-2">

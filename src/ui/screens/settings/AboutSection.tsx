@@ -15,7 +15,7 @@ export function AboutSection() {
   return (
     <Section
       title="About and privacy"
-      footer="Set in Inter (SIL Open Font License). Icons by Lucide (ISC License)."
+      footer={'Set in Inter (SIL Open Font License).\nIcons by Lucide (ISC License).'}
     >
       <Card hasDividers>
         <View className="flex-row items-center gap-3 px-4 py-3">

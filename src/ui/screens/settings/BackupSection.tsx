@@ -58,7 +58,7 @@ export function BackupSection() {
 
   return (
     <View>
-      <Section title="Backup" footer="Export a backup to keep a copy off this device.">
+      <Section title="Backup" footer="Export to keep a copy off this device.">
         <Card hasDividers>
           <TaskRow
             icon={Upload}

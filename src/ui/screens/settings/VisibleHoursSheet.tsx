@@ -10,6 +10,7 @@ import { Sheet, useSheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { useApp, useSetting, useTime } from '../../hooks/useApp';
+import { useLayout } from '../../hooks/useLayout';
 
 interface HourPickerProps {
   title: string;
@@ -20,6 +21,7 @@ interface HourPickerProps {
 
 function HourPicker({ title, firstHour, value, onChange }: HourPickerProps) {
   const uses24HourClock = useTime('uses24HourClock');
+  const { isNarrow } = useLayout();
   return (
     <Section title={title}>
       <Card>
@@ -34,7 +36,8 @@ function HourPicker({ title, firstHour, value, onChange }: HourPickerProps) {
               onPress={() => onChange(hour)}
             >
               <Text
-                variant="label"
+                variant={isNarrow ? 'caption' : 'label'}
+                weight="semibold"
                 tone={hour === value ? 'onAccent' : 'text'}
                 isNumeric
                 maxFontSizeMultiplier={1.1}

@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useSetting } from '../../hooks/useApp';
 import { useDialog } from '../../overlays/useDialog';
+import { PRO_FEATURES } from '../../pro/proFeatures';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
 import { TemplateListItem } from './TemplateListItem';
 import { UnlockPrompt } from './UnlockPrompt';
@@ -44,6 +45,18 @@ function NewTemplateCard({ items }: { items: readonly MenuItem[] }) {
   );
 }
 
+function ProFeatureSection() {
+  return (
+    <Section title="Included in Pro">
+      <Card hasDividers>
+        {PRO_FEATURES.map((feature) => (
+          <Row key={feature.label} {...feature} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
 export function TemplateList({ templates, templateSheets, onEdit }: TemplateListProps) {
   const showDialog = useDialog();
   const isUnlocked = useSetting('proUnlocked');
@@ -63,11 +76,14 @@ export function TemplateList({ templates, templateSheets, onEdit }: TemplateList
         isUnlocked && <IconButton icon={Plus} label="New template" variant="primary" onPress={showNewMenu} />
       }
       sidePanel={
-        isUnlocked &&
-        hasTemplates && (
-          <Section title="New template">
-            <NewTemplateCard items={newItems} />
-          </Section>
+        isUnlocked ? (
+          hasTemplates && (
+            <Section title="New template">
+              <NewTemplateCard items={newItems} />
+            </Section>
+          )
+        ) : (
+          <ProFeatureSection />
         )
       }
     >
