@@ -49,4 +49,7 @@ async function startPreview() {
   createRoot(document.getElementById('root')!).render(<App services={services} settings={settings} />);
 }
 
-startPreview();
+startPreview().catch((error: unknown) => {
+  document.body.textContent = String(error);
+  throw error;
+});

@@ -21,5 +21,9 @@ const parametersSchema = v.partial(
 export type PreviewParameters = v.InferOutput<typeof parametersSchema>;
 
 export function parsePreviewParameters(search: string): PreviewParameters {
-  return v.parse(parametersSchema, Object.fromEntries(new URLSearchParams(search)));
+  const result = v.safeParse(parametersSchema, Object.fromEntries(new URLSearchParams(search)));
+  if (!result.success) {
+    throw new Error(`Invalid URL parameter\n${v.summarize(result.issues)}`);
+  }
+  return result.output;
 }

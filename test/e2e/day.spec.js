@@ -99,6 +99,12 @@ test('check 5: a move onto another plan is refused', async ({ page }) => {
   expect(await listBlockLabels(page)).toEqual(['Deep work, 9:00 to 10:00', 'Deep work, 10:30 to 11:00']);
 });
 
+test('today opens scrolled to the current time', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample', now: '2027-03-09T20:00' });
+
+  await expect(page.getByTestId('now-line')).toBeInViewport();
+});
+
 test('20 swipes over blocks and the time axis scroll and change nothing', async ({ page }) => {
   await openPreview(page, { fixture: 'sample' });
   await tapButton(page, 'Deep work');

@@ -38,7 +38,7 @@ const calls = worklets.flatMap(({ fileName, calledNames }, callerIndex) =>
 
 it('finds the calls that gestures make', () => {
   expect(calls.map(({ name }) => name)).toEqual(
-    expect.arrayContaining(['begin', 'getPaintRange', 'findFrameAt']),
+    expect.arrayContaining(['beginDrag', 'getPaintRange', 'findFrameAt']),
   );
 });
 

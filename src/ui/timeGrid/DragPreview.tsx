@@ -7,6 +7,7 @@ import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { BlockContent, type TextPreferences } from './BlockContent';
 import type { Drag } from './drag';
+import { formatRingShadow } from './DropRing';
 import {
   AXIS_WIDTH,
   BLOCK_RADIUS,
@@ -61,8 +62,7 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
   });
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 + lift.get() * LIFT_SCALE }] }));
 
-  const ringColor = isRefused ? colors.danger : activity.color;
-  const boxShadow = `0 0 0 2px ${colors.background}, 0 0 0 4px ${ringColor}, 0 10px 24px rgba(0, 0, 0, 0.2)`;
+  const boxShadow = formatRingShadow(isRefused ? colors.danger : activity.color, colors.background);
   const hasRoomForBothBadges = toY(scale, range.endMin) - toY(scale, range.startMin) >= BADGE_HEIGHT;
   const movingMin = target.kind === 'resize' && target.edge === 'end' ? range.endMin : range.startMin;
   const badgeMinutes = hasRoomForBothBadges ? [range.startMin, range.endMin] : [movingMin];
@@ -72,10 +72,11 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
       <View className="absolute inset-y-0" style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}>
         {target.kind !== 'paint' && <OriginOutline frame={target.origin} color={activity.color} />}
         <Animated.View
+          testID="dragged-block"
           style={[
             { position: 'absolute', left: 0, right: 0, borderRadius: BLOCK_RADIUS },
             getFillStyle(activity.color, colors),
-            phase === 'active' && { boxShadow },
+            { boxShadow },
             positionStyle,
             liftStyle,
           ]}

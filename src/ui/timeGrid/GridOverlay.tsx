@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { PinchGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -5,6 +6,7 @@ import type { Activity } from '../../domain/records';
 import type { TextPreferences } from './BlockContent';
 import type { DragTarget } from './drag';
 import { DragPreview } from './DragPreview';
+import { DropRing } from './DropRing';
 import type { BlockFrame, GridScale } from './geometry';
 import { ResizeHandles } from './ResizeHandles';
 import { useAutoScroll, type ContentLayout } from './useAutoScroll';
@@ -31,11 +33,17 @@ function AutoScroll({ controller, scroll, scale, layout }: GridOverlayProps) {
 /** The only part of the grid that re-renders during a drag. */
 export function GridOverlay(props: GridOverlayProps) {
   const { controller, pinch, scale, frames, textPreferences, getTargetActivity } = props;
-  const { drag, resizableId } = useStore(controller.overlay);
+  const { drag, storedDrag, resizableId } = useStore(controller.overlay);
   const activity = drag && getTargetActivity(drag.target);
+  const storedActivity = storedDrag && getTargetActivity(storedDrag.target);
+  const { overlay } = controller;
+  const clearStoredDrag = useCallback(() => overlay.setState({ storedDrag: null }), [overlay]);
   const resizableFrame = frames.find((frame) => frame.id === resizableId);
   return (
     <>
+      {storedDrag && storedActivity && (
+        <DropRing drag={storedDrag} color={storedActivity.color} scale={scale} onFaded={clearStoredDrag} />
+      )}
       {drag && activity && (
         <DragPreview
           {...textPreferences}

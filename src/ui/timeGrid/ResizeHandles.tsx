@@ -23,17 +23,17 @@ function ResizeHandle({
   pinch,
   isDragging,
 }: ResizeHandlesProps & { edge: RangeEdge }) {
-  const { begin, trackPointer, release } = controller;
+  const { beginDrag, trackPointer, releaseDrag } = controller;
   const top = (edge === 'start' ? frame.top : frame.top + frame.height) - HANDLE_SIZE / 2;
   const gesture = usePanGesture({
     testID: `resize-${edge}-gesture`,
     minDistance: 2,
     simultaneousWith: pinch,
     onBegin: (event) =>
-      begin({ kind: 'resize', origin: frame, edge }, top + HANDLE_SIZE / 2, event.absoluteY),
+      beginDrag({ kind: 'resize', origin: frame, edge }, top + HANDLE_SIZE / 2, event.absoluteY),
     onActivate: trackPointer,
     onUpdate: trackPointer,
-    onDeactivate: release,
+    onDeactivate: releaseDrag,
   });
   // The handles are at opposite corners, so that both are reachable on a short block.
   return (

@@ -8,13 +8,14 @@ import Animated from 'react-native-reanimated';
 import { resolveActivity } from '../../domain/activities';
 import { indexById } from '../../domain/collections';
 import { clamp } from '../../domain/dragRanges';
+import { findFreeGap, suggestFreeRange } from '../../domain/freeRanges';
 import { useActivities } from '../hooks/useActivities';
 import { useSetting, useTime } from '../hooks/useApp';
 import { Block, type BlockCommand } from './Block';
 import type { DragTarget } from './drag';
 import { AXIS_WIDTH, listBlockFrames, toMinute, toY, TRAILING_PADDING, type GridBlock } from './geometry';
 import { GridBackground } from './GridBackground';
-import { applyBlockCommand, applyCellTap, applyDrag, type GridHandlers } from './gridHandlers';
+import { applyBlockCommand, applyDrag, type GridHandlers } from './gridHandlers';
 import { GridOverlay } from './GridOverlay';
 import { CHIP_HEIGHT, HiddenBlocksChip } from './HiddenBlocksChip';
 import { NowLine } from './NowLine';
@@ -90,15 +91,22 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
     [overlay],
   );
 
-  function handleCellTap(y: number) {
-    if (overlay.getState().resizableId === null) {
-      applyCellTap(grid, clamp(toMinute(scale, y), hours.startMin, hours.endMin - 1));
-    } else {
+  const canPaint = paintActivity !== undefined;
+
+  function handleCellTap(y: number, blockId: string | undefined) {
+    const minute = clamp(toMinute(scale, y), hours.startMin, hours.endMin - 1);
+    const isInBlockMargin = findFreeGap(minute, blocks) === null;
+    if (blockId !== undefined) {
+      handleBlockCommand('open', blockId);
+    } else if (isInBlockMargin || frames.some(({ id }) => id === overlay.getState().resizableId)) {
       overlay.setState({ resizableId: null });
+    } else if (canPaint) {
+      controller.paintCell(y);
+    } else {
+      handlers.onPressEmpty(suggestFreeRange(minute, snapMin, blocks));
     }
   }
 
-  const canPaint = paintActivity !== undefined;
   const gestures = useGridGestures({ controller, scroll, zoom, frames, canPaint, onTapCell: handleCellTap });
 
   const hasScrolledInitially = useRef(false);

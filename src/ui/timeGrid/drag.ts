@@ -68,7 +68,8 @@ function getOutcome(rules: DragRules, target: DragTarget, anchorMin: number, off
   const firstMin = Math.min(rules.scale.hours.startMin, origin.startMin);
   const lastMin = Math.max(rules.scale.hours.endMin, origin.endMin);
   if (target.kind === 'move') {
-    const targetMin = clamp(origin.startMin + offsetMin, firstMin, lastMin - getDurationMin(origin));
+    const lastStartMin = Math.floor((lastMin - getDurationMin(origin)) / rules.snapMin) * rules.snapMin;
+    const targetMin = clamp(origin.startMin + offsetMin, firstMin, lastStartMin);
     const range = getMovedRange(origin, targetMin, rules.snapMin);
     return { range, targetMin, isRefused: addsOverlap(range, origin, others) };
   }

@@ -73,7 +73,7 @@ export function listBlockFrames(blocks: readonly GridBlock[], scale: GridScale):
     });
 }
 
-/** Returns the frame at `y` and at `xFraction` of the width. A hit inside a frame precedes a hit in a slop area. */
+/** Returns the frame at `y` and at `xFraction` of the width, or else a short frame whose slop area is there. */
 export function findFrameAt(
   frames: readonly BlockFrame[],
   xFraction: number,
@@ -83,9 +83,12 @@ export function findFrameAt(
   const columnFrames = frames.filter(
     (frame) => frame.columnCount === 1 || Math.floor(xFraction * frame.columnCount) === frame.columnIndex,
   );
-  const findWithin = (slop: number) =>
-    columnFrames.find((frame) => y >= frame.top - slop && y <= frame.top + frame.height + slop);
-  return findWithin(0) ?? findWithin(SHORT_BLOCK_HIT_SLOP);
+  const isWithin = (frame: BlockFrame, slop: number) =>
+    y >= frame.top - slop && y <= frame.top + frame.height + slop;
+  return (
+    columnFrames.find((frame) => isWithin(frame, 0)) ??
+    columnFrames.find((frame) => frame.height < MIN_LABELED_HEIGHT && isWithin(frame, SHORT_BLOCK_HIT_SLOP))
+  );
 }
 
 export function getColumnStyle({ columnIndex, columnCount }: BlockFrame) {

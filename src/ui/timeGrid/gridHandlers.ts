@@ -1,5 +1,4 @@
 import { type PaintStroke, type RangeEdge } from '../../domain/dragRanges';
-import { findFreeGap, suggestFreeRange } from '../../domain/freeRanges';
 import type { TimeRange } from '../../domain/timeRange';
 import type { BlockCommand } from './Block';
 import type { Drag } from './drag';
@@ -42,18 +41,6 @@ export async function applyDrag<Block extends GridBlock>(
   return target.kind === 'move'
     ? grid.handlers.onMove(block, targetMin)
     : grid.handlers.onResize(block, target.edge, targetMin);
-}
-
-export function applyCellTap<Block extends GridBlock>(grid: GridState<Block>, minute: number): void {
-  if (!findFreeGap(minute, grid.blocks)) {
-    // The tap landed in the margin around a block.
-    return;
-  }
-  if (grid.paintActivityId === undefined) {
-    grid.handlers.onPressEmpty(suggestFreeRange(minute, grid.snapMin, grid.blocks));
-  } else {
-    grid.handlers.onPaint(grid.paintActivityId, { anchorMin: minute, pointerMin: minute });
-  }
 }
 
 export function applyBlockCommand<Block extends GridBlock>(

@@ -11,6 +11,8 @@ import { isScrolling, type GridScroll } from './useGridScroll';
 export interface OverlayState {
   /** A copy of the drag, updated on each snap step. */
   drag: Drag | null;
+  /** The latest drag whose block has been stored. */
+  storedDrag: Drag | null;
   /** The block that shows resize handles. */
   resizableId: string | null;
 }
@@ -18,12 +20,14 @@ export interface OverlayState {
 export interface DragController {
   drag: SharedValue<Drag | null>;
   overlay: StoreApi<OverlayState>;
+  /** Paints the single cell at `y`, as a drag that is released without moving. */
+  paintCell(y: number): void;
   /** The remaining members are worklets. `y` is the touch position from the top of the grid. */
-  begin(target: DragTarget, y: number, absoluteY: number): void;
+  beginDrag(target: DragTarget, y: number, absoluteY: number): void;
   moveTo(absoluteY: number): void;
-  cancel(): void;
+  cancelDrag(): void;
   trackPointer(event: { absoluteY: number; numberOfPointers: number }): void;
-  release(event: { canceled: boolean }): void;
+  releaseDrag(event: { canceled: boolean }): void;
 }
 
 /**
@@ -37,7 +41,9 @@ export function useDragController(
 ): DragController {
   const { device } = useApp().services;
   const drag = useSharedValue<Drag | null>(null);
-  const [overlay] = useState(() => createStore<OverlayState>(() => ({ drag: null, resizableId: null })));
+  const [overlay] = useState(() =>
+    createStore<OverlayState>(() => ({ drag: null, storedDrag: null, resizableId: null })),
+  );
   const applyDragRef = useRef(applyDrag);
   const scrollState = scroll.state;
 
@@ -46,8 +52,9 @@ export function useDragController(
   });
 
   useEffect(() => {
-    if (overlay.getState().drag?.phase === 'released') {
-      overlay.setState({ drag: null });
+    const pendingDrag = overlay.getState().drag;
+    if (pendingDrag?.phase === 'released') {
+      overlay.setState({ drag: null, storedDrag: pendingDrag });
     }
   }, [overlay, rules]);
 
@@ -79,7 +86,12 @@ export function useDragController(
       }
     }
 
-    function cancel() {
+    function paintCell(y: number) {
+      device.triggerHaptic('tick');
+      completeDrag({ ...createDrag(rules, { kind: 'paint' }, y, 0, 0), phase: 'released' });
+    }
+
+    function cancelDrag() {
       'worklet';
       const phase = drag.get()?.phase;
       if (phase === 'active') {
@@ -90,11 +102,11 @@ export function useDragController(
       }
     }
 
-    function begin(target: DragTarget, y: number, absoluteY: number) {
+    function beginDrag(target: DragTarget, y: number, absoluteY: number) {
       'worklet';
       if (drag.get()?.phase === 'active') {
         // A second finger has started another gesture.
-        cancel();
+        cancelDrag();
       } else if (target.kind === 'paint' && isScrolling(scrollState.get())) {
         drag.set(null);
       } else {
@@ -121,17 +133,17 @@ export function useDragController(
     function trackPointer(event: { absoluteY: number; numberOfPointers: number }) {
       'worklet';
       if (event.numberOfPointers > 1) {
-        cancel();
+        cancelDrag();
       } else {
         moveTo(event.absoluteY);
       }
     }
 
-    function release(event: { canceled: boolean }) {
+    function releaseDrag(event: { canceled: boolean }) {
       'worklet';
       const current = drag.get();
       if (event.canceled || current?.phase !== 'active') {
-        cancel();
+        cancelDrag();
         return;
       }
       const released: Drag = { ...current, phase: 'released' };
@@ -139,6 +151,6 @@ export function useDragController(
       scheduleOnRN(completeDrag, released);
     }
 
-    return { drag, overlay, begin, moveTo, cancel, trackPointer, release };
+    return { drag, overlay, paintCell, beginDrag, moveTo, cancelDrag, trackPointer, releaseDrag };
   }, [device, drag, overlay, rules, scrollState]);
 }

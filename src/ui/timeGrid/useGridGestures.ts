@@ -25,7 +25,8 @@ interface GridGestureOptions {
   zoom: PinchZoom;
   frames: readonly BlockFrame[];
   canPaint: boolean;
-  onTapCell(y: number): void;
+  /** `blockId` is defined if the tap is in the slop area of a short block. */
+  onTapCell(y: number, blockId: string | undefined): void;
 }
 
 /** One gesture serves all blocks and finds its target by position, so a block costs no gesture handler. */
@@ -37,16 +38,21 @@ export function useGridGestures({
   canPaint,
   onTapCell,
 }: GridGestureOptions) {
-  const { begin, cancel, trackPointer, release } = controller;
+  const { beginDrag, cancelDrag, trackPointer, releaseDrag } = controller;
   const { state: scrollState, viewport } = scroll;
   const { start: startZoom, update: updateZoom, end: endZoom, setHasTwoFingers } = zoom;
   const tapStoppedScroll = useSharedValue(false);
+
+  function findTouchedFrame({ x, y }: { x: number; y: number }) {
+    'worklet';
+    return findFrameAt(frames, x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING), y);
+  }
 
   const pinch = usePinchGesture({
     testID: 'pinch-gesture',
     onTouchesDown: (event) => {
       if (event.numberOfTouches > 1) {
-        cancel();
+        cancelDrag();
         scheduleOnRN(setHasTwoFingers, true);
       }
     },
@@ -61,10 +67,10 @@ export function useGridGestures({
     enabled: canPaint,
     minDistance: PAINT_MIN_DISTANCE,
     simultaneousWith: pinch,
-    onBegin: (event) => begin({ kind: 'paint' }, event.y, event.absoluteY),
+    onBegin: (event) => beginDrag({ kind: 'paint' }, event.y, event.absoluteY),
     onActivate: trackPointer,
     onUpdate: trackPointer,
-    onDeactivate: release,
+    onDeactivate: releaseDrag,
   });
 
   const tap = useTapGesture({
@@ -73,7 +79,7 @@ export function useGridGestures({
     onBegin: () => tapStoppedScroll.set(isScrolling(scrollState.get())),
     onActivate: (event) => {
       if (!tapStoppedScroll.get()) {
-        scheduleOnRN(onTapCell, event.y);
+        scheduleOnRN(onTapCell, event.y, findTouchedFrame(event)?.id);
       }
     },
   });
@@ -83,13 +89,9 @@ export function useGridGestures({
     activateAfterLongPress: LONG_PRESS_MS,
     simultaneousWith: pinch,
     onBegin: (event) => {
-      const origin = findFrameAt(
-        frames,
-        event.x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING),
-        event.y,
-      );
+      const origin = findTouchedFrame(event);
       if (origin) {
-        begin({ kind: 'move', origin }, event.y, event.absoluteY);
+        beginDrag({ kind: 'move', origin }, event.y, event.absoluteY);
       } else {
         // Android begins this gesture on empty cells too, where it must yield to painting and scrolling.
         GestureStateManager.fail(event.handlerTag);
@@ -97,7 +99,7 @@ export function useGridGestures({
     },
     onActivate: trackPointer,
     onUpdate: trackPointer,
-    onDeactivate: release,
+    onDeactivate: releaseDrag,
   });
 
   return { pinch, move, cells: useCompetingGestures(paint, tap) };

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { THEMES } from '../../../src/domain/themes';
+import { GridOverlay } from '../../../src/ui/timeGrid/GridOverlay';
 import { getGesture, performDrag, startDrag, tapCell } from '../../support/gridGestures';
 import { getPlanTimes } from '../../support/records';
-import { flushUpdates } from '../../support/renderApp';
+import { flushUpdates, pressButton } from '../../support/renderApp';
 import { renderDay } from '../../support/renderDay';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -16,10 +19,9 @@ function spyOnBatches(app) {
 /** A re-render gives a host element a new props object, so identical objects prove that none happened. */
 function listGridProps() {
   const grid = screen.getByTestId('time-grid');
-  const preview = screen.queryByTestId('drag-preview', HIDDEN);
-  const previewElements = new Set(preview?.findAll(() => true));
+  const overlayElements = new Set(grid.findByType(GridOverlay).findAll(() => true));
   const elements = grid.findAll(
-    (element) => typeof element.type === 'string' && !previewElements.has(element),
+    (element) => typeof element.type === 'string' && !overlayElements.has(element),
   );
   return elements.map((element) => element.props);
 }
@@ -27,11 +29,18 @@ function listGridProps() {
 describe.each([
   { name: 'paint', testId: 'paint-gesture', from: '13:05' },
   { name: 'move', testId: 'move-gesture', from: '9:30' },
-])('a $name drag', ({ testId, from }) => {
-  const options = { ...ONE_PLAN, isActivitySelected: true };
+  { name: 'resize', testId: 'resize-end-gesture', from: '10:00' },
+])('a $name drag', ({ name, testId, from }) => {
+  async function renderGrid() {
+    const day = await renderDay({ ...ONE_PLAN, isActivitySelected: true });
+    if (name === 'resize') {
+      await performDrag('move-gesture', '9:30', '9:30');
+    }
+    return day;
+  }
 
   it('does not re-render the grid', async () => {
-    await renderDay(options);
+    await renderGrid();
     const initialProps = listGridProps();
 
     const gesture = await startDrag(testId, from, '14:00');
@@ -44,7 +53,7 @@ describe.each([
   });
 
   it('writes exactly once, on release', async () => {
-    const { app } = await renderDay(options);
+    const { app } = await renderGrid();
     const batch = spyOnBatches(app);
 
     const gesture = await startDrag(testId, from, '15:00');
@@ -56,7 +65,7 @@ describe.each([
   });
 
   it('removes the preview when the stored block arrives', async () => {
-    await renderDay(options);
+    await renderGrid();
 
     await performDrag(testId, from, '15:00');
 
@@ -64,7 +73,7 @@ describe.each([
   });
 
   it('writes nothing if the system cancels it', async () => {
-    const { app } = await renderDay(options);
+    const { app } = await renderGrid();
     const batch = spyOnBatches(app);
 
     const gesture = await startDrag(testId, from, '15:00');
@@ -74,8 +83,8 @@ describe.each([
     expect(screen.queryByTestId('drag-preview', HIDDEN)).toBeNull();
   });
 
-  it('writes nothing if a second finger lands', async () => {
-    const { app } = await renderDay(options);
+  it('writes nothing if a second pointer goes down', async () => {
+    const { app } = await renderGrid();
     const batch = spyOnBatches(app);
 
     const gesture = await startDrag(testId, from, '15:00');
@@ -87,7 +96,7 @@ describe.each([
   });
 
   it('shows a failed write and keeps the stored plans', async () => {
-    const { app } = await renderDay(options);
+    const { app } = await renderGrid();
     app.services.databaseFile.failWrites();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
@@ -148,7 +157,43 @@ it('keeps an off-grid plan where it is on a long press without movement', async 
   expect(await getPlanTimes(app)).toEqual(['9:07-10:07']);
 });
 
+it('marks a move target that overlaps another plan', async () => {
+  await renderDay({ plans: [...ONE_PLAN.plans, ['11:00', '12:00']] });
+
+  await startDrag('move-gesture', '9:30', '11:00');
+
+  const { boxShadow } = StyleSheet.flatten(screen.getByTestId('dragged-block', HIDDEN).props.style);
+  expect(boxShadow).toContain(THEMES.paper.light.danger);
+});
+
+it('keeps a moved plan inside the visible hours', async () => {
+  const { app } = await renderDay({ plans: [['9:00', '9:50']], settings: { visibleEndHour: 22 } });
+
+  await performDrag('move-gesture', '9:30', '23:30');
+
+  expect(await getPlanTimes(app)).toEqual(['21:00-21:50']);
+});
+
+it('opens a 1-minute plan on a tap just beside it', async () => {
+  await renderDay({ plans: [['9:00', '9:01']], isActivitySelected: true });
+
+  await tapCell('9:07');
+
+  expect(screen.getByLabelText('End')).toHaveDisplayValue('9:01');
+});
+
 describe('resize handles', () => {
+  it('does not ignore a tap after their block is gone', async () => {
+    const { app } = await renderDay({ isActivitySelected: true });
+    await performDrag('paint-gesture', '9:05', '10:00');
+    await performDrag('move-gesture', '9:30', '9:30');
+    await pressButton('Undo last change');
+
+    await tapCell('13:20');
+
+    expect(await getPlanTimes(app)).toEqual(['13:15-13:30']);
+  });
+
   it.each([
     { edge: 'end', from: '10:00', to: '11:20', expected: '9:00-11:15' },
     { edge: 'start', from: '9:00', to: '7:55', expected: '8:00-10:00' },

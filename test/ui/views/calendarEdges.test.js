@@ -147,6 +147,13 @@ describe.each([
     expect(getStyle(screen.getByTestId('week-now-line')).top).toBeCloseTo(block.top + block.height);
   });
 
+  it('draws the now line of the Day view at the wall-clock time', async () => {
+    await renderApp(app);
+
+    // 9:00 is three hours of 64 points below the top, and the line is 2 points high.
+    expect(screen.getByTestId('now-line')).toHaveStyle({ top: 3 * 64 - 1 });
+  });
+
   it('marks the local date as today, with its wall-clock total', async () => {
     await renderView(app, 'Month');
 

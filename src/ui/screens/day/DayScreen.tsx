@@ -18,6 +18,7 @@ import { RunningLateSheet } from '../../runningLate/RunningLateSheet';
 import { useTemplateMenu } from '../../templates/useTemplateMenu';
 import { Palette } from '../../timeGrid/Palette';
 import { DateTransition } from '../period/DateTransition';
+import { LoadingIndicator } from '../period/LoadingIndicator';
 import { PeriodHeader } from '../period/PeriodHeader';
 import { useClearMenuItem } from '../period/useClearMenuItem';
 import { useNewPlanTarget } from '../period/useNewPlanTarget';
@@ -40,6 +41,7 @@ export function DayScreen() {
   const plans = data?.plans ?? [];
   const hasPlans = plans.length > 0;
   const hasActivities = listActiveActivities(activities).length > 0;
+  const isFirstUse = !hasPlans && [...activities.values()].every((activity) => activity.deleted);
   const totals = listActivityTotals(plans, activities);
   const templateMenu = useTemplateMenu('day', date, hasPlans);
   const menuItems = [
@@ -57,13 +59,13 @@ export function DayScreen() {
       </View>
       <OverlapNotice plans={plans} />
       <View className="flex-1">
-        {hasFailed && <LoadError onRetry={retry} />}
+        {!data && (hasFailed ? <LoadError onRetry={retry} /> : <LoadingIndicator />)}
         {data && (
           <DateTransition date={data.range.startDate}>
             <DayGrid date={data.range.startDate} plans={data.plans} onOpenEditor={setEditorTarget} />
           </DateTransition>
         )}
-        {data && !hasActivities && !hasPlans && <FirstActivityCard />}
+        {data && isFirstUse && <FirstActivityCard />}
         {hasActivities && !hasSeenPaintHint && <PaintHint />}
       </View>
       <Palette />

@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ComponentType } from 'react';
-import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { addPeriods } from '../../../domain/periods';
 import { sumDurationMin } from '../../../domain/timeRange';
-import { FadeInView } from '../../components/FadeInView';
 import { LoadError } from '../../components/LoadError';
 import type { MenuItem } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
@@ -13,10 +12,10 @@ import { useApp } from '../../hooks/useApp';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { PlanEditorSheet, type PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
-import { useTheme } from '../../theme/theme';
 import { ActivityBreakdown } from './ActivityBreakdown';
 import type { Size } from './canvas/shapes';
 import { EmptyPeriodCard } from './EmptyPeriodCard';
+import { LoadingIndicator } from './LoadingIndicator';
 import type { PeriodGridProps } from './PeriodGridProps';
 import { PeriodHeader } from './PeriodHeader';
 import { PeriodPager } from './PeriodPager';
@@ -29,15 +28,6 @@ const NARROW_SIDE_PADDING = 6;
 const BOTTOM_PADDING = 16;
 /** On a phone, this much of the summary shows beneath the grid without scrolling. */
 const SUMMARY_PREVIEW_HEIGHT = 148;
-
-function LoadingIndicator() {
-  const { colors } = useTheme();
-  return (
-    <FadeInView style={{ flexGrow: 1, justifyContent: 'center' }}>
-      <ActivityIndicator aria-label="Loading plans" color={colors.textMuted} />
-    </FadeInView>
-  );
-}
 
 interface OverviewScreenProps {
   overview: PeriodOverview;
