@@ -7,7 +7,7 @@ import { defineScene } from '../support/browser/scenes';
 const TEXT = readFileSync(require.resolve('../fixtures/backupVersion1.json'), 'utf8');
 
 /** Makes a method of the preview's file store stay pending or reject. */
-function breakFileStore(page, methodName, outcome) {
+function stubFileStoreMethod(page, methodName, outcome) {
   return page.evaluate(
     (args) => {
       window.previewServices.fileStore[args.methodName] = () =>
@@ -41,12 +41,12 @@ function defineSettingsScene(name, visibleText, prepare, parameters = { fixture:
 defineSettingsScene('backup-section', 'Export backup', async () => {});
 
 defineSettingsScene('backup-exporting', 'Export backup', async (page) => {
-  await breakFileStore(page, 'exportFile', 'pending');
+  await stubFileStoreMethod(page, 'exportFile', 'pending');
   await tapButton(page, 'Export backup');
 });
 
 defineSettingsScene('backup-export-failed', 'Couldn’t save the backup', async (page) => {
-  await breakFileStore(page, 'exportFile', 'rejected');
+  await stubFileStoreMethod(page, 'exportFile', 'rejected');
   await tapButton(page, 'Export backup');
 });
 
@@ -63,13 +63,13 @@ defineSettingsScene(
 );
 
 defineSettingsScene('backup-daily-failed', 'Couldn’t load your backups', async (page) => {
-  await breakFileStore(page, 'listBackups', 'rejected');
+  await stubFileStoreMethod(page, 'listBackups', 'rejected');
   await tapButton(page, 'Automatic backups');
 });
 
 defineSettingsScene('restore-checking', 'Checking the backup', async (page) => {
   await storeDailyBackups(page);
-  await breakFileStore(page, 'readBackup', 'pending');
+  await stubFileStoreMethod(page, 'readBackup', 'pending');
   await tapButton(page, 'Automatic backups');
   await tapButton(page, /^Yesterday/);
 });
