@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { getTextColor } from '../../domain/colors';
+import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';
 
@@ -32,7 +33,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       className="min-h-11 max-w-64 flex-row items-center justify-center gap-2 rounded-3xl bg-surface-muted px-4 active:opacity-60"
-      style={isSelected && { backgroundColor: fill }}
+      style={isSelected && getFillStyle(fill, colors)}
       onPress={() => onPress()}
     >
       {leading}
