@@ -8,7 +8,7 @@ const OWNERSHIP_KEY = 'fakeStore.isOwned';
 interface FakePurchaseOptions {
   /** Defaults to the ownership recorded in `keyValueStore`. */
   isOwned?: boolean;
-  /** The account owns the product, but this device learns that only from `restore`. */
+  /** The account owns the product, but this device detects that only from `restore`. */
   isRestorable?: boolean;
   purchaseResult?: PurchaseResult;
   /** Records purchases and refunds, so that they survive a reload as they do in a real store. */

@@ -6,10 +6,10 @@ import { createStandalonePlan } from '../domain/plans';
 import type { Template } from '../domain/records';
 import { fail } from '../domain/result';
 import {
+  computePlacement,
   createLayout,
   createTemplateBlock,
   getPlacementRange,
-  placeLayout,
   type LayoutSource,
 } from '../domain/templates';
 import { parseName } from '../domain/text';
@@ -94,7 +94,7 @@ export function applyLayout(context: AppContext, source: LayoutSource, target: A
       return resolved;
     }
     const { dates, range } = resolved.value;
-    const { placedBlocks, skippedCount } = placeLayout(
+    const { placedBlocks, skippedCount } = computePlacement(
       layout,
       dates,
       await getPlans(context.database, getPlacementRange(range)),

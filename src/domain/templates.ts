@@ -65,7 +65,7 @@ export function createCopyLayout(kind: TemplateKind, range: DateRange, plans: re
   return { kind, blocks };
 }
 
-/** Returns the range whose plans `placeLayout` needs: a continuation is on the date after its block. */
+/** Returns the range whose plans `computePlacement` needs: a continuation is on the date after its block. */
 export function getPlacementRange({ startDate, endDate }: DateRange): DateRange {
   return { startDate, endDate: addDays(endDate, 1) };
 }
@@ -105,7 +105,11 @@ export function listFittingBlocks<Block extends TimeRange>(
  * Places `layout` on each of `dates`, which must be distinct and ascending. A block that overlaps a plan is
  * skipped whole, together with its continuation.
  */
-export function placeLayout(layout: Layout, dates: readonly DateString[], plans: readonly Plan[]): Placement {
+export function computePlacement(
+  layout: Layout,
+  dates: readonly DateString[],
+  plans: readonly Plan[],
+): Placement {
   const blocksByDay = groupBy(layout.blocks, (block) => block.dayOffset);
   const occupiedByDate: Map<DateString, readonly TimeRange[]> = groupBy(plans, (plan) => plan.date);
   const placement: Placement = { placedBlocks: [], skippedCount: 0 };

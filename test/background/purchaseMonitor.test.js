@@ -79,7 +79,7 @@ it('unlocks when a pending purchase is approved', async () => {
   expect(monitor.status.getState().isPending).toBe(false);
 });
 
-it('learns of a pending purchase on launch', async () => {
+it('detects a pending purchase on launch', async () => {
   const { app, monitor } = await startMonitor({ purchaseResult: 'pending' });
   await monitor.buyPro();
 

@@ -22,12 +22,12 @@ const PAGE_SIZE_BYTES = 4096;
 const PLAN_COUNT = 1000;
 const OPEN_FAILED = { ok: false, error: 'openFailed' };
 
-function open(keyValueStore = new MemoryKeyValueStore()) {
+function openTestDatabase(keyValueStore = new MemoryKeyValueStore()) {
   return openDatabase(sqliteDatabaseFile, keyValueStore);
 }
 
 async function openAndCountRecords(keyValueStore) {
-  return (await getAllRecords((await open(keyValueStore)).value)).length;
+  return (await getAllRecords((await openTestDatabase(keyValueStore)).value)).length;
 }
 
 async function createDatabase() {
@@ -133,7 +133,7 @@ describe('a newer database', () => {
     write(`pragma user_version = ${schema.version + 1}`);
     const bytes = readDatabaseBytes();
 
-    expect(await open()).toEqual({ ok: false, error: 'newerVersion' });
+    expect(await openTestDatabase()).toEqual({ ok: false, error: 'newerVersion' });
     expect(readDatabaseBytes()).toBe(bytes);
   });
 });
@@ -154,7 +154,7 @@ describe('a corrupt database', () => {
     corrupt();
     const bytes = readDatabaseBytes();
 
-    expect(await open()).toEqual(OPEN_FAILED);
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
     expect(readDatabaseBytes()).toBe(bytes);
   });
 
@@ -162,7 +162,7 @@ describe('a corrupt database', () => {
     await createDatabase();
     jest.spyOn(NativeModules.WMDatabaseBridge, 'unsafeQueryRaw').mockResolvedValue([]);
 
-    expect(await open()).toEqual(OPEN_FAILED);
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
   });
 
   it('survives an open that deletes and recreates it, as on Android', async () => {
@@ -174,7 +174,7 @@ describe('a corrupt database', () => {
       return initialize(...args);
     });
 
-    expect(await open()).toEqual(OPEN_FAILED);
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
     expect(readDatabaseBytes()).toBe(bytes);
   });
 
@@ -182,12 +182,12 @@ describe('a corrupt database', () => {
     await createDatabase();
     corruptPlanPage(-1);
     const bytes = readDatabaseBytes();
-    expect((await open()).ok).toBe(true);
+    expect((await openTestDatabase()).ok).toBe(true);
     closeConnections();
 
     fs.rmSync(DATABASE_PATH);
 
-    expect(await open()).toEqual(OPEN_FAILED);
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
     expect(readDatabaseBytes()).toBe(bytes);
   });
 
@@ -198,7 +198,7 @@ describe('a corrupt database', () => {
 
     await saveDailyBackup(app);
 
-    expect(await open(app.services.keyValueStore)).toEqual(OPEN_FAILED);
+    expect(await openTestDatabase(app.services.keyValueStore)).toEqual(OPEN_FAILED);
   });
 });
 
@@ -216,7 +216,7 @@ describe('archive', () => {
   it('makes the next open create an empty database', async () => {
     await createDatabase();
     corruptPlanPage(0);
-    await open();
+    await openTestDatabase();
 
     await sqliteDatabaseFile.archive('first');
 

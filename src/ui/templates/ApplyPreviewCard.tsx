@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ResolvedTarget } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
 import { toSingleDateRange } from '../../domain/dates';
-import { getPlacementRange, placeLayout, type Layout, type Placement } from '../../domain/templates';
+import { computePlacement, getPlacementRange, type Layout, type Placement } from '../../domain/templates';
 import { formatTime } from '../../domain/timeLabels';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
@@ -27,7 +27,7 @@ function usePlacement(layout: Layout | null, target: ResolvedTarget | null): Pla
     }
     const { startDate, endDate } = getPlacementRange(target.range);
     const isLoaded = data.range.startDate <= startDate && data.range.endDate >= endDate;
-    return isLoaded ? placeLayout(layout, target.dates, data.plans) : null;
+    return isLoaded ? computePlacement(layout, target.dates, data.plans) : null;
   }, [layout, target, data]);
 }
 
