@@ -6,6 +6,7 @@ import { formatTime, formatTimeRange } from '../../domain/timeLabels';
 import { Row } from '../components/Row';
 import { useActivities } from '../hooks/useActivities';
 import { useTime } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
 import { useDialog } from '../overlays/useDialog';
 
 interface FirstPlanRowProps {
@@ -17,6 +18,7 @@ interface FirstPlanRowProps {
 export function FirstPlanRow({ plans, firstPlan, onChange }: FirstPlanRowProps) {
   const activities = useActivities();
   const uses24HourClock = useTime('uses24HourClock');
+  const { isNarrow } = useLayout();
   const showDialog = useDialog();
   const getName = (plan: Plan) => resolveActivity(activities, plan.activityId).name;
 
@@ -34,11 +36,12 @@ export function FirstPlanRow({ plans, firstPlan, onChange }: FirstPlanRowProps) 
     }
   }
 
+  const planLabel = `${getName(firstPlan)}, ${formatTime(firstPlan.startMin, uses24HourClock)}`;
   return (
     <Row
       icon={ListStart}
       label="From"
-      value={`${getName(firstPlan)}, ${formatTime(firstPlan.startMin, uses24HourClock)}`}
+      {...(isNarrow ? { detail: planLabel } : { value: planLabel })}
       onPress={chooseFirstPlan}
     />
   );
