@@ -30,11 +30,11 @@ export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
 
-  const scaledElements = new WeakSet<Element>();
+  // An attribute marks a scaled element, so that the clone that a sheet measures is not scaled again.
   new MutationObserver(() => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] > span')];
     const updates = elements
-      .filter((element) => !scaledElements.has(element))
+      .filter((element) => !element.hasAttribute('data-font-scaled'))
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const multiplier = Math.min(
@@ -44,7 +44,7 @@ export function emulateFontScale(fontScale: number): void {
         return { element, multiplier, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
       });
     for (const { element, multiplier, fontSize, lineHeight } of updates) {
-      scaledElements.add(element);
+      element.setAttribute('data-font-scaled', '');
       if (multiplier !== 1) {
         element.style.fontSize = `${fontSize * multiplier}px`;
         element.style.lineHeight = Number.isNaN(lineHeight) ? '' : `${lineHeight * multiplier}px`;
