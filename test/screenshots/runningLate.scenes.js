@@ -14,7 +14,7 @@ async function enterDelay(page, delayText) {
   await page.getByLabel('Delay in minutes').fill(delayText);
 }
 
-function pinPlan(page, name) {
+function markPlanFixed(page, name) {
   return page.getByRole('switch', { name: `Keep fixed: ${name}` }).tap();
 }
 
@@ -25,12 +25,12 @@ defineScene('running-late', SAMPLE, async (page) => {
 
 defineScene('running-late-shortened', SAMPLE, async (page) => {
   await enterDelay(page, '50');
-  await pinPlan(page, 'Meals');
+  await markPlanFixed(page, 'Meals');
 });
 
 defineScene('running-late-no-time-left', SAMPLE, async (page) => {
   await enterDelay(page, '90');
-  await pinPlan(page, 'Meals');
+  await markPlanFixed(page, 'Meals');
 });
 
 defineScene('running-late-invalid-delay', SAMPLE, (page) => enterDelay(page, '1.5'));
@@ -42,7 +42,7 @@ defineScene('running-late-first-plan', SAMPLE, async (page) => {
 
 defineScene('running-late-long-names', { fixture: 'stress', now: '2027-03-09T07:10' }, async (page) => {
   await enterDelay(page, '20');
-  await pinPlan(page, '16');
+  await markPlanFixed(page, '16');
 });
 
 defineScene('running-late-applied', SAMPLE, async (page) => {
