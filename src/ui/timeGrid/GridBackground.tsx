@@ -7,7 +7,7 @@ import { mixColors } from '../../domain/colors';
 import { formatHour } from '../../domain/timeLabels';
 import { getDurationMin } from '../../domain/timeRange';
 import { useTheme } from '../theme/theme';
-import { AXIS_WIDTH, TRAILING_PADDING, type GridScale } from './geometry';
+import { AXIS_WIDTH, toY, TRAILING_PADDING, type BlockFrame, type GridScale } from './geometry';
 
 export const HOUR_LABEL_HEIGHT = 16;
 
@@ -33,31 +33,43 @@ const styles = StyleSheet.create({
 
 interface GridBackgroundProps {
   scale: GridScale;
+  frames: readonly BlockFrame[];
   snapMin: number;
   uses24HourClock: boolean;
 }
 
-/** The hour labels and one line per snap step. Each view draws two lines, with its top and bottom borders. */
+/**
+ * The hour labels and one line per snap step. Each view draws two lines, with its top and bottom borders,
+ * and lines beneath a block are omitted.
+ */
 export const GridBackground = memo(function GridBackground({
   scale,
+  frames,
   snapMin,
   uses24HourClock,
 }: GridBackgroundProps) {
   const { colors } = useTheme();
   const stepColor = mixColors(colors.background, colors.border, 0.4);
   const stepHeight = (scale.hourHeight * snapMin) / 60;
-  const stepCount = getDurationMin(scale.hours) / snapMin;
+  const { startMin, endMin } = scale.hours;
 
-  const rows = Array.from({ length: stepCount / 2 + 1 }, (_, rowIndex) => {
-    const stepIndex = rowIndex * 2;
-    const style = {
-      top: stepIndex * stepHeight - 0.5,
-      height: stepHeight + 1,
-      borderTopColor: (stepIndex * snapMin) % 60 === 0 ? colors.border : stepColor,
-      borderBottomColor: stepIndex < stepCount ? stepColor : 'transparent',
-    };
-    return <View key={rowIndex} style={[styles.row, style]} />;
-  });
+  const isCovered = (minute: number) =>
+    frames.some(
+      (frame) => frame.columnCount === 1 && frame.startMin <= minute && minute + snapMin < frame.endMin,
+    );
+
+  const rows = [];
+  for (let minute = startMin; minute <= endMin; minute += 2 * snapMin) {
+    if (!isCovered(minute)) {
+      const style = {
+        top: toY(scale, minute) - 0.5,
+        height: stepHeight + 1,
+        borderTopColor: minute % 60 === 0 ? colors.border : stepColor,
+        borderBottomColor: minute < endMin ? stepColor : 'transparent',
+      };
+      rows.push(<View key={minute} style={[styles.row, style]} />);
+    }
+  }
 
   const labels = Array.from({ length: getDurationMin(scale.hours) / 60 + 1 }, (_, hourIndex) => (
     <Text
@@ -68,7 +80,7 @@ export const GridBackground = memo(function GridBackground({
         { top: hourIndex * scale.hourHeight - HOUR_LABEL_HEIGHT / 2, color: colors.textMuted },
       ]}
     >
-      {formatHour(scale.hours.startMin / 60 + hourIndex, uses24HourClock)}
+      {formatHour(startMin / 60 + hourIndex, uses24HourClock)}
     </Text>
   ));
 

@@ -147,6 +147,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
             <View testID="time-grid" style={{ height: gridHeight }}>
               <GridBackground
                 scale={scale}
+                frames={frames}
                 snapMin={snapMin}
                 uses24HourClock={textPreferences.uses24HourClock}
               />
