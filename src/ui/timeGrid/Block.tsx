@@ -37,7 +37,13 @@ interface BlockProps extends TextPreferences {
   onCommand(command: BlockCommand, blockId: string): void;
 }
 
-export const Block = memo(function Block({ block, frame, activity, onCommand, ...contentProps }: BlockProps) {
+export const Block = memo(function BlockButton({
+  block,
+  frame,
+  activity,
+  onCommand,
+  ...contentProps
+}: BlockProps) {
   const { colors } = useTheme();
   const isOverlapping = frame.columnCount > 1;
   const isShort = frame.height < MIN_LABELED_HEIGHT;

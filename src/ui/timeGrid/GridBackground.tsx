@@ -42,7 +42,7 @@ interface GridBackgroundProps {
  * The hour labels and one line per snap step. Each view draws two lines, with its top and bottom borders,
  * and lines beneath a block are omitted.
  */
-export const GridBackground = memo(function GridBackground({
+export const GridBackground = memo(function GridBackgroundContent({
   scale,
   frames,
   snapMin,
