@@ -38,8 +38,8 @@ const libraryTransform: Rolldown.Plugin = {
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [
+    { ...libraryTransform, apply: 'build', enforce: 'pre' },
     rnw({ jsxImportSource: 'nativewind', exclude: /\/node_modules\//, babel: { plugins: babelPlugins } }),
-    { ...libraryTransform, apply: 'build' },
   ],
   optimizeDeps: { rolldownOptions: { plugins: [libraryTransform] } },
   css: { postcss: { plugins: [tailwindcss(path.join(projectDirectory, 'tailwind.config.js'))] } },
