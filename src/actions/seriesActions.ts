@@ -80,13 +80,13 @@ export function startRepeat(context: AppContext, planId: string | null, input: P
 
     const seriesRecords = [...segments, ...second.value];
     const occurrences = createPartOccurrences(segments, second.value, input.date, parts.value);
-    const keptPlans = plan && !isFirstOccurrence ? createPartPlans(context, plan, parts.value) : [];
-    const overlap = await findOverlap(database, [...occurrences, ...keptPlans], plan);
+    const standalonePlans = plan && !isFirstOccurrence ? createPartPlans(context, plan, parts.value) : [];
+    const overlap = await findOverlap(database, [...occurrences, ...standalonePlans], plan);
     if (overlap) {
       return overlap;
     }
     const tombstones = plan && isFirstOccurrence ? [revisePlan(plan, { deleted: true })] : [];
-    const records = [...seriesRecords, ...keptPlans, ...tombstones];
+    const records = [...seriesRecords, ...standalonePlans, ...tombstones];
     records.push(...(await draftOccurrenceRecords(database, occurrences, records, [])));
     return createDraft(records, await listNewlySkippedDates(context, records, input.date, input.date));
   });
@@ -140,11 +140,12 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
 
     // If the new rule omits the opened date, a moved plan stays, and an exception stays unless it is deleted.
     const isMoved = first.date !== plan.date;
-    const isKept = isMoved || (plan.isException && request.unmatchedExceptions !== 'delete');
+    const isRetained = isMoved || (plan.isException && request.unmatchedExceptions !== 'delete');
     const occurrences = createPartOccurrences(revisedRecords, second.value, originalDate, parts.value);
-    const keptPlans = occurrences.length === 0 && isKept ? createPartPlans(context, plan, parts.value) : [];
+    const standalonePlans =
+      occurrences.length === 0 && isRetained ? createPartPlans(context, plan, parts.value) : [];
     const seriesRecords = [...revisedRecords, ...second.value];
-    const overlap = await findOverlap(database, [...occurrences, ...keptPlans], plan, seriesRecords);
+    const overlap = await findOverlap(database, [...occurrences, ...standalonePlans], plan, seriesRecords);
     if (overlap) {
       return overlap;
     }
@@ -159,7 +160,7 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
     const otherExceptions = series.exceptions.filter(({ id }) => id !== planId);
     const records = [
       ...seriesRecords,
-      ...keptPlans,
+      ...standalonePlans,
       ...tombstones.value,
       ...suppressDetachedParts(otherExceptions, second.value),
     ];

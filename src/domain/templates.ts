@@ -114,7 +114,7 @@ export function computePlacement(
   const occupiedByDate: Map<DateString, readonly TimeRange[]> = groupBy(plans, (plan) => plan.date);
   const placement: Placement = { placedBlocks: [], skippedCount: 0 };
 
-  function placeBlocks<Block extends BlockFields>(date: DateString, blocks: readonly Block[]): Block[] {
+  function insertFreeBlocks<Block extends BlockFields>(date: DateString, blocks: readonly Block[]): Block[] {
     const occupied = occupiedByDate.get(date) ?? [];
     const fittingBlocks = listFittingBlocks(blocks, occupied);
     occupiedByDate.set(date, [...occupied, ...fittingBlocks]);
@@ -125,9 +125,9 @@ export function computePlacement(
 
   for (const date of dates) {
     const blocks = blocksByDay.get(getDayOffset(layout.kind, date)) ?? [];
-    for (const { continuation } of placeBlocks(date, blocks)) {
+    for (const { continuation } of insertFreeBlocks(date, blocks)) {
       if (continuation) {
-        placeBlocks(addDays(date, 1), [continuation]);
+        insertFreeBlocks(addDays(date, 1), [continuation]);
       }
     }
   }

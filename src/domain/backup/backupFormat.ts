@@ -94,17 +94,17 @@ export async function decodeBackup(
 ): Promise<Success<Backup> | DecodeFailure> {
   // `trim` also removes a byte order mark.
   const json = text.trim();
-  const document = v.safeParse(v.pipe(v.string(), v.parseJson()), json);
-  if (!document.success) {
+  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), json);
+  if (!json.success) {
     return fail(classifySyntaxError(json));
   }
-  if (!v.is(formatSchema, document.output)) {
+  if (!v.is(formatSchema, json.output)) {
     return fail('notBackup');
   }
-  if (v.is(newerVersionSchema, document.output)) {
+  if (v.is(newerVersionSchema, json.output)) {
     return fail('newerFormat');
   }
-  const content = v.safeParse(contentSchema, document.output);
+  const content = v.safeParse(contentSchema, json.output);
   if (!content.success) {
     return fail('malformed');
   }

@@ -95,7 +95,7 @@ async function createArguments(app, random) {
   const startMin = random.getInteger(16, 28) * 30;
   const name = random.createId().slice(0, 6);
   const newFields = { activityId, startMin, endMin: startMin + 45, note: name, notify: false };
-  const keptFields = plan && random.getBoolean() ? pickBlockFields(plan) : {};
+  const inheritedFields = plan && random.getBoolean() ? pickBlockFields(plan) : {};
   return {
     planId: plan?.id ?? MISSING_ID,
     templateId: template?.id ?? MISSING_ID,
@@ -105,7 +105,7 @@ async function createArguments(app, random) {
     startMin,
     name,
     stroke: { anchorMin: startMin, pointerMin: startMin + 45 },
-    input: { ...newFields, ...keptFields, note: name, date: plan?.date ?? date },
+    input: { ...newFields, ...inheritedFields, note: name, date: plan?.date ?? date },
     repeat: createRepeat(random),
     scope: random.pickItem(['following', 'following', 'all']),
     confirmations: { acceptsSkippedDates: true, unmatchedExceptions: random.pickItem(['keep', 'delete']) },
