@@ -94,17 +94,17 @@ export async function decodeBackup(
 ): Promise<Success<Backup> | DecodeFailure> {
   // `trim` also removes a byte order mark.
   const json = text.trim();
-  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), json);
-  if (!json.success) {
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson()), json);
+  if (!parsed.success) {
     return fail(classifySyntaxError(json));
   }
-  if (!v.is(formatSchema, json.output)) {
+  if (!v.is(formatSchema, parsed.output)) {
     return fail('notBackup');
   }
-  if (v.is(newerVersionSchema, json.output)) {
+  if (v.is(newerVersionSchema, parsed.output)) {
     return fail('newerFormat');
   }
-  const content = v.safeParse(contentSchema, json.output);
+  const content = v.safeParse(contentSchema, parsed.output);
   if (!content.success) {
     return fail('malformed');
   }
