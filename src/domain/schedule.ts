@@ -93,7 +93,11 @@ export function computeSchedule(
   const plansByDate = groupBy(plans, (plan) => plan.date);
   const skippedOccurrences: Plan[] = [];
 
-  for (const span of spans) {
+  // Most series of a long history have ended; this keeps them out of the loop.
+  const openSpans = spans.filter(
+    ({ segment }) => segment.untilDate === null || segment.untilDate >= range.startDate,
+  );
+  for (const span of openSpans) {
     for (const date of listSpanDates(span, range.startDate, range.endDate)) {
       const occurrence = createOccurrence(span.segment, date);
       if (exceptionIds.has(occurrence.id)) {
