@@ -20,7 +20,8 @@ import { formatPeriodTitle, formatPlannedTotal } from './periodLabels';
 const PERIOD_OPTIONS = PERIODS.map((period) => ({ value: period, label: ROUTE_TITLES[period] }));
 const NARROW_TITLE_STYLE = { fontSize: 20, letterSpacing: -0.5 };
 
-function TodayButton({ onPress }: { onPress(): void }) {
+/** The arrow points toward today, so that the button does not read as a label of the displayed date. */
+function TodayButton({ isTodayEarlier, onPress }: { isTodayEarlier: boolean; onPress(): void }) {
   return (
     <Pressable
       role="button"
@@ -30,7 +31,7 @@ function TodayButton({ onPress }: { onPress(): void }) {
     >
       <View className="rounded-full bg-accent px-2.5 py-0.5">
         <Text variant="caption" weight="bold" tone="onAccent" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
-          Today
+          {isTodayEarlier ? '← Today' : 'Today →'}
         </Text>
       </View>
     </Pressable>
@@ -120,7 +121,7 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
               )}
               {isCurrent && total !== '' ? ` · ${total}` : total}
             </Text>
-            {!isCurrent && <TodayButton onPress={() => selectDate(today)} />}
+            {!isCurrent && <TodayButton isTodayEarlier={today < date} onPress={() => selectDate(today)} />}
           </View>
         </View>
         <IconButton
