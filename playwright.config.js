@@ -5,6 +5,8 @@ const { findChromium } = require('./test/support/findChromium');
 const port = Number(process.env.PREVIEW_PORT ?? 5199);
 
 module.exports = defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.js',
   outputDir: 'output/playwright',
   reporter: 'list',
   timeout: 120_000,
@@ -22,15 +24,6 @@ module.exports = defineConfig({
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [
-    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.js' },
-    {
-      name: 'screenshots',
-      testDir: 'test/screenshots',
-      testMatch: '*.scenes.js',
-      use: { deviceScaleFactor: 2 },
-    },
-  ],
   webServer: {
     command: `npm run dev -- --port ${port} --strictPort`,
     port,
