@@ -12,7 +12,7 @@ export interface DeviceService {
   subscribeToForeground(listener: () => void): () => void;
   subscribeToBackground(listener: () => void): () => void;
   subscribeToReconnect(listener: () => void): () => void;
-  /** Applies `appearance` to system surfaces such as the keyboard and the document picker. */
-  setAppearance(appearance: Settings['appearance']): void;
+  /** Applies both to system surfaces such as the keyboard and the document picker, and to the next launch screen. */
+  setAppearance(appearance: Settings['appearance'], theme: Settings['theme']): void;
   triggerHaptic(kind: HapticKind): void;
 }

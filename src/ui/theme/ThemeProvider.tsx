@@ -24,7 +24,7 @@ export function ThemeProvider({ settings, device, children }: ThemeProviderProps
     [themeName, colorScheme],
   );
 
-  useEffect(() => device.setAppearance(appearance), [device, appearance]);
+  useEffect(() => device.setAppearance(appearance, themeName), [device, appearance, themeName]);
 
   return (
     <ThemeContext value={theme}>
