@@ -1,8 +1,12 @@
 import { getDatePlans } from '../database/planQueries';
 import type { DateString } from '../domain/dates';
-import { revisePlan } from '../domain/plans';
 import { fail } from '../domain/result';
-import { computeDelayOutcomes, validateDelay, type DelayRequest } from '../domain/runningLate';
+import {
+  computeDelayOutcomes,
+  listDelayedPlans,
+  validateDelay,
+  type DelayRequest,
+} from '../domain/runningLate';
 import type { AppContext } from './AppContext';
 import { createDraft, runAction } from './runAction';
 
@@ -20,9 +24,7 @@ export function delayPlans(context: AppContext, date: DateString, request: Delay
     if (outcomes.some(({ kind }) => kind === 'noTimeLeft')) {
       return fail('noTimeLeft');
     }
-    const revisedPlans = outcomes.flatMap((outcome) =>
-      'range' in outcome ? [revisePlan(outcome.plan, outcome.range)] : [],
-    );
-    return createDraft(revisedPlans, revisedPlans.length);
+    const delayedPlans = listDelayedPlans(outcomes);
+    return createDraft(delayedPlans, delayedPlans.length);
   });
 }

@@ -3,7 +3,13 @@ import { Q } from '@nozbe/watermelondb';
 import { isDateInRange, toSingleDateRange, type DateRange, type DateString } from '../domain/dates';
 import { isLiveStoredPlan } from '../domain/plans';
 import type { AnyRecord, Plan } from '../domain/records';
-import { computeSchedule, listSegmentSpans, type Schedule, type SegmentSpan } from '../domain/schedule';
+import {
+  computeSchedule,
+  listSegmentSpans,
+  type Schedule,
+  type ScheduleSource,
+  type SegmentSpan,
+} from '../domain/schedule';
 import { getOriginalDate } from '../domain/seriesIds';
 import type { Database, DatabaseChange } from './database';
 import { getRecord, getRecords } from './reads';
@@ -26,11 +32,16 @@ export function getStoredPlans(database: Database, { startDate, endDate }: DateR
   return getRecords(database, 'plan', Q.or(isInRange('date'), isInRange('original_date')));
 }
 
-export async function getSchedule(database: Database, range: DateRange): Promise<Schedule> {
+export async function getScheduleSource(database: Database, range: DateRange): Promise<ScheduleSource> {
   const [storedPlans, spans] = await Promise.all([
     getStoredPlans(database, range),
     getSegmentSpans(database),
   ]);
+  return { storedPlans, spans };
+}
+
+export async function getSchedule(database: Database, range: DateRange): Promise<Schedule> {
+  const { storedPlans, spans } = await getScheduleSource(database, range);
   return computeSchedule(storedPlans, spans, range);
 }
 

@@ -1,5 +1,9 @@
+import { indexById } from './collections';
+import { toSingleDateRange, type DateString } from './dates';
+import { revisePlan } from './plans';
 import type { Plan } from './records';
 import { fail, succeed, type Result } from './result';
+import { computeSchedule, type ScheduleSource } from './schedule';
 import { normalizeDigits } from './timeParsing';
 import { getDurationMin, MINUTES_PER_DAY, type TimeRange } from './timeRange';
 
@@ -18,6 +22,14 @@ export type DelayOutcome =
   | { kind: 'moved'; plan: Plan; range: TimeRange }
   | { kind: 'shortened'; plan: Plan; range: TimeRange; fixedPlan: Plan | null }
   | { kind: 'noTimeLeft'; plan: Plan; fixedPlan: Plan | null };
+
+/** The occurrences that a delay does not move, but adds to or removes from the displayed plans. */
+export interface OccurrenceChanges {
+  /** Skipped now for overlap with a plan that moves. */
+  revealed: Plan[];
+  /** Displayed now, and skipped for overlap with one of `revealed`, whose series has precedence. */
+  displaced: Plan[];
+}
 
 type DelayError = 'delayInvalid' | 'delayTooShort' | 'delayTooLong';
 
@@ -83,4 +95,25 @@ export function computeDelayOutcomes(plans: readonly Plan[], request: DelayReque
     }
   }
   return outcomes;
+}
+
+/** Returns the records to store for the plans that `outcomes` move. */
+export function listDelayedPlans(outcomes: readonly DelayOutcome[]): Plan[] {
+  return outcomes.flatMap((outcome) => ('range' in outcome ? [revisePlan(outcome.plan, outcome.range)] : []));
+}
+
+/** `source` and `outcomes` must both be those of `date`. */
+export function computeOccurrenceChanges(
+  { storedPlans, spans }: ScheduleSource,
+  date: DateString,
+  outcomes: readonly DelayOutcome[],
+): OccurrenceChanges {
+  const range = toSingleDateRange(date);
+  const nextStoredPlans = [...indexById([...storedPlans, ...listDelayedPlans(outcomes)]).values()];
+  const currentPlans = computeSchedule(storedPlans, spans, range).plans;
+  const nextPlans = computeSchedule(nextStoredPlans, spans, range).plans;
+  return {
+    revealed: nextPlans.filter((plan) => !currentPlans.some(({ id }) => id === plan.id)),
+    displaced: currentPlans.filter((plan) => !nextPlans.some(({ id }) => id === plan.id)),
+  };
 }

@@ -12,6 +12,12 @@ export interface SegmentSpan {
   lastDate: DateString | null;
 }
 
+/** The arguments of `computeSchedule` for one range. */
+export interface ScheduleSource {
+  storedPlans: readonly Plan[];
+  spans: readonly SegmentSpan[];
+}
+
 export interface Schedule {
   /** Stored plans and computed occurrences, ordered by date and start. */
   plans: Plan[];

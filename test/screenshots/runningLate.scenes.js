@@ -1,3 +1,5 @@
+import { buildWeeklySeries } from '../../dev/fixtures/builders';
+import { encodePayload } from '../../src/domain/syncPayload';
 import { selectMenuItem, tapButton, waitForAnimations } from '../support/browser/preview';
 import { defineScene } from '../support/browser/scenes';
 
@@ -75,5 +77,27 @@ defineScene(
     await openSheet(page);
     await page.waitForFunction(deleteCloudPlans, '2027-03-12', { polling: 250 });
     await page.getByRole('heading', { name: 'Nothing to move' }).waitFor();
+  },
+);
+
+/** Runs in the page. Stores `record` in the cloud as another device would. */
+function putCloudRecord(record) {
+  const { cloud } = window.previewServices.syncStore;
+  cloud.putRecord(record);
+  cloud.changeNotices.emit();
+}
+
+defineScene(
+  'running-late-revealed-repeat',
+  { fixture: 'sample', now: '2027-03-09T11:05', settings: { syncOn: true } },
+  async (page) => {
+    const series = buildWeeklySeries('reading', '2027-03-09', [4, 11, 11.25]);
+    await page.evaluate(putCloudRecord, {
+      id: series.id,
+      recordType: 'series',
+      payload: encodePayload(series),
+    });
+    await openSheet(page);
+    await page.getByText('Reading comes back').waitFor();
   },
 );

@@ -5,8 +5,13 @@ import { delayPlans } from '../../actions/delayPlans';
 import { formatCount } from '../../domain/countLabels';
 import { formatDate } from '../../domain/dateLabels';
 import { toSingleDateRange, type DateString } from '../../domain/dates';
-import type { Plan } from '../../domain/records';
-import { computeDelayOutcomes, getDefaultFirstPlan, parseDelay } from '../../domain/runningLate';
+import {
+  computeDelayOutcomes,
+  computeOccurrenceChanges,
+  getDefaultFirstPlan,
+  parseDelay,
+} from '../../domain/runningLate';
+import { computeSchedule, type ScheduleSource } from '../../domain/schedule';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
 import { LoadError } from '../components/LoadError';
@@ -15,15 +20,17 @@ import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { useActivities } from '../hooks/useActivities';
 import { useApp, useTime } from '../hooks/useApp';
-import { usePlans } from '../hooks/usePlans';
+import { useScheduleSource } from '../hooks/useScheduleSource';
 import { useToast } from '../overlays/useToast';
 import { DelayField, PRESET_DELAYS_MIN } from './DelayField';
 import { DELAY_ERROR_MESSAGES, formatRefusal } from './delayLabels';
 import { FirstPlanRow } from './FirstPlanRow';
+import { OccurrenceNotices } from './OccurrenceNotices';
 import { OutcomeList } from './OutcomeList';
 
 const TITLE = 'Running late';
 const DEFAULT_DELAY_TEXT = '15';
+const EMPTY_SOURCE: ScheduleSource = { storedPlans: [], spans: [] };
 
 interface RunningLateSheetProps {
   date: DateString;
@@ -39,16 +46,17 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
   const activities = useActivities();
   const today = useTime('today');
   const uses24HourClock = useTime('uses24HourClock');
-  const { data, hasFailed, retry } = usePlans(toSingleDateRange(date));
+  const { data, hasFailed, retry } = useScheduleSource(date);
 
   const [openedAtMin] = useState(date === today ? app.stores.time.getState().nowMin : 0);
   const [chosenPlanId, setChosenPlanId] = useState(firstPlanId);
   const [delayText, setDelayText] = useState(DEFAULT_DELAY_TEXT);
   const [fixedPlanIds, setFixedPlanIds] = useState<readonly string[]>([]);
   // Set from Apply until the sheet closes, so that the preview does not delay the saved plans again.
-  const [plansBeforeApply, setPlansBeforeApply] = useState<readonly Plan[] | null>(null);
+  const [sourceBeforeApply, setSourceBeforeApply] = useState<ScheduleSource | null>(null);
 
-  const plans = plansBeforeApply ?? data?.plans ?? [];
+  const source = sourceBeforeApply ?? data ?? EMPTY_SOURCE;
+  const { plans } = computeSchedule(source.storedPlans, source.spans, toSingleDateRange(date));
   const firstPlan = plans.find(({ id }) => id === chosenPlanId) ?? getDefaultFirstPlan(plans, openedAtMin);
   const delay = parseDelay(delayText);
   const request = { firstPlanId: firstPlan?.id ?? '', delayMin: delay.ok ? delay.value : 0, fixedPlanIds };
@@ -62,13 +70,13 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
   }
 
   async function applyDelay() {
-    setPlansBeforeApply(plans);
+    setSourceBeforeApply(source);
     const result = await delayPlans(app, date, request);
     if (result.ok) {
       await sheet.close();
       toast.showWithUndo(`${formatCount(result.value, 'plan')} moved`);
     } else {
-      setPlansBeforeApply(null);
+      setSourceBeforeApply(null);
       toast.showError(DELAY_ERROR_MESSAGES[result.error]);
     }
   }
@@ -98,7 +106,7 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
       sheet={sheet}
       label={TITLE}
       isDirty={fixedPlanIds.length > 0 || !PRESET_DELAYS_MIN.includes(request.delayMin)}
-      isBusy={plansBeforeApply !== null}
+      isBusy={sourceBeforeApply !== null}
       header={
         <SheetHeader
           title={TITLE}
@@ -114,6 +122,7 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
         <DelayField text={delayText} delayMin={delay.ok ? delay.value : null} onChangeText={setDelayText} />
       </Card>
       <FieldError message={errorMessage} />
+      {errorMessage === null && <OccurrenceNotices {...computeOccurrenceChanges(source, date, outcomes)} />}
       <OutcomeList outcomes={outcomes} canApply={errorMessage === null} onToggleFixed={toggleFixed} />
     </Sheet>
   );
