@@ -1,31 +1,15 @@
 import { getPlans } from '../database/planQueries';
 import { getLayout, getLiveTemplate } from '../database/templateQueries';
 import { resolveTarget, type ApplyTarget } from '../domain/applyTargets';
-import { getPeriodRange } from '../domain/periods';
 import { createStandalonePlan } from '../domain/plans';
 import type { Template } from '../domain/records';
 import { fail } from '../domain/result';
-import {
-  computePlacement,
-  createLayout,
-  createTemplateBlock,
-  getPlacementRange,
-  type LayoutSource,
-} from '../domain/templates';
+import { createBlockRecords } from '../domain/templateBlocks';
+import { computePlacement, getPlacementRange, type LayoutSource } from '../domain/templates';
 import { parseName } from '../domain/text';
 import type { AppContext } from './AppContext';
 import { createDraft, runAction } from './runAction';
 import { runProAction } from './runProAction';
-
-/** Unlike a copy, a template cannot hold a block after its last midnight, so a period is taken as displayed. */
-async function getTemplateLayout({ database, stores }: AppContext, source: LayoutSource) {
-  const { weekStart } = stores.settings.getState();
-  if (source.type !== 'period') {
-    return getLayout(database, source, weekStart);
-  }
-  const plans = await getPlans(database, getPeriodRange(source.kind, source.date, weekStart));
-  return createLayout(source.kind, plans);
-}
 
 /** Saves a day or a week, duplicates a template, or creates an empty one, depending on `source`. */
 export function createTemplate(context: AppContext, nameText: string, source: LayoutSource) {
@@ -34,7 +18,7 @@ export function createTemplate(context: AppContext, nameText: string, source: La
     if (!name.ok) {
       return name;
     }
-    const layout = await getTemplateLayout(context, source);
+    const layout = await getLayout(context.database, source, context.stores.settings.getState().weekStart);
     if (!layout) {
       return fail('templateNotFound');
     }
@@ -47,7 +31,7 @@ export function createTemplate(context: AppContext, nameText: string, source: La
       updatedAt: 0,
       deleted: false,
     };
-    const blocks = layout.blocks.map((block) => createTemplateBlock(createId(), template.id, block));
+    const blocks = layout.blocks.flatMap((block) => createBlockRecords(createId(), template.id, block));
     return createDraft([template, ...blocks], template);
   });
 }
@@ -74,7 +58,9 @@ export function deleteTemplate(context: AppContext, templateId: string) {
     if (!stored) {
       return fail('templateNotFound');
     }
-    return createDraft([stored.template, ...stored.blocks].map((record) => ({ ...record, deleted: true })));
+    return createDraft(
+      [stored.template, ...stored.blockRecords].map((record) => ({ ...record, deleted: true })),
+    );
   });
 }
 

@@ -8,11 +8,18 @@ import {
   type PaintStroke,
   type RangeEdge,
 } from '../domain/dragRanges';
-import type { BlockFields, TemplateBlock } from '../domain/records';
-import { fail, succeed } from '../domain/result';
-import { createTemplateBlock, listDayBlocks, listFittingBlocks } from '../domain/templates';
-import { parseNote } from '../domain/text';
-import { addsOverlap, isValidTimeRange } from '../domain/timeRange';
+import { parseBlockInput, type BlockInput } from '../domain/planInput';
+import type { TemplateBlock } from '../domain/records';
+import { fail } from '../domain/result';
+import {
+  createBlockRecords,
+  reviseBlock,
+  toBlockRevision,
+  toMoveRevision,
+  type BlockRevision,
+} from '../domain/templateBlocks';
+import { listDayBlocks, listFittingBlocks, type JoinedBlock } from '../domain/templates';
+import { addsOverlap } from '../domain/timeRange';
 import type { AppContext } from './AppContext';
 import { createDraft } from './runAction';
 import { runProAction } from './runProAction';
@@ -20,45 +27,47 @@ import { runProAction } from './runProAction';
 export type TemplateDay = Pick<TemplateBlock, 'templateId' | 'dayOffset'>;
 
 /** Returns null if the template has been deleted. */
-async function getDayBlocks({ database }: AppContext, day: TemplateDay): Promise<TemplateBlock[] | null> {
+async function getDayBlocks({ database }: AppContext, day: TemplateDay): Promise<JoinedBlock[] | null> {
   const stored = await getLiveTemplate(database, day.templateId);
   return stored && listDayBlocks(stored.blocks, day.dayOffset);
 }
 
-function validateBlock(block: TemplateBlock, previous: TemplateBlock | null, others: TemplateBlock[]) {
-  if (!isValidTimeRange(block)) {
-    return fail('endNotAfterStart');
-  }
-  const note = parseNote(block.note);
-  if (!note.ok) {
-    return note;
-  }
-  return addsOverlap(block, previous, others) ? fail('overlap') : succeed({ ...block, note: note.value });
+/** Returns the block with `blockId` and the other blocks of its day, or null if it or its template was deleted. */
+async function getOpenedBlock(context: AppContext, blockId: string) {
+  const record = await getRecord(context.database, 'templateBlock', blockId);
+  const dayBlocks = (record && (await getDayBlocks(context, record))) ?? [];
+  const block = dayBlocks.find(({ id }) => id === blockId);
+  return block ? { block, others: dayBlocks.filter((other) => other !== block) } : null;
 }
 
-/** `getFields` receives the day's blocks and returns null if they leave no free range. */
+/** `getInput` receives the day's blocks and returns null if they leave no free range. */
 function insertBlock(
   context: AppContext,
   day: TemplateDay,
-  getFields: (dayBlocks: TemplateBlock[]) => BlockFields | null,
+  getInput: (dayBlocks: TemplateBlock[]) => BlockInput | null,
 ) {
   return runProAction(context, async () => {
     const dayBlocks = await getDayBlocks(context, day);
     if (!dayBlocks) {
       return fail('templateNotFound');
     }
-    const fields = getFields(dayBlocks);
-    if (!fields) {
+    const input = getInput(dayBlocks);
+    const parts = input ? parseBlockInput(input) : fail('overlap');
+    if (!parts.ok) {
+      return parts;
+    }
+    const { first, second } = parts.value;
+    if (addsOverlap(first, null, dayBlocks)) {
       return fail('overlap');
     }
-    const block = createTemplateBlock(context.services.createId(), day.templateId, { ...fields, ...day });
-    const validated = validateBlock(block, null, dayBlocks);
-    return validated.ok ? createDraft([validated.value], validated.value) : validated;
+    const block = { ...first, dayOffset: day.dayOffset, continuation: second ?? undefined };
+    const records = createBlockRecords(context.services.createId(), day.templateId, block);
+    return createDraft(records, records[0]!);
   });
 }
 
-export function addTemplateBlock(context: AppContext, day: TemplateDay, fields: BlockFields) {
-  return insertBlock(context, day, () => fields);
+export function addTemplateBlock(context: AppContext, day: TemplateDay, input: BlockInput) {
+  return insertBlock(context, day, () => input);
 }
 
 export function paintTemplateBlock(
@@ -77,38 +86,63 @@ export function paintTemplateBlock(
 function changeBlock(
   context: AppContext,
   blockId: string,
-  getChanges: (block: TemplateBlock, others: TemplateBlock[]) => Partial<BlockFields> | { deleted: true },
+  getRevision: (block: JoinedBlock, others: TemplateBlock[]) => BlockRevision,
 ) {
   return runProAction(context, async () => {
-    const block = await getRecord(context.database, 'templateBlock', blockId);
-    const dayBlocks = block && !block.deleted ? await getDayBlocks(context, block) : null;
-    if (!block || !dayBlocks) {
+    const opened = await getOpenedBlock(context, blockId);
+    if (!opened) {
       return fail('blockNotFound');
     }
-    const others = dayBlocks.filter((other) => other.id !== blockId);
-    const validated = validateBlock({ ...block, ...getChanges(block, others) }, block, others);
-    return validated.ok ? createDraft([validated.value], validated.value) : validated;
+    const { block, others } = opened;
+    const revision = getRevision(block, others);
+    if (addsOverlap(revision.fields, block, others)) {
+      return fail('overlap');
+    }
+    const records = reviseBlock(block, revision);
+    return createDraft(records, records[0]!);
   });
 }
 
-export function updateTemplateBlock(context: AppContext, blockId: string, fields: BlockFields) {
-  return changeBlock(context, blockId, () => fields);
+export async function updateTemplateBlock(context: AppContext, blockId: string, input: BlockInput) {
+  const parts = parseBlockInput(input);
+  if (!parts.ok) {
+    return parts;
+  }
+  const { first, second } = parts.value;
+  return changeBlock(context, blockId, (block) =>
+    second ? { fields: first, continuationEndMin: second.endMin } : toBlockRevision(block, first),
+  );
 }
 
 export function moveTemplateBlock(context: AppContext, blockId: string, startMin: number) {
   const { snap } = context.stores.settings.getState();
-  return changeBlock(context, blockId, (block) => getMovedRange(block, startMin, snap));
+  return changeBlock(context, blockId, (block) =>
+    toMoveRevision(block, getMovedRange(block, startMin, snap).startMin),
+  );
 }
 
 export function resizeTemplateBlock(context: AppContext, blockId: string, edge: RangeEdge, edgeMin: number) {
   const { snap } = context.stores.settings.getState();
   return changeBlock(context, blockId, (block, others) =>
-    getResizedRange(block, edge, edgeMin, snap, others),
+    toBlockRevision(block, { ...block, ...getResizedRange(block, edge, edgeMin, snap, others) }),
   );
 }
 
+/** Deletes the part after midnight, so that the block ends at 24:00. */
+export function deleteBlockContinuation(context: AppContext, blockId: string) {
+  return changeBlock(context, blockId, (block) => ({ fields: block, continuationEndMin: null }));
+}
+
 export function deleteTemplateBlock(context: AppContext, blockId: string) {
-  return changeBlock(context, blockId, () => ({ deleted: true }));
+  return runProAction(context, async () => {
+    const opened = await getOpenedBlock(context, blockId);
+    if (!opened) {
+      return fail('blockNotFound');
+    }
+    const { continuation, ...record } = opened.block;
+    const records = continuation ? [record, continuation] : [record];
+    return createDraft(records.map((block) => ({ ...block, deleted: true })));
+  });
 }
 
 /** Copies the blocks of one day of a week template into the free time of `weekdays`. */
@@ -120,11 +154,15 @@ export function copyTemplateDay(context: AppContext, day: TemplateDay, weekdays:
     }
     const sourceBlocks = listDayBlocks(stored.blocks, day.dayOffset);
     const copies = weekdays.flatMap((dayOffset) =>
-      listFittingBlocks(sourceBlocks, listDayBlocks(stored.blocks, dayOffset)).map((block) =>
-        createTemplateBlock(context.services.createId(), day.templateId, { ...block, dayOffset }),
-      ),
+      listFittingBlocks(sourceBlocks, listDayBlocks(stored.blocks, dayOffset)).map((block) => ({
+        ...block,
+        dayOffset,
+      })),
+    );
+    const records = copies.flatMap((block) =>
+      createBlockRecords(context.services.createId(), day.templateId, block),
     );
     const skippedCount = sourceBlocks.length * weekdays.length - copies.length;
-    return createDraft(copies, { addedCount: copies.length, skippedCount });
+    return createDraft(records, { addedCount: copies.length, skippedCount });
   });
 }

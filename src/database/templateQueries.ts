@@ -4,8 +4,9 @@ import { compareStrings, groupBy } from '../domain/collections';
 import { addDays, type Weekday } from '../domain/dates';
 import { getPeriodRange } from '../domain/periods';
 import type { TemplateBlock } from '../domain/records';
+import { joinContinuations } from '../domain/templateBlocks';
 import {
-  createCopyLayout,
+  createPeriodLayout,
   type Layout,
   type LayoutSource,
   type TemplateWithBlocks,
@@ -29,16 +30,20 @@ export async function getTemplates(database: Database): Promise<TemplateWithBloc
   const blocksByTemplateId = groupBy(blocks, (block) => block.templateId);
   return templates
     .sort((first, second) => first.name.localeCompare(second.name) || compareStrings(first.id, second.id))
-    .map((template) => ({ ...template, blocks: blocksByTemplateId.get(template.id) ?? [] }));
+    .map((template) => ({
+      ...template,
+      blocks: joinContinuations(template.kind, blocksByTemplateId.get(template.id) ?? []),
+    }));
 }
 
-/** Returns the template's record and its live blocks, or null if the template is missing or deleted. */
+/** Returns null if the template is missing or deleted. `blocks` is the joined form of the live `blockRecords`. */
 export async function getLiveTemplate(database: Database, templateId: string) {
   const template = await getRecord(database, 'template', templateId);
   if (!template || template.deleted) {
     return null;
   }
-  return { template, blocks: await getLiveBlocks(database, Q.where('template_id', templateId)) };
+  const blockRecords = await getLiveBlocks(database, Q.where('template_id', templateId));
+  return { template, blockRecords, blocks: joinContinuations(template.kind, blockRecords) };
 }
 
 /** Returns null if `source` is a template that has been deleted. */
@@ -55,7 +60,7 @@ export async function getLayout(
     case 'period': {
       const range = getPeriodRange(source.kind, source.date, weekStart);
       const paddedRange = { startDate: addDays(range.startDate, -1), endDate: addDays(range.endDate, 1) };
-      return createCopyLayout(source.kind, range, await getPlans(database, paddedRange));
+      return createPeriodLayout(source.kind, range, await getPlans(database, paddedRange));
     }
     case 'empty':
       return { kind: source.kind, blocks: [] };

@@ -9,16 +9,22 @@ export interface PlanFields extends BlockFields {
   date: DateString;
 }
 
-export interface PlanInput extends PlanFields {
+export interface BlockInput extends BlockFields {
   /** `endMin`, which must then be below `startMin`, is on the next date. */
   endsNextDay?: boolean;
 }
 
-export interface PlanParts {
-  first: PlanFields;
+export interface PlanInput extends BlockInput, PlanFields {}
+
+interface Parts<Fields> {
+  first: Fields;
   /** The part after midnight of an input that ends on the next date. */
-  second: PlanFields | null;
+  second: Fields | null;
 }
+
+export type PlanParts = Parts<PlanFields>;
+
+type BlockInputError = 'endNotAfterStart' | 'noteTooLong';
 
 export function pickPlanFields(fields: PlanFields): PlanFields {
   return { ...pickBlockFields(fields), date: fields.date };
@@ -40,18 +46,31 @@ export function getChangedFields(previous: BlockFields, next: BlockFields): Part
 }
 
 /** Validates `input` and splits it at midnight if it ends on the next date. Only the first part notifies. */
-export function parsePlanInput(input: PlanInput): Result<PlanParts, 'endNotAfterStart' | 'noteTooLong'> {
+export function parseBlockInput(input: BlockInput): Result<Parts<BlockFields>, BlockInputError> {
   const note = parseNote(input.note);
   if (!note.ok) {
     return note;
   }
-  const fields = { ...pickPlanFields(input), note: note.value };
+  const fields = { ...pickBlockFields(input), note: note.value };
   if (!input.endsNextDay || input.endMin >= input.startMin) {
     return isValidTimeRange(fields) ? succeed({ first: fields, second: null }) : fail('endNotAfterStart');
   }
   const first = { ...fields, endMin: MINUTES_PER_DAY };
-  const second = { ...fields, date: addDays(fields.date, 1), startMin: 0, notify: false };
+  const second = { ...fields, startMin: 0, notify: false };
   return isValidTimeRange(first) && isValidTimeRange(second)
     ? succeed({ first, second })
     : fail('endNotAfterStart');
+}
+
+/** Like `parseBlockInput`, and assigns each part its date. */
+export function parsePlanInput(input: PlanInput): Result<PlanParts, BlockInputError> {
+  const parts = parseBlockInput(input);
+  if (!parts.ok) {
+    return parts;
+  }
+  const { first, second } = parts.value;
+  return succeed({
+    first: { ...first, date: input.date },
+    second: second && { ...second, date: addDays(input.date, 1) },
+  });
 }

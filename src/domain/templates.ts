@@ -8,7 +8,7 @@ export type TemplateKind = Template['kind'];
 
 /** A block that belongs to a day of a layout instead of a date. */
 export interface LayoutBlock extends BlockFields, Pick<TemplateBlock, 'dayOffset'> {
-  /** The part after midnight of a copied plan that ends after the copied day or week. */
+  /** The part after midnight of a block that ends at 24:00. It is placed on the date after the block. */
   continuation?: BlockFields;
 }
 
@@ -23,9 +23,14 @@ export type LayoutSource =
   | { type: 'period'; kind: TemplateKind; date: DateString }
   | { type: 'empty'; kind: TemplateKind };
 
+/** A stored block with the record of its continuation. It is a read model and must not be stored. */
+export interface JoinedBlock extends TemplateBlock {
+  continuation?: TemplateBlock;
+}
+
 /** A live template with its live blocks, ordered by start. */
 export interface TemplateWithBlocks extends Template {
-  blocks: readonly TemplateBlock[];
+  blocks: readonly JoinedBlock[];
 }
 
 export interface Placement {
@@ -43,21 +48,17 @@ function toLayoutBlock(kind: TemplateKind, plan: Plan): LayoutBlock {
   return { ...pickBlockFields(plan), dayOffset: getDayOffset(kind, plan.date) };
 }
 
-export function createLayout(kind: TemplateKind, plans: readonly Plan[]): Layout {
-  return { kind, blocks: plans.map((plan) => toLayoutBlock(kind, plan)) };
-}
-
 /**
- * Returns the layout that copies `range`. `plans` must include the dates before and after `range`. If a plan
- * continues after `range`, its continuation is copied, and the continuation of the date before `range` is not.
+ * Returns the layout of `range`. `plans` must include the dates before and after `range`. If a plan
+ * continues after `range`, its continuation is included, and the continuation of the date before `range` is not.
  */
-export function createCopyLayout(kind: TemplateKind, range: DateRange, plans: readonly Plan[]): Layout {
+export function createPeriodLayout(kind: TemplateKind, range: DateRange, plans: readonly Plan[]): Layout {
   const rangePlans = plans.filter(({ date }) => date >= range.startDate && date <= range.endDate);
   const plansBefore = plans.filter(({ date }) => date < range.startDate);
   const plansAfter = plans.filter(({ date }) => date > range.endDate);
   const findContinuation = (plan: Plan) => plansAfter.find((next) => isContinuation(next, plan));
   if (!rangePlans.some(findContinuation)) {
-    return createLayout(kind, rangePlans);
+    return { kind, blocks: rangePlans.map((plan) => toLayoutBlock(kind, plan)) };
   }
   const blocks = rangePlans
     .filter((plan) => !plansBefore.some((previous) => isContinuation(plan, previous)))
@@ -68,18 +69,6 @@ export function createCopyLayout(kind: TemplateKind, range: DateRange, plans: re
 /** Returns the range whose plans `computePlacement` needs: a continuation is on the date after its block. */
 export function getPlacementRange({ startDate, endDate }: DateRange): DateRange {
   return { startDate, endDate: addDays(endDate, 1) };
-}
-
-export function createTemplateBlock(id: string, templateId: string, block: LayoutBlock): TemplateBlock {
-  return {
-    type: 'templateBlock',
-    id,
-    templateId,
-    dayOffset: block.dayOffset,
-    ...pickBlockFields(block),
-    updatedAt: 0,
-    deleted: false,
-  };
 }
 
 export function listDayBlocks<Block extends LayoutBlock>(blocks: readonly Block[], dayOffset: Weekday) {

@@ -1,10 +1,9 @@
 import { savePlan } from '../../src/actions/planActions';
-import { applyLayout, createTemplate } from '../../src/actions/templateActions';
+import { applyLayout } from '../../src/actions/templateActions';
 import { getDatePlans } from '../../src/database/planQueries';
 import { createTestApp, TODAY } from '../support/createTestApp';
 import { getPlanTimes, insertPlan, toMinutes } from '../support/records';
 import { getDate } from '../support/series';
-import { getBlockTimes } from '../support/templates';
 
 const THIS_DAY = { type: 'period', kind: 'day', date: TODAY };
 
@@ -72,12 +71,41 @@ describe('copying a day that ends with an overnight plan', () => {
   });
 });
 
-it('saves a day between two overnight plans as a template of the displayed blocks', async () => {
-  await insertNightShift(-1);
+describe('copying a week that ends with an overnight plan', () => {
+  const [MONDAY, SUNDAY] = [-1, 5];
 
-  await createTemplate(app, 'Night', THIS_DAY);
+  function copyThisWeek(...weekCounts) {
+    const dates = weekCounts.map((weekCount) => getDate(weekCount * 7));
+    return applyLayout(app, { type: 'period', kind: 'week', date: TODAY }, { type: 'dates', dates });
+  }
 
-  expect(await getBlockTimes(app)).toEqual(['0:00-7:00', '19:00-24:00']);
+  beforeEach(() => insertNightShift(SUNDAY));
+
+  it('copies the continuation to the Monday after the target week', async () => {
+    await copyThisWeek(2);
+
+    expect(await listPlanTimes(SUNDAY + 14, SUNDAY + 15)).toEqual([['19:00-24:00'], ['0:00-7:00']]);
+  });
+
+  it('omits the continuation of the previous Sunday', async () => {
+    await insertNightShift(MONDAY - 1);
+
+    await copyThisWeek(2);
+
+    expect(await listPlanTimes(MONDAY + 14)).toEqual([[]]);
+  });
+
+  it('keeps an overnight plan within the week whole', async () => {
+    await copyThisWeek(2);
+
+    expect(await listPlanTimes(14, 15)).toEqual([['19:00-24:00'], ['0:00-7:00']]);
+  });
+
+  it('skips nothing between consecutive weeks', async () => {
+    await insertNightShift(MONDAY - 1);
+
+    expect((await copyThisWeek(1, 2)).value).toEqual({ addedCount: 8, skippedCount: 0 });
+  });
 });
 
 describe('saving a plan that has a continuation with endsNextDay', () => {

@@ -1,5 +1,5 @@
 import { getTemplates } from '../../src/database/templateQueries';
-import { createTemplateBlock } from '../../src/domain/templates';
+import { createTemplateBlock } from '../../src/domain/templateBlocks';
 import { formatTime } from '../../src/domain/timeLabels';
 import { insertRecords, toRange } from './records';
 
