@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { MemoryKeyValueStore } from '../../dev/MemoryKeyValueStore';
 import { saveDailyBackup } from '../../src/actions/backupActions';
@@ -12,6 +12,7 @@ import { getAllRecords } from '../../src/database/snapshot';
 import { sqliteDatabaseFile } from '../../src/platform/sqliteDatabaseFile';
 import { createTestApp } from '../support/createTestApp';
 import { createDirectories, deleteDirectories, Dirs, FileSystem } from '../support/nodeFileAccess';
+import { deletePlan, getPlanTimes, insertPlan } from '../support/records';
 import { closeConnections } from '../support/sqliteConnections';
 import { insertDailyPlans } from '../support/syncDevices';
 
@@ -199,6 +200,114 @@ describe('a corrupt database', () => {
     await saveDailyBackup(app);
 
     expect(await openTestDatabase(app.services.keyValueStore)).toEqual(OPEN_FAILED);
+  });
+});
+
+describe('a database that Android deletes during a session', () => {
+  const DATE = '2020-01-06';
+  const MORNING = { activityId: 'activity', date: DATE, start: '9:00', end: '10:00' };
+  const EVENING = { activityId: 'activity', date: DATE, start: '18:00', end: '19:00' };
+
+  function launchApp() {
+    return createTestApp({ services: { databaseFile: sqliteDatabaseFile } });
+  }
+
+  /** Android's default error handler closes the database and deletes its files. */
+  function deleteDatabaseFiles() {
+    closeConnections();
+    fs.rmSync(DATABASE_PATH);
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  it('is recovered with the records of earlier sessions and of that session', async () => {
+    await createDatabase();
+    await insertPlan(await launchApp(), MORNING);
+
+    deleteDatabaseFiles();
+
+    expect(await openAndCountRecords()).toBe(PLAN_COUNT + 1);
+  });
+
+  it('is recovered after the first session', async () => {
+    await insertPlan(await launchApp(), MORNING);
+
+    deleteDatabaseFiles();
+
+    expect(await openAndCountRecords()).toBe(1);
+  });
+
+  it('is recovered with the latest edit of a record', async () => {
+    const app = await launchApp();
+    const plan = await insertPlan(app, MORNING);
+    await deletePlan(app, plan.id);
+
+    deleteDatabaseFiles();
+
+    expect(await getPlanTimes(await launchApp(), DATE)).toEqual([]);
+  });
+
+  it('is recovered without a batch that failed', async () => {
+    const app = await launchApp();
+    jest.spyOn(NativeModules.WMDatabaseBridge, 'batch').mockRejectedValueOnce(new Error('SQLITE_CORRUPT'));
+    await expect(insertPlan(app, MORNING)).rejects.toThrow('SQLITE_CORRUPT');
+
+    deleteDatabaseFiles();
+
+    expect(await openAndCountRecords()).toBe(0);
+  });
+
+  it('is recovered a second time with the edits of both sessions', async () => {
+    await insertPlan(await launchApp(), MORNING);
+    deleteDatabaseFiles();
+    await insertPlan(await launchApp(), EVENING);
+
+    deleteDatabaseFiles();
+
+    expect(await openAndCountRecords()).toBe(2);
+  });
+
+  it('is recovered by a retry after the replay failed', async () => {
+    await insertPlan(await launchApp(), MORNING);
+    deleteDatabaseFiles();
+    jest.spyOn(NativeModules.WMDatabaseBridge, 'batch').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
+    closeConnections();
+
+    expect(await openAndCountRecords()).toBe(1);
+  });
+
+  it('is recovered when the safety copy already contains a logged batch', async () => {
+    await insertPlan(await launchApp(), MORNING);
+    closeConnections();
+    fs.copyFileSync(DATABASE_PATH, `${Dirs.CacheDir}/colorblocks-safety-copy.db`);
+
+    deleteDatabaseFiles();
+
+    expect(await openAndCountRecords()).toBe(1);
+  });
+
+  it('is refused but keeps the edits when the corruption predates the session', async () => {
+    await createDatabase();
+    corruptPlanPage(-2);
+    const plan = await insertPlan(await launchApp(), MORNING);
+
+    deleteDatabaseFiles();
+
+    expect(await openTestDatabase()).toEqual(OPEN_FAILED);
+    const sql = 'select id from plans where id = ?';
+    expect(runSql((connection) => connection.prepare(sql).pluck().get(plan.id))).toBe(plan.id);
+  });
+
+  it('is not recovered after it was archived', async () => {
+    await insertPlan(await launchApp(), MORNING);
+    deleteDatabaseFiles();
+
+    await sqliteDatabaseFile.archive('first');
+
+    expect(await openAndCountRecords()).toBe(0);
   });
 });
 

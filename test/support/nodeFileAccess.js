@@ -33,6 +33,7 @@ export const FileSystem = {
   cp: async (source, target) => fs.copyFileSync(source, target, fs.constants.COPYFILE_EXCL),
   mv: async (source, target) => fs.renameSync(source, target),
   writeFile: async (filePath, text) => fs.writeFileSync(filePath, text),
+  appendFile: async (filePath, text) => fs.appendFileSync(filePath, text),
   readFile: async (filePath, encoding = 'utf8') => fs.readFileSync(toPath(filePath)).toString(encoding),
 
   async mkdir(directory) {
