@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getDatePlans } from '../../src/database/planQueries';
 import { createTestApp, TODAY } from '../support/createTestApp';
@@ -94,6 +94,20 @@ describe('editing a plan', () => {
     expect(await getDatePlans(app.database, TODAY)).toEqual(plans);
   });
 
+  // On a phone, Save dismisses the keyboard, and the field's blur event arrives after the press.
+  it.each(['Start', 'End'])(
+    'keeps the message of an invalid %s when the field loses focus',
+    async (label) => {
+      await openPlanEditor();
+      await typeText(label, 'soon');
+      await pressButton('Save');
+
+      fireEvent(screen.getByLabelText(label), 'blur');
+
+      expect(screen.getByRole('alert', { name: /time like/ })).toBeTruthy();
+    },
+  );
+
   it('keeps the input after a failed write', async () => {
     const app = await openPlanEditor();
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -171,6 +185,16 @@ describe('Ends next day', () => {
     await saveOvernight();
 
     expect(await getDailyStarts(app, 2)).toEqual(['23:00', '0:00']);
+  });
+
+  it('is still offered after another field changes', async () => {
+    await openPlanEditor();
+    await typeText('End', '6');
+    await pressButton('Save');
+
+    await typeText('Note', 'Ward 4');
+
+    expect(screen.getByRole('button', { name: 'Ends next day' })).toBeTruthy();
   });
 
   it('names the date of an overlap', async () => {

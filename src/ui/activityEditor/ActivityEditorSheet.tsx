@@ -1,6 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { createActivity, updateActivity } from '../../actions/activityActions';
@@ -26,13 +26,15 @@ import { useActivityRemoval } from './useActivityRemoval';
 interface ActivityEditorSheetProps {
   /** Null creates an activity, which becomes the palette's selection. */
   activity: Activity | null;
-  onClose(): void;
+  /** `createdId` is null unless an activity was created. */
+  onClose(createdId: string | null): void;
 }
 
 export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetProps) {
   const app = useApp();
   const activities = useActivities();
-  const sheet = useSheet(onClose);
+  const createdId = useRef<string | null>(null);
+  const sheet = useSheet(() => onClose(createdId.current));
   const { setArchived, deleteOrOfferArchive } = useActivityRemoval();
   const [initial] = useState(() => activity ?? { name: '', color: pickUnusedColor(activities), icon: null });
   const [name, setName] = useState(initial.name);
@@ -63,6 +65,7 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
       return;
     }
     if (!activity) {
+      createdId.current = result.value.id;
       app.stores.view.setState({ selectedActivityId: result.value.id });
     }
     await sheet.close();

@@ -13,8 +13,7 @@ import { useActivities } from '../hooks/useActivities';
 interface ActivityChipsProps {
   activityId: string;
   onChange(activityId: string): void;
-  /** If defined, the row ends with a chip that calls it. */
-  onAdd?(): void;
+  onAdd(): void;
 }
 
 /** A row of the active activities. The initial one comes first, also if it is archived, so it is in view. */
@@ -51,9 +50,7 @@ export function ActivityChips({ activityId, onChange, onAdd }: ActivityChipsProp
           />
         ))}
       </View>
-      {onAdd && (
-        <Chip label="New activity" leading={<Icon icon={Plus} tone="accent" size={16} />} onPress={onAdd} />
-      )}
+      <Chip label="New activity" leading={<Icon icon={Plus} tone="accent" size={16} />} onPress={onAdd} />
     </ScrollView>
   );
 }

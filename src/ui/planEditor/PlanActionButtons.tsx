@@ -1,7 +1,7 @@
 import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import Copy from 'lucide-react-native/icons/copy';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
 import { duplicatePlan } from '../../actions/planActions';
@@ -76,7 +76,7 @@ export function PlanActionButtons({
       </View>
       <View className={rowClassName}>
         <Button {...sharedProps} label="Duplicate" icon={Copy} onPress={handleDuplicate} />
-        <Button label="Delete" icon={Trash2} variant="danger" className={className} onPress={handleDelete} />
+        <Button label="Delete" icon={Trash} variant="danger" className={className} onPress={handleDelete} />
       </View>
       {isDirty && (
         <Text variant="caption" tone="textMuted" className="text-center">

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { listActiveActivities } from '../../domain/activities';
 import type { Plan } from '../../domain/records';
+import { ActivityEditorSheet } from '../activityEditor/ActivityEditorSheet';
 import { useActivities } from '../hooks/useActivities';
 import { RunningLateSheet } from '../runningLate/RunningLateSheet';
-import { NewActivitySheet } from './NewActivitySheet';
 import { PlanFormSheet } from './PlanFormSheet';
 import type { PlanEditorTarget } from './usePlanEditor';
 
@@ -27,7 +27,10 @@ export function PlanEditorSheet({ target, onClose }: PlanEditorSheetProps) {
   switch (step.kind) {
     case 'firstActivity':
       return (
-        <NewActivitySheet onClose={(activityId) => (activityId ? setStep({ kind: 'form' }) : onClose())} />
+        <ActivityEditorSheet
+          activity={null}
+          onClose={(createdId) => (createdId ? setStep({ kind: 'form' }) : onClose())}
+        />
       );
     case 'form':
       return (

@@ -3,12 +3,12 @@ import { Keyboard } from 'react-native';
 
 import type { DateString } from '../../domain/dates';
 import type { Plan } from '../../domain/records';
+import { ActivityEditorSheet } from '../activityEditor/ActivityEditorSheet';
 import { DatePickerSheet } from '../components/DatePickerSheet';
 import { LoadError } from '../components/LoadError';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { useRequirePro } from '../pro/useRequirePro';
-import { NewActivitySheet } from './NewActivitySheet';
 import { PlanActionButtons } from './PlanActionButtons';
 import { moveUnsavedRepeat } from './planForm';
 import { PlanFormFields } from './PlanFormFields';
@@ -98,7 +98,9 @@ export function PlanFormSheet({ target, onClose }: PlanFormSheetProps) {
           />
         )}
       </Sheet>
-      {stackedSheet?.kind === 'activity' && <NewActivitySheet onClose={selectCreatedActivity} />}
+      {stackedSheet?.kind === 'activity' && (
+        <ActivityEditorSheet activity={null} onClose={selectCreatedActivity} />
+      )}
       {stackedSheet?.kind === 'date' && (
         <DatePickerSheet title="Date" date={form.date} onPick={changeDate} onClose={closeStackedSheet} />
       )}

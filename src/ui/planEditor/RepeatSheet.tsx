@@ -13,12 +13,13 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
-import { useApp, useSetting, useTime } from '../hooks/useApp';
+import { useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
 import type { PlanForm } from './planForm';
 import { RepeatFields } from './RepeatFields';
 import { createRepeatForm, toRepeat, type RepeatForm } from './repeatForm';
 import { RepeatSummary } from './RepeatSummary';
+import { useRevealError } from './useRevealError';
 
 const FREQUENCY_OPTIONS = [
   { value: null, label: 'Never' },
@@ -42,8 +43,8 @@ interface RepeatSheetProps {
 
 /** Edits `form.repeat`. Nothing is stored until the plan is saved. */
 export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProps) {
-  const { services } = useApp();
   const sheet = useSheet(onClose);
+  const revealError = useRevealError(sheet);
   const uses24HourClock = useTime('uses24HourClock');
   const weekStart = useSetting('weekStart');
   const { isNarrow } = useLayout();
@@ -66,8 +67,7 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
 
   async function confirmRepeat() {
     if (error) {
-      services.device.triggerHaptic('refusal');
-      sheet.scrollRef.current?.scrollTo({ y: 0 });
+      revealError('top');
       return;
     }
     onChange(repeat);

@@ -48,6 +48,13 @@ export function TimeCard({ activity, value, error, canEndNextDay = false, onChan
     : '';
   const fieldClassName = hasLargeText ? '' : 'flex-1';
 
+  /** Text that does not parse is no change: the blur that follows Save would otherwise clear its error. */
+  function commitText(field: 'startText' | 'endText') {
+    if (appliedValue[field] !== value[field]) {
+      onChange(appliedValue);
+    }
+  }
+
   return (
     <View className="gap-2">
       <ActivityCard activity={activity} summary={summary}>
@@ -60,7 +67,7 @@ export function TimeCard({ activity, value, error, canEndNextDay = false, onChan
               cardColor={activity.color}
               isInvalid={error !== null && EDGE_BY_ERROR[error] === 'start'}
               onChangeText={(startText) => onChange({ ...value, startText })}
-              onBlur={() => value.startText !== null && onChange(appliedValue)}
+              onBlur={() => commitText('startText')}
               onStep={(direction) => onChange(stepTimeInput(appliedValue, 'start', direction, snap))}
             />
           </View>
@@ -73,7 +80,7 @@ export function TimeCard({ activity, value, error, canEndNextDay = false, onChan
               cardColor={activity.color}
               isInvalid={error !== null && EDGE_BY_ERROR[error] === 'end'}
               onChangeText={(endText) => onChange({ ...value, endText })}
-              onBlur={() => value.endText !== null && onChange(appliedValue)}
+              onBlur={() => commitText('endText')}
               onStep={(direction) => onChange(stepTimeInput(appliedValue, 'end', direction, snap))}
             />
           </View>

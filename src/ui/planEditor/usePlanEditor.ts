@@ -21,6 +21,7 @@ import { usePermissionHint } from '../notifications/usePermissionHint';
 import { useToast } from '../overlays/useToast';
 import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
 import { createPlanForm, isFormChanged, parsePlanForm, type PlanForm } from './planForm';
+import { useRevealError } from './useRevealError';
 import { useSavePlan, type SaveFailure } from './useSavePlan';
 
 export type PlanEditorTarget =
@@ -61,7 +62,7 @@ function useInitialFields(target: PlanEditorTarget): PlanFields {
  * a change from sync updates the fields that the user has not touched and keeps the others.
  */
 export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
-  const app = useApp();
+  const revealError = useRevealError(sheet);
   const toast = useToast();
   const openDate = useOpenDate();
   const today = useTime('today');
@@ -85,17 +86,12 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
 
   function showErrors(nextErrors: EditorErrors) {
     setErrors(nextErrors);
-    app.services.device.triggerHaptic('refusal');
-    if (nextErrors.times || nextErrors.save) {
-      sheet.scrollRef.current?.scrollTo({ y: 0 });
-    } else {
-      sheet.scrollRef.current?.scrollToEnd();
-    }
+    revealError(nextErrors.times || nextErrors.save ? 'top' : 'bottom');
   }
 
   function updateForm(changes: Partial<PlanForm>) {
     setEdits((previous) => ({ ...previous, ...changes }));
-    setErrors({});
+    setErrors((previous) => (changes.times ? {} : { times: previous.times }));
   }
 
   /** Shows a toast if all or part of the saved plan is not on the date that the editor opened on. */
@@ -122,6 +118,7 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
       showErrors({});
       return;
     }
+    setErrors({});
     const outcome = await savePlan(input.value, form.repeat);
     if (outcome === null) {
       return;

@@ -12,6 +12,7 @@ import { SheetHeader } from '../components/SheetHeader';
 import { useApp, useSetting } from '../hooks/useApp';
 import { useSourceLayout } from '../hooks/useTemplates';
 import { useToast } from '../overlays/useToast';
+import { useRevealError } from '../planEditor/useRevealError';
 import { useRequirePro } from '../pro/useRequirePro';
 import { ApplyPreviewCard } from './ApplyPreviewCard';
 import { IntervalFields, type IntervalDateField } from './IntervalFields';
@@ -35,6 +36,7 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
   const toast = useToast();
   const requirePro = useRequirePro();
   const sheet = useSheet(onClose);
+  const revealError = useRevealError(sheet);
   const weekStart = useSetting('weekStart');
   const layout = useSourceLayout(source).data;
   const isCopy = source.type === 'period';
@@ -67,11 +69,7 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
     }
     setSubmitError(result.error);
     // The interval fields and their errors are at the end of the sheet; every other error is near its top.
-    if (form.type === 'interval' && result.error === targetError) {
-      sheet.scrollRef.current?.scrollToEnd();
-    } else {
-      sheet.scrollRef.current?.scrollTo({ y: 0 });
-    }
+    revealError(form.type === 'interval' && result.error === targetError ? 'bottom' : 'top');
   }
 
   const confirmLabel = isCopy ? 'Copy' : 'Apply';

@@ -28,7 +28,7 @@ export interface TemplateSheets {
   openApply(template: Template): void;
   openCreate(kind: TemplateKind, onCreated: (templateId: string) => void): void;
   openRename(template: Template): void;
-  openDuplicate(template: Template): void;
+  openDuplicate(template: Template, onCreated?: (templateId: string) => void): void;
   /** The screen must render this. */
   sheets: ReactNode;
 }
@@ -96,14 +96,17 @@ export function useTemplateSheets(date: DateString): TemplateSheets {
     );
   }
 
-  function openDuplicate(template: Template) {
+  function openDuplicate(template: Template, onCreated?: (templateId: string) => void) {
     const copyName = `${template.name} copy`;
     openNewTemplate(
       { type: 'template', templateId: template.id },
       {
         title: 'Duplicate template',
         initialName: isWithinLength(copyName, MAX_NAME_LENGTH) ? copyName : template.name,
-        onSaved: () => toast.showWithUndo('Template duplicated'),
+        onSaved: (templateId) => {
+          toast.showWithUndo('Template duplicated');
+          onCreated?.(templateId);
+        },
       },
     );
   }

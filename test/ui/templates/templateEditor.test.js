@@ -79,6 +79,15 @@ it.each([
   expect(await getBlockTimes(app, MONDAY)).toEqual(['9:00-10:00', '13:00-14:00']);
 });
 
+it('keeps the overlap message when the field loses focus', async () => {
+  await openEditor();
+  await saveMorningEnd('13:30');
+
+  fireEvent(screen.getByLabelText('End'), 'blur');
+
+  expect(screen.getByRole('alert', { name: 'Overlaps another plan' })).toBeOnTheScreen();
+});
+
 it('moves a block by its accessibility action', async () => {
   await openEditor();
 
@@ -106,6 +115,27 @@ it('copies a weekday to another', async () => {
   await pressButton('Copy');
 
   expect(await getBlockTimes(app, FRIDAY)).toEqual(['9:00-10:00', '13:00-14:00']);
+});
+
+it('continues in the copy after Duplicate', async () => {
+  await openEditor();
+
+  await selectMenuItem('Duplicate');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Week B');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Week B' })).toBeOnTheScreen();
+});
+
+it('selects an activity that is created from the sheet of a block', async () => {
+  await openEditor();
+  await pressButton(MORNING_LABEL);
+
+  await pressButton('New activity');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Chemistry');
+  await pressButton('Save');
+
+  expect(screen.getByRole('radio', { name: 'Chemistry' })).toBeChecked();
 });
 
 it('returns to the list when the template is deleted', async () => {

@@ -35,11 +35,19 @@ interface TemplateEditorProps {
   template: TemplateWithBlocks;
   templateSheets: TemplateSheets;
   onOpenSheet(sheet: EditorSheet): void;
+  /** Opens another template, so that the edits after Duplicate change the copy. */
+  onEdit(templateId: string): void;
   onClose(): void;
 }
 
 /** Each change is stored at once, as in the Day view. */
-export function TemplateEditor({ template, templateSheets, onOpenSheet, onClose }: TemplateEditorProps) {
+export function TemplateEditor({
+  template,
+  templateSheets,
+  onOpenSheet,
+  onEdit,
+  onClose,
+}: TemplateEditorProps) {
   const toast = useToast();
   const activities = useActivities();
   const defaultActivity = usePaintActivity() ?? listActiveActivities(activities)[0];
@@ -74,7 +82,7 @@ export function TemplateEditor({ template, templateSheets, onOpenSheet, onClose 
     isDisabled: dayBlocks.length === 0,
     onSelect: () => onOpenSheet({ type: 'copyWeekday', day }),
   };
-  const templateItems = useTemplateMenuItems(template, templateSheets);
+  const templateItems = useTemplateMenuItems(template, templateSheets, onEdit);
 
   return (
     <Screen sidePanel={<TemplateSidePanel template={template} />}>

@@ -38,6 +38,7 @@ export function TemplatesScreen() {
           template={editedTemplate}
           templateSheets={templateSheets}
           onOpenSheet={setEditorSheet}
+          onEdit={setEditedId}
           onClose={() => setEditedId(null)}
         />
       )}

@@ -11,7 +11,11 @@ import { TEMPLATE_ERROR_MESSAGES } from '../../templates/templateMessages';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
 
 /** Returns the menu items that the list and the editor share. Delete is available without Pro. */
-export function useTemplateMenuItems(template: Template, templateSheets: TemplateSheets): MenuItem[] {
+export function useTemplateMenuItems(
+  template: Template,
+  templateSheets: TemplateSheets,
+  onDuplicated?: (copyId: string) => void,
+): MenuItem[] {
   const app = useApp();
   const reportResult = useReportResult(TEMPLATE_ERROR_MESSAGES);
   const isLocked = !useSetting('proUnlocked');
@@ -22,7 +26,12 @@ export function useTemplateMenuItems(template: Template, templateSheets: Templat
 
   return [
     { label: 'Rename', icon: TextCursorInput, isLocked, onSelect: () => templateSheets.openRename(template) },
-    { label: 'Duplicate', icon: CopyPlus, isLocked, onSelect: () => templateSheets.openDuplicate(template) },
+    {
+      label: 'Duplicate',
+      icon: CopyPlus,
+      isLocked,
+      onSelect: () => templateSheets.openDuplicate(template, onDuplicated),
+    },
     { label: 'Delete template', icon: Trash, isDestructive: true, onSelect: deleteWithUndo },
   ];
 }
