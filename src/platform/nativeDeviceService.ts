@@ -33,13 +33,13 @@ function subscribeToReconnect(listener: () => void): () => void {
   });
 }
 
-/** Also stores `appearance` natively, because the next launch draws its window before JavaScript has loaded. */
-function setAppearance(appearance: Settings['appearance']): void {
+/** Also stores both natively, because the next launch draws its window before JavaScript has loaded. */
+function setAppearance(appearance: Settings['appearance'], theme: Settings['theme']): void {
   Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   if (Platform.OS === 'ios') {
-    UserDefaults.set({ launchAppearance: appearance });
+    UserDefaults.set({ launchAppearance: appearance, launchTheme: theme });
   } else {
-    NativeLaunchAppearance?.storeAppearance(appearance);
+    NativeLaunchAppearance?.storeAppearance(appearance, theme);
   }
 }
 

@@ -105,25 +105,29 @@ describe('setAppearance', () => {
   ])('converts %s to the color scheme %s', (appearance, colorScheme) => {
     const { device, Appearance } = loadDeviceService();
 
-    device.setAppearance(appearance);
+    device.setAppearance(appearance, 'paper');
 
     expect(Appearance.setColorScheme).toHaveBeenCalledWith(colorScheme);
   });
 
-  it('on iOS, stores the appearance under the key that the launcher reads', () => {
+  it('on iOS, stores the appearance and the theme under the keys that the launcher reads', () => {
     const { device, NativeModules } = loadDeviceService('ios');
-    const [, key] = /forKey: "(\w+)"/.exec(readProjectFile('ios/ColorBlocks/ReactNativeLauncher.swift'));
+    const launcherSource = readProjectFile('ios/ColorBlocks/ReactNativeLauncher.swift');
+    const [appearanceKey, themeKey] = launcherSource.match(/(?<=forKey: ")\w+/g);
 
-    device.setAppearance('dark');
+    device.setAppearance('dark', 'ocean');
 
-    expect(NativeModules.SettingsManager.setValues).toHaveBeenCalledWith({ [key]: 'dark' });
+    expect(NativeModules.SettingsManager.setValues).toHaveBeenCalledWith({
+      [appearanceKey]: 'dark',
+      [themeKey]: 'ocean',
+    });
   });
 
-  it('on Android, stores the appearance through the native module', () => {
+  it('on Android, stores the appearance and the theme through the native module', () => {
     const { device, NativeModules } = loadDeviceService('android');
 
-    device.setAppearance('dark');
+    device.setAppearance('dark', 'ocean');
 
-    expect(NativeModules.NativeLaunchAppearance.storeAppearance).toHaveBeenCalledWith('dark');
+    expect(NativeModules.NativeLaunchAppearance.storeAppearance).toHaveBeenCalledWith('dark', 'ocean');
   });
 });

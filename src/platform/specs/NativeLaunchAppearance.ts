@@ -1,8 +1,8 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
-  /** Stores `appearance` for the next launch: "light", "dark" or "system". No effect before Android 12. */
-  storeAppearance(appearance: string): void;
+  /** Stores both for the next launch. `appearance` is "light", "dark" or "system"; `theme` is a `ThemeName`. */
+  storeAppearance(appearance: string, theme: string): void;
 }
 
 /** Null on iOS, which does not implement the module. */
