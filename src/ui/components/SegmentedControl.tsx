@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            className={`py-1.5 active:opacity-60 ${isDense ? 'shrink grow' : 'flex-1'}`}
+            className={`min-w-11 py-1.5 active:opacity-60 ${isDense ? 'shrink grow' : 'flex-1'}`}
             onPress={() => onChange(option.value)}
           >
             <View

@@ -70,14 +70,14 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
   return (
     <View>
       {!isWideTablet && (
-        <View className="flex-row items-center px-2 pt-1">
+        <View className={`flex-row items-center pt-1 ${isNarrow ? 'px-1' : 'gap-1 px-2'}`}>
           {isTablet ? <View className="w-2" /> : <DrawerButton />}
           <SegmentedControl
             label="View"
             options={PERIOD_OPTIONS}
             value={period}
             isDense={isNarrow || hasLargeText}
-            className="mx-1 flex-1"
+            className="flex-1"
             onChange={(nextPeriod) => navigation.navigate(nextPeriod)}
           />
           {actions}
