@@ -8,8 +8,20 @@ function preventScrollDuringDrag(event: TouchEvent) {
   }
 }
 
+/**
+ * After a quick downward swipe, true-sheet's web implementation snaps to the detent at index -1. Its offset
+ * is `NaNpx`, which shows the sheet at full height. A resize event makes it snap to its real detent.
+ */
+function repairSheetOffset() {
+  if (document.querySelector('[data-vaul-drawer][style*="NaNpx"]')) {
+    window.dispatchEvent(new Event('resize'));
+  }
+}
+
 export function installBrowserWorkarounds(): void {
   document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
+  window.addEventListener('pointerup', repairSheetOffset);
+  window.addEventListener('touchend', repairSheetOffset);
   // A long press would open the browser's context menu.
   document.addEventListener('contextmenu', (event) => event.preventDefault());
 }
