@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DATABASE_STATUSES } from './BrowserDatabaseFile';
 import { PREVIEW_SYNC_STATUSES } from './createPreviewSyncStore';
 
 const parametersSchema = v.partial(
@@ -11,7 +12,7 @@ const parametersSchema = v.partial(
     purchaseResult: v.picklist(['success', 'cancelled', 'pending', 'refused', 'unavailable']),
     syncStatus: v.picklist(PREVIEW_SYNC_STATUSES),
     notificationPermission: v.picklist(['granted', 'denied']),
-    database: v.picklist(['unreadable', 'newer']),
+    database: v.picklist(DATABASE_STATUSES),
     link: v.string(),
     fontScale: v.pipe(v.string(), v.toNumber()),
     settings: v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.unknown())),

@@ -34,11 +34,11 @@ it('opens another screen after a screen has thrown', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
-it('renders the screen again on "Try again"', async () => {
+it('renders the screen again on "Retry"', async () => {
   const { restoreDate } = await renderFailedDay();
   restoreDate();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(screen.getByTestId('time-grid')).toBeOnTheScreen();
 });

@@ -1,23 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button } from './Button';
-import { StatusMessage } from './StatusMessage';
-
-function RenderError({ onRetry }: { onRetry(): void }) {
-  return (
-    <View className="grow justify-center">
-      <StatusMessage
-        icon={CircleAlert}
-        title="Couldn’t show this screen"
-        message="Your saved plans are safe. Try again, or close and reopen the app."
-      >
-        <Button label="Try again" onPress={onRetry} />
-      </StatusMessage>
-    </View>
-  );
-}
+import { RetryMessage } from './RetryMessage';
 
 interface ErrorBoundaryProps {
   /** Wraps the error message, for example in a screen with a title. */
@@ -38,7 +21,13 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     if (!this.state.hasError) {
       return children;
     }
-    const message = <RenderError onRetry={() => this.setState({ hasError: false })} />;
+    const message = (
+      <RetryMessage
+        title="Couldn’t show this screen"
+        message="Your saved plans are safe. If it keeps happening, close and reopen the app."
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
     return renderFrame ? renderFrame(message) : message;
   }
 }

@@ -36,9 +36,9 @@ export function ListScreen({ title, actions, sidePanel, scrollRef, children }: L
         {actions}
       </View>
       {/* By default it would capture the first tap in a descendant sheet whose keyboard is open. */}
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
         <View
-          className="w-full max-w-2xl gap-5 self-center px-4 pt-1"
+          className="w-full max-w-2xl grow gap-5 self-center px-4 pt-1"
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           {children}

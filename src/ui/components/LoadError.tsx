@@ -1,19 +1,16 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { RetryMessage } from './RetryMessage';
 
-import { Button } from './Button';
-import { StatusMessage } from './StatusMessage';
+interface LoadErrorProps {
+  subject?: 'plans' | 'templates';
+  onRetry(): void;
+}
 
-export function LoadError({ onRetry }: { onRetry(): void }) {
+export function LoadError({ subject = 'plans', onRetry }: LoadErrorProps) {
   return (
-    <View className="grow justify-center">
-      <StatusMessage
-        icon={CircleAlert}
-        title="Couldn’t load your plans"
-        message="Nothing was changed. Try again."
-      >
-        <Button label="Retry" onPress={onRetry} />
-      </StatusMessage>
-    </View>
+    <RetryMessage
+      title={`Couldn’t load your ${subject}`}
+      message="Nothing was changed. If it keeps happening, close and reopen the app."
+      onRetry={onRetry}
+    />
   );
 }

@@ -4,6 +4,7 @@ import type { Template } from '../../domain/records';
 import type { TemplateKind } from '../../domain/templates';
 import { Button } from '../components/Button';
 import { LoadError } from '../components/LoadError';
+import { LoadingIndicator } from '../components/LoadingIndicator';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
@@ -44,7 +45,12 @@ export function TemplatePickerSheet({ kind, onPick, onClose }: TemplatePickerShe
       size="auto"
       header={<SheetHeader title={TITLE} onCancel={sheet.close} />}
     >
-      {hasFailed && <LoadError onRetry={retry} />}
+      {!data &&
+        (hasFailed ? (
+          <LoadError subject="templates" onRetry={retry} />
+        ) : (
+          <LoadingIndicator label="Loading templates" />
+        ))}
       {templates?.length === 0 && (
         <StatusMessage
           icon={LayoutTemplate}

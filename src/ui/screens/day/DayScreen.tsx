@@ -8,6 +8,7 @@ import { toSingleDateRange } from '../../../domain/dates';
 import { sumDurationMin } from '../../../domain/timeRange';
 import { listActivityTotals } from '../../../domain/totals';
 import { LoadError } from '../../components/LoadError';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Screen } from '../../components/Screen';
 import { TotalsBar } from '../../components/TotalsBar';
 import { useActivities } from '../../hooks/useActivities';
@@ -18,7 +19,6 @@ import { RunningLateSheet } from '../../runningLate/RunningLateSheet';
 import { useTemplateMenu } from '../../templates/useTemplateMenu';
 import { Palette } from '../../timeGrid/Palette';
 import { DateTransition } from '../period/DateTransition';
-import { LoadingIndicator } from '../period/LoadingIndicator';
 import { PeriodHeader } from '../period/PeriodHeader';
 import { useClearMenuItem } from '../period/useClearMenuItem';
 import { useNewPlanTarget } from '../period/useNewPlanTarget';
@@ -59,14 +59,14 @@ export function DayScreen() {
       </View>
       <OverlapNotice plans={plans} />
       <View className="flex-1">
-        {!data && (hasFailed ? <LoadError onRetry={retry} /> : <LoadingIndicator />)}
+        {!data && (hasFailed ? <LoadError onRetry={retry} /> : <LoadingIndicator label="Loading plans" />)}
         {data && (
           <DateTransition date={data.range.startDate}>
             <DayGrid date={data.range.startDate} plans={data.plans} onOpenEditor={setEditorTarget} />
           </DateTransition>
         )}
         {data && isFirstUse && <FirstActivityCard />}
-        {hasActivities && !hasSeenPaintHint && <PaintHint />}
+        {data && hasActivities && !hasSeenPaintHint && <PaintHint />}
       </View>
       <Palette />
       {editorTarget && <PlanEditorSheet target={editorTarget} onClose={() => setEditorTarget(null)} />}

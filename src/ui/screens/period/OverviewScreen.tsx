@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addPeriods } from '../../../domain/periods';
 import { sumDurationMin } from '../../../domain/timeRange';
 import { LoadError } from '../../components/LoadError';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import type { MenuItem } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../hooks/useApp';
@@ -15,7 +16,6 @@ import { PlanEditorSheet, type PlanEditorTarget } from '../../planEditor/PlanEdi
 import { ActivityBreakdown } from './ActivityBreakdown';
 import type { Size } from './canvas/shapes';
 import { EmptyPeriodCard } from './EmptyPeriodCard';
-import { LoadingIndicator } from './LoadingIndicator';
 import type { PeriodGridProps } from './PeriodGridProps';
 import { PeriodHeader } from './PeriodHeader';
 import { PeriodPager } from './PeriodPager';
@@ -106,7 +106,12 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
             {!isTablet && <View className="px-4 pt-3">{summary}</View>}
           </PeriodPager>
         ) : null}
-        {!data && (query.hasFailed ? <LoadError onRetry={query.retry} /> : <LoadingIndicator />)}
+        {!data &&
+          (query.hasFailed ? (
+            <LoadError onRetry={query.retry} />
+          ) : (
+            <LoadingIndicator label="Loading plans" />
+          ))}
       </ScrollView>
       {editorTarget && <PlanEditorSheet target={editorTarget} onClose={() => setEditorTarget(null)} />}
     </Screen>

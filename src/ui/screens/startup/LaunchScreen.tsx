@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { AppLogo } from '../../components/AppLogo';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 
-/** Continues the native launch screen, a plain background, for the moment in which the database opens. */
+/** Continues the native launch screen, a plain background, and adds the logo if the database opens slowly. */
 export function LaunchScreen() {
-  return <View accessible role="progressbar" aria-label="Opening Color Blocks" className="flex-1" />;
+  return <LoadingIndicator label="Opening Color Blocks" illustration={<AppLogo size={72} />} />;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ListScreen } from '../../components/ListScreen';
 import { LoadError } from '../../components/LoadError';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { useViewState } from '../../hooks/useApp';
 import { useTemplates } from '../../hooks/useTemplates';
 import { useRequirePro } from '../../pro/useRequirePro';
@@ -29,7 +30,15 @@ export function TemplatesScreen() {
 
   return (
     <>
-      {!templates && <ListScreen title="Templates">{hasFailed && <LoadError onRetry={retry} />}</ListScreen>}
+      {!templates && (
+        <ListScreen title="Templates">
+          {hasFailed ? (
+            <LoadError subject="templates" onRetry={retry} />
+          ) : (
+            <LoadingIndicator label="Loading templates" />
+          )}
+        </ListScreen>
+      )}
       {templates && !editedTemplate && (
         <TemplateList templates={templates} templateSheets={templateSheets} onEdit={openEditor} />
       )}
