@@ -4,7 +4,6 @@ import { getAllRecords } from '../database/snapshot';
 import { decodeBackup, MAX_BACKUP_SIZE_MB, type Backup } from '../domain/backup/backupFormat';
 import { computeRestore } from '../domain/backup/computeRestore';
 import { scaleProgress, type ProgressListener } from '../domain/backup/progress';
-import { yieldToEventLoop } from '../domain/eventLoop';
 import type { AnyRecord } from '../domain/records';
 import { fail, succeed } from '../domain/result';
 import type { FileStore } from '../services/FileStore';
@@ -71,11 +70,14 @@ export type PreviewResult = Awaited<ReturnType<typeof previewRestore>>;
 export function restoreBackup(context: AppContext, backup: Backup, onProgress?: ProgressListener) {
   const { database, services, stores } = context;
   return runExclusively(context, async () => {
-    const currentRecords = await getAllRecords(database, scaleProgress(onProgress, 0, 0.5));
+    const currentRecords = await getAllRecords(database, scaleProgress(onProgress, 0, 0.3));
     const { records, summary } = computeRestore(backup.records, currentRecords);
-    onProgress?.(0.7);
-    await yieldToEventLoop();
-    const changes = await commitImport(database, records, services.clock.getNowMs());
+    const changes = await commitImport(
+      database,
+      records,
+      services.clock.getNowMs(),
+      scaleProgress(onProgress, 0.3, 0.95),
+    );
     if (changes.length > 0) {
       pushUndoEntry(stores.undo, changes);
     }
@@ -87,6 +89,7 @@ export function restoreBackup(context: AppContext, backup: Backup, onProgress?: 
 export function replaceDatabase(
   { databaseFile, keyValueStore, clock }: Services,
   records: readonly AnyRecord[],
+  onProgress?: ProgressListener,
 ) {
   return catchFailure('writeFailed', async () => {
     await databaseFile.archive(String(clock.getNowMs()));
@@ -94,6 +97,8 @@ export function replaceDatabase(
     if (!database.ok) {
       throw new Error(`openDatabase failed after archive: ${database.error}`);
     }
-    await runWriter(database.value, () => commitImport(database.value, records, clock.getNowMs()));
+    await runWriter(database.value, () =>
+      commitImport(database.value, records, clock.getNowMs(), onProgress),
+    );
   });
 }

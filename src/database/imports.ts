@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../domain/backup/progress';
 import { isRetracted, RETRACTED_UPDATED_AT, type AnyRecord, type RecordChange } from '../domain/records';
 import { commit } from './commit';
 import type { Database } from './database';
@@ -14,9 +15,17 @@ export async function commitImport(
   database: Database,
   records: readonly AnyRecord[],
   nowMs: number,
+  onProgress?: ProgressListener,
 ): Promise<RecordChange[]> {
-  const changes = await commit(database, records, nowMs, (_recordId, stored) => isMissing(stored));
-  const importChanges = changes.map((change) => ({ ...change, isImported: isMissing(change.before) }));
+  const changes = await commit(database, records, nowMs, {
+    keepsUpdatedAt: (_recordId, stored) => isMissing(stored),
+    onProgress,
+  });
+  const importChanges = changes.map(({ before, after }) => ({
+    before,
+    after,
+    isImported: isMissing(before),
+  }));
   listImportedIds(importChanges).forEach((id) => database.exclusiveImportIds.add(id));
   return importChanges;
 }
@@ -42,5 +51,5 @@ export async function commitUndo(
   const records = revertedRecords.map((record) =>
     shouldRetract(record.id) ? { ...record, updatedAt: RETRACTED_UPDATED_AT } : record,
   );
-  return commit(database, records, nowMs, shouldRetract);
+  return commit(database, records, nowMs, { keepsUpdatedAt: shouldRetract });
 }

@@ -1,5 +1,6 @@
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
+import type { RecordChange } from '../domain/records';
 import type { Database, DatabaseChange } from './database';
 import { encodeRecord, TABLE_BY_RECORD_TYPE, type Row } from './rows';
 
@@ -13,22 +14,26 @@ function toBatchOperation({ table, row, isNew }: RowWrite): BatchOperation {
   return [isNew ? 'create' : 'update', table, { ...row, _status: 'synced', _changed: '' }];
 }
 
-/**
- * Stores the changed records and `syncRows` in one transaction, then notifies the listeners.
- * Must be called inside `runWriter`. It passes rows to the adapter instead of models, because a
- * cached model keeps the rejected values after a failed batch.
- */
-export async function writeBatch(
-  database: Database,
-  change: DatabaseChange,
+/** The operations hold rows instead of models, because a cached model keeps the rejected values after a failed batch. */
+export function encodeOperations(
+  changes: readonly RecordChange[],
   syncRows: readonly RowWrite[],
-): Promise<void> {
-  const recordRows = change.changes.map(({ before, after }) => ({
+): BatchOperation[] {
+  const recordRows = changes.map(({ before, after }) => ({
     table: TABLE_BY_RECORD_TYPE[after.type],
     row: encodeRecord(after),
     isNew: before === null,
   }));
-  await database.watermelon.adapter.batch([...recordRows, ...syncRows].map(toBatchOperation));
+  return [...recordRows, ...syncRows].map(toBatchOperation);
+}
+
+/** Runs the `operations` that encode `change` in one transaction, then notifies the listeners. */
+export async function executeBatch(
+  database: Database,
+  change: DatabaseChange,
+  operations: BatchOperation[],
+): Promise<void> {
+  await database.watermelon.adapter.batch(operations);
 
   if (change.changes.some(({ after }) => after.type === 'series')) {
     database.segmentSpans = null;
@@ -43,4 +48,13 @@ export async function writeBatch(
       }
     }
   }
+}
+
+/** Stores the changed records and `syncRows` in one transaction. Must be called inside `runWriter`. */
+export function writeBatch(
+  database: Database,
+  change: DatabaseChange,
+  syncRows: readonly RowWrite[],
+): Promise<void> {
+  return executeBatch(database, change, encodeOperations(change.changes, syncRows));
 }

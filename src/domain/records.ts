@@ -118,7 +118,14 @@ export function toCanonicalJson(record: AnyRecord): string {
   return JSON.stringify(record, Object.keys(record).sort());
 }
 
+/** A field is a primitive or, for `weekdays`, an array of numbers. */
+function isEqualValue(first: unknown, second: unknown): boolean {
+  return Array.isArray(first) && Array.isArray(second) ? first.join() === second.join() : first === second;
+}
+
 /** Compares every field except `updatedAt`. */
 export function hasEqualContent(first: AnyRecord, second: AnyRecord): boolean {
-  return toCanonicalJson({ ...first, updatedAt: 0 }) === toCanonicalJson({ ...second, updatedAt: 0 });
+  return (Object.keys(first) as (keyof AnyRecord)[]).every(
+    (key) => key === 'updatedAt' || isEqualValue(first[key], second[key]),
+  );
 }
