@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { getDraftSchedule, getNewlySkippedOccurrences } from '../database/seriesQueries';
-import { addDays, toSingleDateRange, type DateString } from '../domain/dates';
+import { addDays, toSingleDateRange, type DateRange, type DateString } from '../domain/dates';
 import { createSecondSeries } from '../domain/overnightSeries';
 import { hasEqualBlockFields, type PlanParts } from '../domain/planInput';
 import { revisePlan } from '../domain/plans';
@@ -11,8 +11,9 @@ import { findMatchingSegment, type OpenedSeries } from '../domain/series';
 import { getOriginalDate } from '../domain/seriesIds';
 import type { AppContext } from './AppContext';
 
-/** Skipped occurrences are counted up to this many days after today or the edited date, whichever is later. */
-const SKIP_CHECK_DAY_COUNT = 365;
+/** Skipped occurrences are counted within these distances of today and of the edited date. */
+const SKIP_CHECK_PAST_DAY_COUNT = 3650;
+const SKIP_CHECK_FUTURE_DAY_COUNT = 365;
 
 export type DraftRecord = Plan | RepeatSeries;
 
@@ -101,6 +102,21 @@ export function resolveUnmatchedExceptions(exceptions: readonly Plan[], confirma
   return succeed(choice === 'delete' ? exceptions.map((plan) => revisePlan(plan, { deleted: true })) : []);
 }
 
+/** Returns the disjoint ranges around `dates`, from `minDate` on. A series can span millions of dates. */
+function listSkipCheckRanges(minDate: DateString, dates: readonly DateString[]): DateRange[] {
+  let uncheckedDate = minDate;
+  return [...dates].sort().flatMap((date) => {
+    const pastDate = addDays(date, -SKIP_CHECK_PAST_DAY_COUNT);
+    const startDate = pastDate > uncheckedDate ? pastDate : uncheckedDate;
+    const endDate = addDays(date, SKIP_CHECK_FUTURE_DAY_COUNT);
+    if (startDate > endDate) {
+      return [];
+    }
+    uncheckedDate = addDays(endDate, 1);
+    return [{ startDate, endDate }];
+  });
+}
+
 /** Returns the dates, from `startDate` on, on which committing `records` skips a further occurrence. */
 export async function listNewlySkippedDates(
   { database, stores }: AppContext,
@@ -108,11 +124,9 @@ export async function listNewlySkippedDates(
   startDate: DateString,
   editedDate: DateString,
 ): Promise<DateString[]> {
-  const { today } = stores.time.getState();
-  const range = {
-    startDate,
-    endDate: addDays(editedDate > today ? editedDate : today, SKIP_CHECK_DAY_COUNT),
-  };
-  const occurrences = await getNewlySkippedOccurrences(database, range, records);
-  return [...new Set(occurrences.map(({ date }) => date))].sort();
+  const ranges = listSkipCheckRanges(startDate, [stores.time.getState().today, editedDate]);
+  const occurrences = await Promise.all(
+    ranges.map((range) => getNewlySkippedOccurrences(database, range, records)),
+  );
+  return [...new Set(occurrences.flat().map(({ date }) => date))].sort();
 }

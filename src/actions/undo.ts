@@ -4,7 +4,7 @@ import { getStoredPlans } from '../database/planQueries';
 import { getStoredVersions } from '../database/reads';
 import { getDraftSchedule } from '../database/seriesQueries';
 import { groupBy } from '../domain/collections';
-import { getEnclosingRange } from '../domain/dates';
+import { getEnclosingRange, toSingleDateRange } from '../domain/dates';
 import { addsPlanOverlap, isLiveStoredPlan } from '../domain/plans';
 import {
   hasEqualContent,
@@ -45,11 +45,12 @@ async function getDisplacedOccurrences(database: Database, entry: UndoEntry): Pr
   // An imported exception can belong to an occurrence that was already skipped before the restore.
   const records = entry.filter(({ isImported }) => !isImported).map(getRevertedRecord);
   const occurrenceIds = new Set(records.filter(isUndoneException).map(({ id }) => id));
-  const range = getEnclosingRange([...occurrenceIds].flatMap((id) => getOriginalDate(id) ?? []));
-  if (!range) {
-    return [];
+  const skippedOccurrences: Plan[] = [];
+  // One schedule per date, because the range that encloses the dates can hold millions of occurrences.
+  for (const date of new Set([...occurrenceIds].flatMap((id) => getOriginalDate(id) ?? []))) {
+    const schedule = await getDraftSchedule(database, toSingleDateRange(date), records);
+    skippedOccurrences.push(...schedule.skippedOccurrences);
   }
-  const { skippedOccurrences } = await getDraftSchedule(database, range, records);
   return skippedOccurrences.filter(({ id }) => occurrenceIds.has(id));
 }
 

@@ -1,6 +1,7 @@
 import {
   addMonths,
   getEnclosingRange,
+  getWeekColumn,
   listDates,
   type DateRange,
   type DateString,
@@ -69,7 +70,11 @@ function resolveInterval(
   }
   const range = { startDate, endDate: untilDate };
   const layoutDayCount = kind === 'week' ? 7 : 1;
-  const dates = listDates(range).filter((_, dayIndex) => dayIndex % (intervalWeeks * 7) < layoutDayCount);
+  // Nonzero only in the first week of the calendar, which is incomplete.
+  const firstColumn = kind === 'week' ? getWeekColumn(startDate, weekStart) : 0;
+  const dates = listDates(range).filter(
+    (_, dayIndex) => (firstColumn + dayIndex) % (intervalWeeks * 7) < layoutDayCount,
+  );
   return succeed({ dates, range });
 }
 

@@ -22,6 +22,12 @@ export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
+/** The limits of four-digit years. `addDays` and `addMonths` saturate at them. */
+const MIN_DATE: DateString = '1000-01-01';
+export const MAX_DATE: DateString = '9999-12-31';
+
+const MIN_DAY_NUMBER = toDayNumber(MIN_DATE);
+const MAX_DAY_NUMBER = toDayNumber(MAX_DATE);
 const EPOCH_WEEKDAY = 4;
 const DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
@@ -57,7 +63,12 @@ export function isValidDate(text: string): boolean {
 }
 
 export function addDays(date: DateString, dayCount: number): DateString {
-  return fromDayNumber(toDayNumber(date) + dayCount);
+  return fromDayNumber(Math.min(Math.max(toDayNumber(date) + dayCount, MIN_DAY_NUMBER), MAX_DAY_NUMBER));
+}
+
+/** Returns null for `MAX_DATE`. */
+export function getNextDate(date: DateString): DateString | null {
+  return date < MAX_DATE ? addDays(date, 1) : null;
 }
 
 export function getMonthLength(year: number, month: number): number {
@@ -73,6 +84,9 @@ export function toMonthIndex(date: DateString): number {
 /** The day is clamped to the length of the target month: January 31 plus one month is February 28. */
 export function addMonths(date: DateString, monthCount: number): DateString {
   const monthIndex = toMonthIndex(date) + monthCount;
+  if (monthIndex < toMonthIndex(MIN_DATE) || monthIndex > toMonthIndex(MAX_DATE)) {
+    return monthCount < 0 ? MIN_DATE : MAX_DATE;
+  }
   const year = Math.floor(monthIndex / 12);
   const month = (monthIndex % 12) + 1;
   return fromDateParts({ year, month, day: Math.min(toDateParts(date).day, getMonthLength(year, month)) });

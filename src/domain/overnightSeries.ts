@@ -1,4 +1,4 @@
-import { addDays, toDateParts, toWeekday, type DateString } from './dates';
+import { addDays, getNextDate, MAX_DATE, toDateParts, toWeekday, type DateString } from './dates';
 import { revisePlan } from './plans';
 import type { Plan, RepeatSeries } from './records';
 import { fail, succeed, type Result } from './result';
@@ -24,7 +24,9 @@ export function createSecondSeries(
   records: readonly RepeatSeries[],
   { seriesId, startDate, endMin, scheduleUpdatedAt }: SecondSeriesOptions,
 ): Result<RepeatSeries[], 'monthlyOvernight'> {
-  const segments = listLiveSegments(records).filter(({ anchorDate }) => anchorDate >= startDate);
+  const segments = listLiveSegments(records).filter(
+    ({ anchorDate }) => anchorDate >= startDate && anchorDate < MAX_DATE,
+  );
   const isUnsupported = ({ freq, anchorDate }: RepeatSeries) =>
     freq === 'monthly' && toDateParts(anchorDate).day > MAX_OVERNIGHT_MONTH_DAY;
   if (segments.some(isUnsupported)) {
@@ -59,8 +61,11 @@ export function suppressDetachedParts(
     const originalDate = getOriginalDate(exception.id) ?? exception.date;
     const endsAtMidnight =
       !exception.deleted && exception.date === originalDate && exception.endMin === MINUTES_PER_DAY;
-    const nextDate = addDays(originalDate, 1);
-    const segment = endsAtMidnight ? null : findMatchingSegment(secondSegments, nextDate);
+    const nextDate = getNextDate(originalDate);
+    if (endsAtMidnight || nextDate === null) {
+      return [];
+    }
+    const segment = findMatchingSegment(secondSegments, nextDate);
     return segment ? [revisePlan(createOccurrence(segment, nextDate), { deleted: true })] : [];
   });
 }

@@ -28,8 +28,8 @@ export function getPeriodRange(period: Period, date: DateString, weekStart: Week
     case 'day':
       return toSingleDateRange(date);
     case 'week': {
-      const startDate = addDays(date, -getWeekColumn(date, weekStart));
-      return { startDate, endDate: addDays(startDate, 6) };
+      const column = getWeekColumn(date, weekStart);
+      return { startDate: addDays(date, -column), endDate: addDays(date, 6 - column) };
     }
     case 'month':
       return getMonthRange(date);

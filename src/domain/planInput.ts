@@ -1,4 +1,4 @@
-import { addDays, type DateString } from './dates';
+import { getNextDate, type DateString } from './dates';
 import { pickBlockFields, type BlockFields } from './records';
 import { fail, succeed, type Result } from './result';
 import { parseNote } from './text';
@@ -63,14 +63,17 @@ export function parseBlockInput(input: BlockInput): Result<Parts<BlockFields>, B
 }
 
 /** Like `parseBlockInput`, and assigns each part its date. */
-export function parsePlanInput(input: PlanInput): Result<PlanParts, BlockInputError> {
+export function parsePlanInput(input: PlanInput): Result<PlanParts, BlockInputError | 'noNextDate'> {
   const parts = parseBlockInput(input);
   if (!parts.ok) {
     return parts;
   }
-  const { first, second } = parts.value;
-  return succeed({
-    first: { ...first, date: input.date },
-    second: second && { ...second, date: addDays(input.date, 1) },
-  });
+  const first = { ...parts.value.first, date: input.date };
+  if (!parts.value.second) {
+    return succeed({ first, second: null });
+  }
+  const nextDate = getNextDate(input.date);
+  return nextDate
+    ? succeed({ first, second: { ...parts.value.second, date: nextDate } })
+    : fail('noNextDate');
 }

@@ -1,5 +1,5 @@
 import { compareStrings } from './collections';
-import { addDays, type DateString } from './dates';
+import { getNextDate, type DateString } from './dates';
 import { isUndoneException, pickBlockFields, type BlockFields, type Plan } from './records';
 import { addsOverlap, compareByStart, MINUTES_PER_DAY } from './timeRange';
 
@@ -39,7 +39,7 @@ export function isContinuation(next: Plan, plan: Plan): boolean {
     plan.endMin === MINUTES_PER_DAY &&
     next.startMin === 0 &&
     next.activityId === plan.activityId &&
-    next.date === addDays(plan.date, 1)
+    next.date === getNextDate(plan.date)
   );
 }
 

@@ -1,5 +1,13 @@
 import { indexById } from './collections';
-import { addDays, addMonths, getWeekColumn, toDateParts, toDayNumber, type DateString } from './dates';
+import {
+  addDays,
+  addMonths,
+  getWeekColumn,
+  toDateParts,
+  toDayNumber,
+  toMonthIndex,
+  type DateString,
+} from './dates';
 import { pickBlockFields, type BlockFields, type RecurrenceRule, type RepeatSeries } from './records';
 import {
   getFirstAnchorDate,
@@ -66,9 +74,10 @@ function getEarliestAnchorDate(rule: RecurrenceRule, minDate: DateString): DateS
     return firstWeekStartDate > minDate ? firstWeekStartDate : minDate;
   }
   let earliestDate = anchorDate;
-  for (let monthCount = interval; addMonths(anchorDate, -monthCount) >= minDate; monthCount += interval) {
+  const maxMonthCount = toMonthIndex(anchorDate) - toMonthIndex(minDate);
+  for (let monthCount = interval; monthCount <= maxMonthCount; monthCount += interval) {
     const date = addMonths(anchorDate, -monthCount);
-    if (toDateParts(date).day === toDateParts(anchorDate).day) {
+    if (date >= minDate && toDateParts(date).day === toDateParts(anchorDate).day) {
       earliestDate = date;
     }
   }

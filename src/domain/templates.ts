@@ -1,5 +1,5 @@
 import { groupBy } from './collections';
-import { addDays, getWeekday, type DateRange, type DateString, type Weekday } from './dates';
+import { addDays, getNextDate, getWeekday, type DateRange, type DateString, type Weekday } from './dates';
 import { isContinuation } from './plans';
 import { pickBlockFields, type BlockFields, type Plan, type Template, type TemplateBlock } from './records';
 import { hasOverlap, type TimeRange } from './timeRange';
@@ -114,9 +114,12 @@ export function computePlacement(
 
   for (const date of dates) {
     const blocks = blocksByDay.get(getDayOffset(layout.kind, date)) ?? [];
+    const nextDate = getNextDate(date);
     for (const { continuation } of insertFreeBlocks(date, blocks)) {
-      if (continuation) {
-        insertFreeBlocks(addDays(date, 1), [continuation]);
+      if (continuation && nextDate) {
+        insertFreeBlocks(nextDate, [continuation]);
+      } else if (continuation) {
+        placement.skippedCount++;
       }
     }
   }

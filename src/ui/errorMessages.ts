@@ -5,6 +5,7 @@ export const ERROR_MESSAGES = {
   overlap: 'Overlaps another plan',
   writeFailed: 'Couldn’t save. Check your free storage and try again.',
   planNotFound: 'This plan was deleted',
+  noNextDate: 'The calendar ends on December 31, 9999',
   activityNotFound: 'This activity was deleted',
   nameEmpty: 'Enter a name',
   nameTooLong: `Use ${MAX_NAME_LENGTH} characters or fewer`,

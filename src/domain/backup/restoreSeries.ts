@@ -1,12 +1,10 @@
 import { groupBy, indexById } from '../collections';
-import type { DateString } from '../dates';
+import { MAX_DATE, type DateString } from '../dates';
 import type { RepeatSeries } from '../records';
 import { listSegmentSpans, type SegmentSpan } from '../schedule';
 import { isLiveEndMarker, isLiveSegment } from '../series';
 import { hasOverlap } from '../timeRange';
 import type { RecordSet } from './RecordSet';
-
-const MAX_DATE: DateString = '9999-12-31';
 
 /** Returns the ids of the current series that were created, or given other times or another rule, since the backup. */
 export function getRescheduledSeriesIds(backup: RecordSet, current: RecordSet): Set<string> {
