@@ -75,6 +75,11 @@ export function listDayBlocks<Block extends LayoutBlock>(blocks: readonly Block[
   return blocks.filter((block) => block.dayOffset === dayOffset);
 }
 
+/** Returns `blocks` and their continuations. */
+export function listBlockParts(blocks: readonly LayoutBlock[]): BlockFields[] {
+  return blocks.flatMap((block) => (block.continuation ? [block, block.continuation] : [block]));
+}
+
 /** Returns the `blocks` that overlap neither `occupied` nor an earlier returned block. */
 export function listFittingBlocks<Block extends TimeRange>(
   blocks: readonly Block[],

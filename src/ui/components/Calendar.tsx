@@ -6,6 +6,9 @@ import { formatDate, formatMonth, getWeekdayName } from '../../domain/dateLabels
 import { addMonths, listWeekdays, toDateParts, type DateString } from '../../domain/dates';
 import { listMonthRows } from '../../domain/periods';
 import { useSetting, useTime } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
+import { getFillStyle } from '../theme/fillStyle';
+import { useTheme } from '../theme/theme';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { COMPACT_TEXT_SCALE, Text } from './Text';
@@ -18,21 +21,25 @@ interface DateCellProps {
   date: DateString;
   today: DateString;
   isSelected: boolean;
+  /** The color of a dot that marks a date with plans. */
+  markerColor: string | undefined;
   onPress(date: DateString): void;
 }
 
-function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
+function DateCell({ date, today, isSelected, markerColor, onPress }: DateCellProps) {
+  const { colors } = useTheme();
   const unselectedTone = date === today ? 'accent' : 'text';
   return (
     <Pressable
       role="checkbox"
       aria-label={formatDate(date, today)}
+      accessibilityHint={markerColor && 'Has plans'}
       aria-checked={isSelected}
       className="h-11 flex-1 items-center justify-center active:opacity-60"
       onPress={() => onPress(date)}
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full border ${isSelected ? 'bg-accent' : ''} ${date === today ? 'border-accent' : 'border-transparent'}`}
+        className={`h-10 w-10 items-center justify-center rounded-full border ${isSelected ? 'bg-accent' : ''} ${date === today ? 'border-accent' : 'border-transparent'}`}
       >
         <Text
           weight="semibold"
@@ -42,6 +49,12 @@ function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
         >
           {toDateParts(date).day}
         </Text>
+        {markerColor && (
+          <View
+            className="absolute bottom-0.5 h-1.5 w-1.5 rounded-full"
+            style={isSelected ? { backgroundColor: colors.onAccent } : getFillStyle(markerColor, colors)}
+          />
+        )}
       </View>
     </Pressable>
   );
@@ -50,17 +63,28 @@ function DateCell({ date, today, isSelected, onPress }: DateCellProps) {
 interface CalendarProps {
   /** Any date in the displayed month. */
   month: DateString;
+  /** A selection covers whole rows, which are then drawn as bands. */
+  selectsRows?: boolean;
   isSelected(date: DateString): boolean;
+  getMarkerColor?(date: DateString): string | undefined;
   onChangeMonth(month: DateString): void;
   onPressDate(date: DateString): void;
 }
 
-export function Calendar({ month, isSelected, onChangeMonth, onPressDate }: CalendarProps) {
+export function Calendar({
+  month,
+  selectsRows = false,
+  isSelected,
+  getMarkerColor,
+  onChangeMonth,
+  onPressDate,
+}: CalendarProps) {
   const weekStart = useSetting('weekStart');
   const today = useTime('today');
   const rows = listMonthRows(month, weekStart);
-  return (
-    <Card className="p-2">
+  const { isNarrow } = useLayout();
+  const content = (
+    <>
       <View className="flex-row items-center">
         <Text weight="bold" role="heading" className="flex-1 pl-3">
           {formatMonth(month)}
@@ -93,6 +117,9 @@ export function Calendar({ month, isSelected, onChangeMonth, onPressDate }: Cale
       </View>
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} testID="calendar-row" className="h-11 flex-row">
+          {selectsRows && rows[rowIndex]?.some((date) => date !== null && isSelected(date)) && (
+            <View className="absolute inset-x-0 inset-y-0.5 rounded-full bg-accent" />
+          )}
           {(rows[rowIndex] ?? EMPTY_ROW).map((date, columnIndex) =>
             date === null ? (
               <View key={columnIndex} className="flex-1" />
@@ -102,12 +129,15 @@ export function Calendar({ month, isSelected, onChangeMonth, onPressDate }: Cale
                 date={date}
                 today={today}
                 isSelected={isSelected(date)}
+                markerColor={getMarkerColor?.(date)}
                 onPress={onPressDate}
               />
             ),
           )}
         </View>
       ))}
-    </Card>
+    </>
   );
+  // A card in a narrow sheet has no room for seven cells of 44 points.
+  return isNarrow ? <View className="-mx-2.5">{content}</View> : <Card className="p-2">{content}</Card>;
 }

@@ -1,12 +1,10 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 
 import { resolveActivity } from '../../domain/activities';
 import { formatDate } from '../../domain/dateLabels';
 import { formatRepeat, formatShortDate } from '../../domain/repeatLabels';
 import { MINUTES_PER_DAY } from '../../domain/timeRange';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
 import { ProBadge } from '../components/ProBadge';
@@ -53,17 +51,10 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat, onAddActivi
         error={errors.times ?? null}
         canEndNextDay={form.canEndNextDay}
         onChange={(times) => updateForm({ times })}
+        onEndNextDay={() => editor.saveForm({ canEndNextDay: true })}
       />
       {continuation && form.date === opened?.plan.date && form.times.endMin === MINUTES_PER_DAY && (
-        <ContinuationNotice continuation={continuation} />
-      )}
-      {errors.times === 'endNotAfterStart' && form.times.endMin < form.times.startMin && (
-        <Button
-          label="Ends next day"
-          icon={MoonStar}
-          variant="tonal"
-          onPress={() => editor.saveForm({ canEndNextDay: true })}
-        />
+        <ContinuationNotice endMin={continuation.endMin} dateLabel={formatDate(continuation.date, today)} />
       )}
       <FieldError message={errors.save} />
       <ActivityChips

@@ -1,3 +1,4 @@
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import { View } from 'react-native';
 
 import type { RangeEdge } from '../../domain/dragRanges';
@@ -11,6 +12,7 @@ import {
 } from '../../domain/timeInput';
 import { formatDuration } from '../../domain/timeLabels';
 import { getDurationMin, MINUTES_PER_DAY } from '../../domain/timeRange';
+import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
@@ -31,12 +33,14 @@ interface TimeCardProps {
   /** A failure of `parseTimeInput`. Its field is marked and its message is shown under the card. */
   error: TimeInputError | null;
   /** An end before the start is on the next date. */
-  canEndNextDay?: boolean;
+  canEndNextDay: boolean;
   onChange(value: TimeInput): void;
+  /** Called by "Ends next day", which is offered with the error of an end before the start. */
+  onEndNextDay(): unknown;
 }
 
 /** The Start and End fields on a card in the color of `activity`. */
-export function TimeCard({ activity, value, error, canEndNextDay = false, onChange }: TimeCardProps) {
+export function TimeCard({ activity, value, error, canEndNextDay, onChange, onEndNextDay }: TimeCardProps) {
   const uses24HourClock = useTime('uses24HourClock');
   const snap = useSetting('snap');
   const { hasLargeText } = useLayout();
@@ -87,6 +91,9 @@ export function TimeCard({ activity, value, error, canEndNextDay = false, onChan
         </View>
       </ActivityCard>
       <FieldError message={error && getTimeErrorMessage(error, uses24HourClock)} />
+      {error === 'endNotAfterStart' && value.endMin < value.startMin && (
+        <Button label="Ends next day" icon={MoonStar} variant="tonal" onPress={onEndNextDay} />
+      )}
     </View>
   );
 }

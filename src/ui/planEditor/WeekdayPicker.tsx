@@ -4,6 +4,7 @@ import { getWeekdayName } from '../../domain/dateLabels';
 import { listWeekdays, type Weekday } from '../../domain/dates';
 import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
 import { useSetting } from '../hooks/useApp';
+import { useLayout } from '../hooks/useLayout';
 
 export function WeekdayPicker({
   value,
@@ -13,8 +14,14 @@ export function WeekdayPicker({
   onChange(weekdays: Weekday[]): void;
 }) {
   const weekStart = useSetting('weekStart');
+  // A narrow card has no room for seven targets of 44 points in one row.
+  const { isNarrow } = useLayout();
   return (
-    <View role="group" aria-label="Days of the week" className="flex-row px-1.5 py-2">
+    <View
+      role="group"
+      aria-label="Days of the week"
+      className="flex-row flex-wrap justify-center px-1.5 py-2"
+    >
       {listWeekdays(weekStart).map((weekday) => {
         const isChecked = value.includes(weekday);
         return (
@@ -23,7 +30,7 @@ export function WeekdayPicker({
             role="checkbox"
             aria-label={getWeekdayName(weekday)}
             aria-checked={isChecked}
-            className="h-11 flex-1 items-center justify-center px-0.5 active:opacity-60"
+            className={`h-11 items-center justify-center px-0.5 active:opacity-60 ${isNarrow ? 'w-1/4' : 'flex-1'}`}
             onPress={() =>
               onChange(isChecked ? value.filter((other) => other !== weekday) : [...value, weekday])
             }

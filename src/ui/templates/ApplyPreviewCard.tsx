@@ -5,12 +5,12 @@ import type { ResolvedTarget } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
 import { toSingleDateRange } from '../../domain/dates';
 import { computePlacement, getPlacementRange, type Layout, type Placement } from '../../domain/templates';
-import { formatTime } from '../../domain/timeLabels';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
 import { usePlans } from '../hooks/usePlans';
+import { ContinuationCaption } from './ContinuationCaption';
 import { LayoutPreview } from './LayoutPreview';
 import { formatBlockSummary } from './templateMessages';
 
@@ -61,8 +61,6 @@ interface ApplyPreviewCardProps {
 export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps) {
   const placement = usePlacement(layout, target);
   const { isNarrow, hasLargeText } = useLayout();
-  const uses24HourClock = useTime('uses24HourClock');
-  const continuation = layout?.blocks.find((block) => block.continuation)?.continuation;
   return (
     <Card className="gap-2.5 px-4 pb-4 pt-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -74,12 +72,7 @@ export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps
         </Text>
       </View>
       {layout && !isNarrow && !hasLargeText && <LayoutPreview layout={layout} />}
-      {continuation && (
-        <Text
-          variant="caption"
-          tone="textMuted"
-        >{`Includes the part after midnight, until ${formatTime(continuation.endMin, uses24HourClock)}`}</Text>
-      )}
+      {layout && <ContinuationCaption blocks={layout.blocks} />}
       <View className="flex-row gap-2">
         <CountTile count={placement?.placedBlocks.length} label="to add" />
         <CountTile count={placement?.skippedCount} label="skipped for overlap" />

@@ -1,14 +1,16 @@
 import { View } from 'react-native';
 
 import { formatCount } from '../../domain/countLabels';
-import type { DateString } from '../../domain/dates';
+import { getEnclosingRange, type DateString } from '../../domain/dates';
 import { getPeriodRange } from '../../domain/periods';
+import { formatShortDate } from '../../domain/repeatLabels';
 import type { TemplateKind } from '../../domain/templates';
 import { Button } from '../components/Button';
 import { Calendar } from '../components/Calendar';
 import { FieldError } from '../components/FieldError';
 import { Text } from '../components/Text';
-import { useSetting } from '../hooks/useApp';
+import { useSetting, useTime } from '../hooks/useApp';
+import { useDominantColors } from './useDominantColors';
 
 interface PickedDatesFieldProps {
   kind: TemplateKind;
@@ -31,8 +33,20 @@ export function PickedDatesField({
   onChange,
 }: PickedDatesFieldProps) {
   const weekStart = useSetting('weekStart');
+  const today = useTime('today');
+  const colorByDate = useDominantColors(getPeriodRange('month', month, weekStart));
   const getPeriodStart = (date: DateString) => getPeriodRange(kind, date, weekStart).startDate;
-  const unit = kind === 'day' ? 'date' : 'week';
+
+  /** Includes the first and last date, because a picked date can lie outside the displayed month. */
+  function formatSelection() {
+    const unit = kind === 'day' ? 'date' : 'week';
+    const range = getEnclosingRange(dates);
+    if (!range) {
+      return `Tap one ${unit} or several`;
+    }
+    const edges = new Set([range.startDate, getPeriodRange(kind, range.endDate, weekStart).endDate]);
+    return `${formatCount(dates.length, unit)} · ${[...edges].map((date) => formatShortDate(date, today)).join(' – ')}`;
+  }
 
   function toggleDate(date: DateString) {
     const periodStart = getPeriodStart(date);
@@ -48,9 +62,7 @@ export function PickedDatesField({
         <View className="flex-1">
           {errorMessage === null ? (
             <Text variant="label" weight="medium" tone="textMuted" className="pl-4">
-              {dates.length === 0
-                ? `Tap one ${unit} or several`
-                : `${formatCount(dates.length, unit)} picked`}
+              {formatSelection()}{' '}
             </Text>
           ) : (
             <FieldError message={errorMessage} />
@@ -61,6 +73,8 @@ export function PickedDatesField({
       <Calendar
         month={month}
         isSelected={(date) => dates.includes(getPeriodStart(date))}
+        selectsRows={kind === 'week'}
+        getMarkerColor={(date) => colorByDate.get(date)}
         onChangeMonth={onChangeMonth}
         onPressDate={toggleDate}
       />

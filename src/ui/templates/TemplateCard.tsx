@@ -5,6 +5,7 @@ import type { TemplateWithBlocks } from '../../domain/templates';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { useLayout } from '../hooks/useLayout';
+import { ContinuationCaption } from './ContinuationCaption';
 import { LayoutPreview } from './LayoutPreview';
 import { formatBlockSummary } from './templateMessages';
 
@@ -41,8 +42,9 @@ export function TemplateCard({ template, actions, onPress }: TemplateCardProps) 
           {actions}
         </View>
       </View>
-      <View pointerEvents="none" className="px-4 pb-3 pt-2.5">
+      <View pointerEvents="none" className="gap-1.5 px-4 pb-3 pt-2.5">
         <LayoutPreview layout={template} />
+        <ContinuationCaption blocks={template.blocks} />
       </View>
     </Card>
   );

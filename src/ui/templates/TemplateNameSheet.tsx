@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Result } from '../../domain/result';
+import type { LayoutSource } from '../../domain/templates';
 import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
 import { NameCounter } from '../components/NameCounter';
@@ -9,7 +10,9 @@ import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { TextField } from '../components/TextField';
 import { useSingleFlight } from '../hooks/useSingleFlight';
+import { useSourceLayout } from '../hooks/useTemplates';
 import { useRequirePro } from '../pro/useRequirePro';
+import { ContinuationCaption } from './ContinuationCaption';
 import { TEMPLATE_ERROR_MESSAGES, type TemplateError } from './templateMessages';
 
 export interface NameRequest {
@@ -17,6 +20,8 @@ export interface NameRequest {
   initialName: string;
   /** Shown under the field. */
   hint?: string;
+  /** The content of the template that is named. */
+  source: LayoutSource;
   /** Stores the name and returns the template's id. */
   saveName(name: string): Promise<Result<{ id: string }, TemplateError>>;
   /** Called after the sheet has closed. */
@@ -26,6 +31,7 @@ export interface NameRequest {
 export function TemplateNameSheet({ request, onClose }: { request: NameRequest; onClose(): void }) {
   const sheet = useSheet(onClose);
   const requirePro = useRequirePro();
+  const layout = useSourceLayout(request.source).data;
   const [name, setName] = useState(request.initialName);
   const [error, setError] = useState<TemplateError | null>(null);
 
@@ -73,6 +79,7 @@ export function TemplateNameSheet({ request, onClose }: { request: NameRequest; 
         </Card>
         <FieldError message={error && TEMPLATE_ERROR_MESSAGES[error]} />
       </Section>
+      {layout && <ContinuationCaption blocks={layout.blocks} className="px-4" />}
     </Sheet>
   );
 }

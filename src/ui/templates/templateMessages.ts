@@ -1,6 +1,6 @@
 import { MAX_APPLY_YEARS } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
-import type { Layout } from '../../domain/templates';
+import { listBlockParts, type Layout } from '../../domain/templates';
 import { formatDuration } from '../../domain/timeLabels';
 import { sumDurationMin } from '../../domain/timeRange';
 import type { ToastApi } from '../overlays/useToast';
@@ -25,7 +25,7 @@ export function formatBlockSummary(blocks: Layout['blocks']): string {
   if (blocks.length === 0) {
     return 'No blocks yet';
   }
-  const parts = blocks.flatMap((block) => (block.continuation ? [block, block.continuation] : [block]));
+  const parts = listBlockParts(blocks);
   return `${formatCount(parts.length, 'block')} · ${formatDuration(sumDurationMin(parts))}`;
 }
 

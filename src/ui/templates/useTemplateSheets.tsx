@@ -52,10 +52,10 @@ export function useTemplateSheets(date: DateString): TemplateSheets {
   const getTitle = (kind: TemplateKind) =>
     formatPeriodTitle(kind, getPeriodRange(kind, date, weekStart), today);
 
-  function openNewTemplate(source: LayoutSource, request: Omit<NameRequest, 'saveName'>) {
+  function openNewTemplate(source: LayoutSource, request: Omit<NameRequest, 'source' | 'saveName'>) {
     openSheet({
       type: 'name',
-      request: { ...request, saveName: (name) => createTemplate(app, name, source) },
+      request: { ...request, source, saveName: (name) => createTemplate(app, name, source) },
     });
   }
 
@@ -113,7 +113,8 @@ export function useTemplateSheets(date: DateString): TemplateSheets {
 
   function openRename({ id, name: initialName }: Template) {
     const saveName = (name: string) => renameTemplate(app, id, name);
-    openSheet({ type: 'name', request: { title: 'Rename template', initialName, saveName } });
+    const source = { type: 'template', templateId: id } as const;
+    openSheet({ type: 'name', request: { title: 'Rename template', initialName, source, saveName } });
   }
 
   return {

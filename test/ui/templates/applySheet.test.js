@@ -51,13 +51,28 @@ describe('picked dates', () => {
     expect(await getPlanTimes(app, '2027-04-02')).toEqual(['9:00-10:00']);
   });
 
+  it('names a picked date outside the displayed month', async () => {
+    await openApplySheet();
+
+    await pressButton('Next month');
+
+    expect(screen.getByText('1 date · Mar 9')).toBeOnTheScreen();
+  });
+
+  it('marks the dates that have plans', async () => {
+    await insertPlan(app, { date: '2027-03-19' });
+    await openApplySheet();
+
+    expect(await screen.findByHintText('Has plans')).toHaveAccessibleName('Fri, March 19');
+  });
+
   it('picks whole weeks for a week template', async () => {
     await openApplySheet({ kind: 'week' });
 
     await pressDate('Wed, March 24');
 
     expect(screen.getByRole('checkbox', { name: 'Sun, March 28' })).toBeChecked();
-    expect(screen.getByText('2 weeks picked')).toBeOnTheScreen();
+    expect(screen.getByText('2 weeks · Mar 8 – Mar 28')).toBeOnTheScreen();
   });
 
   it('reports skipped blocks', async () => {
@@ -211,7 +226,7 @@ describe('Day and Week menus', () => {
 
     await selectMenuItem('Copy day to…');
 
-    expect(await screen.findByText('Includes the part after midnight, until 6:00')).toBeOnTheScreen();
+    expect(await screen.findByText(/continues until 6:00 the next day$/)).toBeOnTheScreen();
     expect(screen.getByText('3 blocks · 9 h')).toBeOnTheScreen();
   });
 

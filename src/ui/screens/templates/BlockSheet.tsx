@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import {
   addTemplateBlock,
+  deleteBlockContinuation,
   deleteTemplateBlock,
   updateTemplateBlock,
   type TemplateDay,
@@ -18,17 +20,21 @@ import {
   type TimeInput,
   type TimeInputError,
 } from '../../../domain/timeInput';
+import { MINUTES_PER_DAY } from '../../../domain/timeRange';
 import { ActivityEditorSheet } from '../../activityEditor/ActivityEditorSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
 import { Sheet, useSheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useActivities } from '../../hooks/useActivities';
 import { useApp, useTime } from '../../hooks/useApp';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { NotifyRow } from '../../notifications/NotifyRow';
-import { useToast } from '../../overlays/useToast';
+import { useReportResult } from '../../overlays/useReportResult';
 import { ActivityChips } from '../../planEditor/ActivityChips';
+import { ContinuationNotice } from '../../planEditor/ContinuationNotice';
 import { NoteField } from '../../planEditor/NoteField';
 import { TimeCard } from '../../planEditor/TimeCard';
 import { useRevealError } from '../../planEditor/useRevealError';
@@ -45,15 +51,23 @@ export interface BlockTarget {
   fields: BlockFields;
 }
 
-export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose(): void }) {
+interface BlockSheetProps {
+  target: BlockTarget;
+  /** The stored part after midnight of the block, if it has one. */
+  continuation: BlockFields | undefined;
+  onClose(): void;
+}
+
+export function BlockSheet({ target, continuation, onClose }: BlockSheetProps) {
   const { day, blockId, fields: initialFields } = target;
   const app = useApp();
   const sheet = useSheet(onClose);
   const revealError = useRevealError(sheet);
   const activities = useActivities();
-  const toast = useToast();
+  const reportResult = useReportResult(TEMPLATE_ERROR_MESSAGES);
   const [activityId, setActivityId] = useState(initialFields.activityId);
   const [times, setTimes] = useState(() => createTimeInput(initialFields));
+  const [canEndNextDay, setCanEndNextDay] = useState(false);
   const [note, setNote] = useState(initialFields.note);
   const [notify, setNotify] = useState(initialFields.notify);
   const [timeError, setTimeError] = useState<TimeInputError | null>(null);
@@ -61,9 +75,10 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
   const [isAddingActivity, setIsAddingActivity] = useState(false);
 
   const uses24HourClock = useTime('uses24HourClock');
-  const range = parseTimeInput(times, uses24HourClock);
+  const sameDayRange = parseTimeInput(times, uses24HourClock);
   const isDirty =
-    !range.ok || !hasEqualBlockFields({ ...range.value, activityId, note, notify }, initialFields);
+    !sameDayRange.ok ||
+    !hasEqualBlockFields({ ...sameDayRange.value, activityId, note, notify }, initialFields);
 
   function changeTimes(nextTimes: TimeInput) {
     setTimes(nextTimes);
@@ -81,19 +96,21 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
     setActivityId(createdId ?? activityId);
   }
 
-  async function saveBlock() {
+  async function saveBlock(endsNextDay: boolean) {
     Keyboard.dismiss();
+    setCanEndNextDay(endsNextDay);
+    const range = parseTimeInput(times, uses24HourClock, endsNextDay);
     changeTimes(applyTypedTimes(times, uses24HourClock));
     if (!range.ok) {
       setTimeError(range.error);
       revealError('top');
       return;
     }
-    const fields = { ...range.value, activityId, note, notify };
+    const input = { ...range.value, activityId, note, notify, endsNextDay };
     const result =
       blockId === null
-        ? await addTemplateBlock(app, day, fields)
-        : await updateTemplateBlock(app, blockId, fields);
+        ? await addTemplateBlock(app, day, input)
+        : await updateTemplateBlock(app, blockId, input);
     if (result.ok) {
       await sheet.close();
     } else if (result.error === 'noteTooLong') {
@@ -106,14 +123,14 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
   }
 
   async function deleteBlock(id: string) {
-    const result = await deleteTemplateBlock(app, id);
-    if (result.ok) {
+    if (reportResult(await deleteTemplateBlock(app, id), BLOCK_DELETED_MESSAGE)) {
       await sheet.close();
-      toast.showWithUndo(BLOCK_DELETED_MESSAGE);
-    } else {
-      toast.showError(TEMPLATE_ERROR_MESSAGES[result.error]);
     }
   }
+
+  const deleteContinuation = useSingleFlight(async (id: string) => {
+    reportResult(await deleteBlockContinuation(app, id), 'Block ends at midnight');
+  });
 
   const title = blockId === null ? 'New block' : 'Edit block';
   return (
@@ -122,14 +139,31 @@ export function BlockSheet({ target, onClose }: { target: BlockTarget; onClose()
         sheet={sheet}
         label={title}
         isDirty={isDirty}
-        header={<SheetHeader title={title} onCancel={sheet.close} onConfirm={saveBlock} />}
+        header={
+          <SheetHeader title={title} onCancel={sheet.close} onConfirm={() => saveBlock(canEndNextDay)} />
+        }
       >
         <TimeCard
           activity={resolveActivity(activities, activityId)}
           value={times}
           error={timeError}
+          canEndNextDay={canEndNextDay}
           onChange={changeTimes}
+          onEndNextDay={() => saveBlock(true)}
         />
+        {blockId !== null && continuation && times.endMin === MINUTES_PER_DAY && (
+          <ContinuationNotice
+            endMin={continuation.endMin}
+            dateLabel="The next day"
+            accessory={
+              <IconButton
+                icon={X}
+                label="Remove the part after midnight"
+                onPress={() => deleteContinuation(blockId)}
+              />
+            }
+          />
+        )}
         <FieldError message={saveError && TEMPLATE_ERROR_MESSAGES[saveError]} />
         <ActivityChips activityId={activityId} onChange={setActivityId} onAdd={openActivityEditor} />
         <Card>

@@ -7,7 +7,7 @@ import type { TemplateDay } from '../../../actions/templateBlockActions';
 import { listActiveActivities } from '../../../domain/activities';
 import { getWeekdayName } from '../../../domain/dateLabels';
 import { suggestFreeRange } from '../../../domain/freeRanges';
-import { listDayBlocks, type TemplateWithBlocks } from '../../../domain/templates';
+import { listBlockParts, listDayBlocks, type TemplateWithBlocks } from '../../../domain/templates';
 import type { TimeRange } from '../../../domain/timeRange';
 import { listActivityTotals } from '../../../domain/totals';
 import type { MenuItem } from '../../components/MenuButton';
@@ -16,6 +16,7 @@ import { TotalsBar } from '../../components/TotalsBar';
 import { useActivities } from '../../hooks/useActivities';
 import { useSetting } from '../../hooks/useApp';
 import { useToast } from '../../overlays/useToast';
+import { ContinuationCaption } from '../../templates/ContinuationCaption';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
 import { Palette } from '../../timeGrid/Palette';
 import { usePaintActivity } from '../../timeGrid/usePaintActivity';
@@ -96,9 +97,10 @@ export function TemplateEditor({
         <WeekdaySwitcher blocks={template.blocks} weekday={weekday} onChange={setWeekday} />
       ) : (
         <View className="px-5 pb-1">
-          <TotalsBar totals={listActivityTotals(dayBlocks, activities)} />
+          <TotalsBar totals={listActivityTotals(listBlockParts(dayBlocks), activities)} />
         </View>
       )}
+      <ContinuationCaption blocks={dayBlocks} className="px-5 py-1" />
       <TemplateGrid
         key={day.dayOffset}
         day={day}

@@ -1,4 +1,4 @@
-import type { TemplateWithBlocks } from '../../../domain/templates';
+import { listBlockParts, type TemplateWithBlocks } from '../../../domain/templates';
 import { listActivityTotals } from '../../../domain/totals';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -15,7 +15,7 @@ export function TemplateSidePanel({ template }: { template: TemplateWithBlocks }
           <LayoutPreview layout={template} />
         </Card>
       </Section>
-      <ActivityBreakdown totals={listActivityTotals(template.blocks, activities)} />
+      <ActivityBreakdown totals={listActivityTotals(listBlockParts(template.blocks), activities)} />
     </>
   );
 }

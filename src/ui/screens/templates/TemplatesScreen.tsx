@@ -51,7 +51,15 @@ export function TemplatesScreen() {
           onClose={() => setEditedId(null)}
         />
       )}
-      {editorSheet?.type === 'block' && <BlockSheet target={editorSheet.target} onClose={closeEditorSheet} />}
+      {editorSheet?.type === 'block' && (
+        <BlockSheet
+          target={editorSheet.target}
+          continuation={
+            editedTemplate?.blocks.find(({ id }) => id === editorSheet.target.blockId)?.continuation
+          }
+          onClose={closeEditorSheet}
+        />
+      )}
       {editorSheet?.type === 'copyWeekday' && (
         <CopyWeekdaySheet day={editorSheet.day} onClose={closeEditorSheet} />
       )}

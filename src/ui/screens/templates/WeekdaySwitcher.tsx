@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { getWeekdayName } from '../../../domain/dateLabels';
 import { listWeekdays, type Weekday } from '../../../domain/dates';
-import { listDayBlocks, type LayoutBlock } from '../../../domain/templates';
+import { listBlockParts, listDayBlocks, type LayoutBlock } from '../../../domain/templates';
 import { listActivityTotals } from '../../../domain/totals';
 import { COMPACT_TEXT_SCALE, Text } from '../../components/Text';
 import { TotalsBar } from '../../components/TotalsBar';
@@ -50,7 +50,7 @@ export function WeekdaySwitcher({ blocks, weekday, onChange }: WeekdaySwitcherPr
               </Text>
             </View>
             <View className="mx-1 rounded-full bg-surface-muted">
-              <TotalsBar totals={listActivityTotals(dayBlocks, activities)} />
+              <TotalsBar totals={listActivityTotals(listBlockParts(dayBlocks), activities)} />
             </View>
           </Pressable>
         );

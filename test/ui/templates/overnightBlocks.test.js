@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { getTemplates } from '../../../src/database/templateQueries';
+import { createEditorApp, typeText } from '../../support/planEditor';
+import { insertPlan } from '../../support/records';
+import { openScreen, pressButton, renderApp, selectMenuItem } from '../../support/renderApp';
+import { getDate } from '../../support/series';
+import { insertTemplate } from '../../support/templates';
+
+const CAPTION = 'Deep work continues until 6:00 the next day';
+
+let app;
+
+beforeEach(async () => {
+  app = await createEditorApp({ isPro: true });
+});
+
+async function saveOvernightBlock() {
+  await insertTemplate(app, { blocks: [{ start: '22:00', end: '23:00' }] });
+  await renderApp(app);
+  await openScreen('Templates');
+  await pressButton(/^Focus day,/);
+  await pressButton('Deep work, 22:00 to 23:00');
+  await typeText('End', '6');
+  await pressButton('Save');
+  await pressButton('Ends next day');
+}
+
+async function getStoredBlock() {
+  const [template] = await getTemplates(app.database);
+  return template.blocks[0];
+}
+
+it('stores a block that ends the next day', async () => {
+  await saveOvernightBlock();
+
+  expect(await getStoredBlock()).toMatchObject({ endMin: 1440, continuation: { startMin: 0, endMin: 360 } });
+});
+
+it('names the continuation above the grid', async () => {
+  await saveOvernightBlock();
+
+  expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
+});
+
+it('removes the continuation from the sheet of its block', async () => {
+  await saveOvernightBlock();
+  await pressButton('Deep work, 22:00 to 24:00');
+
+  await pressButton('Remove the part after midnight');
+
+  expect((await getStoredBlock()).continuation).toBeUndefined();
+});
+
+it('names the continuation before a day is saved as a template', async () => {
+  await insertPlan(app, { start: '22:00', end: '24:00' });
+  await insertPlan(app, { date: getDate(1), start: '0:00', end: '6:00' });
+  await renderApp(app);
+
+  await selectMenuItem('Save as template');
+
+  expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
+});
