@@ -1,13 +1,13 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper, which would also drop the style function below.
 import { memo } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Activity } from '../../domain/records';
 import { formatBlockLabel } from '../../domain/timeLabels';
-import { getFillStyle } from '../theme/fillStyle';
+import { getFillStyle, getInnerOutlineStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
-import { BlockContent, type TextPreferences } from './BlockContent';
+import { BLOCK_CONTAINER_STYLE, BlockContent, type TextPreferences } from './BlockContent';
 import {
   BLOCK_RADIUS,
   getColumnStyle,
@@ -48,15 +48,13 @@ export const Block = memo(function BlockButton({
   const isOverlapping = frame.columnCount > 1;
   const isShort = frame.height < MIN_LABELED_HEIGHT;
   const label = formatBlockLabel(activity.name, block, contentProps.uses24HourClock);
-  const style: ViewStyle = {
-    ...getColumnStyle(frame),
-    ...getFillStyle(activity.color, colors),
-    position: 'absolute',
-    top: frame.top,
-    height: frame.height,
-    borderRadius: Math.min(BLOCK_RADIUS, frame.height / 2),
-    ...(isOverlapping && { boxShadow: `inset 0 0 0 2px ${colors.danger}` }),
-  };
+  const style: StyleProp<ViewStyle> = [
+    BLOCK_CONTAINER_STYLE,
+    getColumnStyle(frame),
+    getFillStyle(activity.color, colors),
+    { top: frame.top, height: frame.height, borderRadius: Math.min(BLOCK_RADIUS, frame.height / 2) },
+    isOverlapping && getInnerOutlineStyle(colors.danger, 2),
+  ];
   return (
     <Pressable
       // Pressable forwards this to its inner View, which the pragma does not cover.

@@ -1,14 +1,14 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper; this file renders once per block and uses no class.
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { getTextColor } from '../../domain/colors';
 import { clamp } from '../../domain/dragRanges';
 import type { Activity } from '../../domain/records';
 import { formatDuration, formatTimeRange } from '../../domain/timeLabels';
 import { getDurationMin, type TimeRange } from '../../domain/timeRange';
-import { ActivityGlyph, Glyph } from '../components/ActivityGlyph';
-import { ACTIVITY_ICONS } from '../theme/activityIcons';
+import { Glyph } from '../components/ActivityGlyph';
+import { getActivityGlyph } from '../theme/activityIcons';
 import { REPEAT_GLYPH, WARNING_GLYPH } from '../theme/iconFont';
 import { MIN_LABELED_HEIGHT } from './geometry';
 
@@ -19,8 +19,19 @@ const MIN_STACKED_HEIGHT = 52;
 const STACKED_PADDING = 8;
 const MAX_TEXT_SCALE = 1.6;
 
+const PADDING = 12;
+const GAP = 7;
+
+/** The parent of `BlockContent` lays out its first line, which saves one view per block. */
+export const BLOCK_CONTAINER_STYLE = {
+  position: 'absolute',
+  flexDirection: 'row',
+  alignItems: 'flex-start',
+  gap: GAP,
+  paddingHorizontal: PADDING,
+} as const;
+
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 7, paddingHorizontal: 12 },
   name: { flex: 1, fontFamily: 'Inter', fontWeight: '600' },
   detail: { fontFamily: 'Inter', fontWeight: '500', fontVariant: ['tabular-nums'] },
 });
@@ -53,44 +64,50 @@ export function BlockContent(props: BlockContentProps) {
   const isStacked = height >= MIN_STACKED_HEIGHT * textScale;
   const lineHeight = isNameOnly ? MIN_LABELED_HEIGHT : LINE_HEIGHT * textScale;
   const iconSize = isNameOnly ? 11 : 16 * textScale;
-  const nameStyle = [styles.name, { color, lineHeight, fontSize: isNameOnly ? 11 : 14 * textScale }];
+  const lineTop = isStacked ? STACKED_PADDING : (height - lineHeight) / 2;
   const detailStyle = [styles.detail, { color, lineHeight, fontSize: 12 * textScale }];
-  const stackedStyle = [
-    detailStyle,
-    { paddingLeft: ACTIVITY_ICONS.has(activity.icon ?? '') ? iconSize + 19 : 12, paddingRight: 12 },
-  ];
+  const glyphStyle = { marginTop: lineTop, lineHeight };
+  const nameStyle = { color, lineHeight, marginTop: lineTop, fontSize: isNameOnly ? 11 : 14 * textScale };
   const noteLineCount = Math.floor((height - 1.5 * STACKED_PADDING) / lineHeight) - 2;
+  const glyph = getActivityGlyph(activity.icon);
   const times = formatTimeRange(range, props.uses24HourClock);
   const hasDuration = !isNameOnly && !isOverlapping && (isStacked || textScale === 1);
 
+  function renderLines(text: string, lineIndex: number, lineCount: number) {
+    const left = glyph ? PADDING + iconSize + GAP : PADDING;
+    const position = {
+      position: 'absolute',
+      left,
+      right: PADDING,
+      top: lineTop + lineIndex * lineHeight,
+    } as const;
+    return (
+      <Text allowFontScaling={false} numberOfLines={lineCount} style={[detailStyle, position]}>
+        {text}
+      </Text>
+    );
+  }
+
   return (
     <>
-      <View style={[styles.line, isStacked ? { marginTop: STACKED_PADDING } : { height }]}>
-        <ActivityGlyph icon={activity.icon} color={color} size={iconSize} />
-        <Text allowFontScaling={false} numberOfLines={1} style={nameStyle}>
-          {activity.name}
-          {!isStacked && !isNameOnly && <Text style={detailStyle}>{`\u2002${times}`}</Text>}
-        </Text>
-        {isOverlapping && <Glyph glyph={WARNING_GLYPH} color={color} size={iconSize} />}
-        {isRepeating && hasDuration && <Glyph glyph={REPEAT_GLYPH} color={color} size={12 * textScale} />}
-        {hasDuration && (
-          <Text allowFontScaling={false} style={detailStyle}>
-            {remainingMin === undefined
-              ? formatDuration(getDurationMin(range))
-              : `${formatDuration(remainingMin)} left`}
-          </Text>
-        )}
-      </View>
-      {isStacked && (
-        <Text allowFontScaling={false} numberOfLines={1} style={stackedStyle}>
-          {times}
+      {glyph && <Glyph glyph={glyph} color={color} size={iconSize} style={glyphStyle} />}
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, nameStyle]}>
+        {activity.name}
+        {!isStacked && !isNameOnly && <Text style={detailStyle}>{`\u2002${times}`}</Text>}
+      </Text>
+      {isOverlapping && <Glyph glyph={WARNING_GLYPH} color={color} size={iconSize} style={glyphStyle} />}
+      {isRepeating && hasDuration && (
+        <Glyph glyph={REPEAT_GLYPH} color={color} size={12 * textScale} style={glyphStyle} />
+      )}
+      {hasDuration && (
+        <Text allowFontScaling={false} style={[detailStyle, { marginTop: lineTop }]}>
+          {remainingMin === undefined
+            ? formatDuration(getDurationMin(range))
+            : `${formatDuration(remainingMin)} left`}
         </Text>
       )}
-      {note && noteLineCount > 0 ? (
-        <Text allowFontScaling={false} numberOfLines={noteLineCount} style={stackedStyle}>
-          {note}
-        </Text>
-      ) : null}
+      {isStacked && renderLines(times, 1, 1)}
+      {note && noteLineCount > 0 ? renderLines(note, 2, noteLineCount) : null}
     </>
   );
 }

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import type { Activity } from '../../domain/records';
 import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
-import { BlockContent, type TextPreferences } from './BlockContent';
+import { BLOCK_CONTAINER_STYLE, BlockContent, type TextPreferences } from './BlockContent';
 import type { Drag } from './drag';
 import { formatRingShadow } from './DropRing';
 import {
@@ -74,7 +74,8 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
         <Animated.View
           testID="dragged-block"
           style={[
-            { position: 'absolute', left: 0, right: 0, borderRadius: BLOCK_RADIUS },
+            BLOCK_CONTAINER_STYLE,
+            { left: 0, right: 0, borderRadius: BLOCK_RADIUS },
             getFillStyle(activity.color, colors),
             { boxShadow },
             positionStyle,

@@ -5,9 +5,9 @@ import { Text } from '../components/Text';
 import { useTime } from '../hooks/useApp';
 import type { Tone } from '../theme/theme';
 import { AXIS_WIDTH, toY, type GridScale } from './geometry';
-import { HOUR_LABEL_HEIGHT } from './GridBackground';
 
 export const BADGE_HEIGHT = 20;
+const HOUR_LABEL_HEIGHT = 16;
 
 const VARIANTS: Record<'now' | 'drag' | 'refused', { className: string; tone: Tone }> = {
   now: { className: 'bg-accent', tone: 'onAccent' },

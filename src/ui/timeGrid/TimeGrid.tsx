@@ -14,10 +14,11 @@ import { useSetting, useTime } from '../hooks/useApp';
 import { Block, type BlockCommand } from './Block';
 import type { DragTarget } from './drag';
 import { AXIS_WIDTH, listBlockFrames, toMinute, toY, TRAILING_PADDING, type GridBlock } from './geometry';
-import { GridBackground } from './GridBackground';
 import { applyBlockCommand, applyDrag, type GridHandlers } from './gridHandlers';
+import { GridLines } from './GridLines';
 import { GridOverlay } from './GridOverlay';
 import { CHIP_HEIGHT, HiddenBlocksChip } from './HiddenBlocksChip';
+import { HourLabels } from './HourLabels';
 import { NowLine } from './NowLine';
 import { useDisplayedHours } from './useDisplayedHours';
 import { useDragController } from './useDragController';
@@ -32,6 +33,8 @@ const BOTTOM_PADDING = 28;
 /** The fraction of the viewport above the current time when the grid opens. */
 const NOW_POSITION = 0.35;
 const FILL_STYLE = { flex: 1 };
+/** The first and last hour labels extend half an hour beyond the grid. */
+const CONTENT_STYLE = { flexGrow: 1, overflow: 'hidden' } as const;
 const LAYER_STYLE = {
   position: 'absolute',
   top: 0,
@@ -138,58 +141,51 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
           testID="time-grid-scroll"
           scrollEnabled={!zoom.hasTwoFingers}
           scrollEventThrottle={16}
+          contentContainerStyle={[CONTENT_STYLE, { minHeight: contentHeight, paddingTop: gridTop }]}
           onScroll={scroll.handler}
         >
-          <View style={{ height: contentHeight, paddingTop: gridTop }}>
-            {earlierCount > 0 && (
-              <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />
+          {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
+          <View testID="time-grid" style={{ height: gridHeight }}>
+            <HourLabels {...textPreferences} scale={scale} />
+            <GestureDetector gesture={gestures.cells} touchAction={canPaint ? 'none' : 'pan-y'}>
+              <View collapsable={false} style={LAYER_STYLE}>
+                <GridLines scale={scale} frames={frames} snapMin={snapMin} />
+              </View>
+            </GestureDetector>
+            <GestureDetector gesture={gestures.move} touchAction="pan-y">
+              <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
+                {frames.map((frame) => {
+                  const block = blockById.get(frame.id)!;
+                  const isCurrent = nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
+                  return (
+                    <Block
+                      key={frame.id}
+                      {...textPreferences}
+                      block={block}
+                      frame={frame}
+                      activity={resolveActivity(activities, block.activityId)}
+                      remainingMin={isCurrent ? block.endMin - nowMin : undefined}
+                      onCommand={handleBlockCommand}
+                    />
+                  );
+                })}
+              </View>
+            </GestureDetector>
+            {nowMin !== undefined && nowMin >= hours.startMin && nowMin <= hours.endMin && (
+              <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />
             )}
-            <View testID="time-grid" style={{ height: gridHeight }}>
-              <GridBackground
-                scale={scale}
-                frames={frames}
-                snapMin={snapMin}
-                uses24HourClock={textPreferences.uses24HourClock}
-              />
-              <GestureDetector gesture={gestures.cells} touchAction={canPaint ? 'none' : 'pan-y'}>
-                <View collapsable={false} style={LAYER_STYLE} />
-              </GestureDetector>
-              <GestureDetector gesture={gestures.move} touchAction="pan-y">
-                <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
-                  {frames.map((frame) => {
-                    const block = blockById.get(frame.id)!;
-                    const isCurrent =
-                      nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
-                    return (
-                      <Block
-                        key={frame.id}
-                        {...textPreferences}
-                        block={block}
-                        frame={frame}
-                        activity={resolveActivity(activities, block.activityId)}
-                        remainingMin={isCurrent ? block.endMin - nowMin : undefined}
-                        onCommand={handleBlockCommand}
-                      />
-                    );
-                  })}
-                </View>
-              </GestureDetector>
-              {nowMin !== undefined && nowMin >= hours.startMin && nowMin <= hours.endMin && (
-                <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />
-              )}
-              <GridOverlay
-                controller={controller}
-                scroll={scroll}
-                pinch={gestures.pinch}
-                scale={scale}
-                layout={{ gridTop, contentHeight }}
-                frames={frames}
-                textPreferences={textPreferences}
-                getTargetActivity={getTargetActivity}
-              />
-            </View>
-            {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
+            <GridOverlay
+              controller={controller}
+              scroll={scroll}
+              pinch={gestures.pinch}
+              scale={scale}
+              layout={{ gridTop, contentHeight }}
+              frames={frames}
+              textPreferences={textPreferences}
+              getTargetActivity={getTargetActivity}
+            />
           </View>
+          {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
         </Animated.ScrollView>
       </View>
     </GestureDetector>

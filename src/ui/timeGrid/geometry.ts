@@ -73,6 +73,18 @@ export function listBlockFrames(blocks: readonly GridBlock[], scale: GridScale):
     });
 }
 
+/** Returns the minutes of the grid lines, without those beneath a block or on its edges. */
+export function listLineMinutes(hours: TimeRange, snapMin: number, frames: readonly BlockFrame[]): number[] {
+  const fullWidthFrames = frames.filter((frame) => frame.columnCount === 1);
+  const minutes = [];
+  for (let minute = hours.startMin; minute <= hours.endMin; minute += snapMin) {
+    if (!fullWidthFrames.some(({ startMin, endMin }) => startMin <= minute && minute <= endMin)) {
+      minutes.push(minute);
+    }
+  }
+  return minutes;
+}
+
 /** Returns the frame at `y` and at `xFraction` of the width, or else a short frame whose slop area is there. */
 export function findFrameAt(
   frames: readonly BlockFrame[],

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
 
 import { clamp } from '../../domain/dragRanges';
 import { getHourHeight, MAX_HOUR_HEIGHT, MIN_HOUR_HEIGHT } from '../../domain/settings';
@@ -6,13 +7,14 @@ import { useApp, useSetting } from '../hooks/useApp';
 import type { GridScroll } from './useGridScroll';
 
 interface PinchAnchor {
-  hourHeight: number;
+  startHeight: number;
   /** The focal point's distance from the top of the viewport, in points, and from the top of the grid, in hours. */
   focalY: number;
   focalHours: number;
 }
 
 export interface PinchZoom {
+  /** A whole number of pixels, in points. */
   hourHeight: number;
   /** Scrolling is disabled while this is true; on Android it would otherwise cancel a vertical pinch. */
   hasTwoFingers: boolean;
@@ -30,29 +32,31 @@ export function usePinchZoom(scroll: GridScroll, gridTop: number): PinchZoom {
   const [hasTwoFingers, setHasTwoFingers] = useState(false);
   const pinch = useRef<(PinchAnchor & { latestHeight: number }) | null>(null);
 
+  const hourHeight = PixelRatio.roundToNearestPixel(pinchedHeight ?? storedHeight);
+
   useLayoutEffect(() => {
-    if (pinch.current && pinchedHeight !== null) {
+    if (pinch.current) {
       const { focalHours, focalY } = pinch.current;
       scroll.ref.current?.scrollTo({
-        y: Math.max(gridTop + focalHours * pinchedHeight - focalY, 0),
+        y: Math.max(gridTop + focalHours * hourHeight - focalY, 0),
         animated: false,
       });
     }
-  }, [scroll, gridTop, pinchedHeight]);
+  }, [scroll, gridTop, hourHeight]);
 
   return {
-    hourHeight: pinchedHeight ?? storedHeight,
+    hourHeight,
     hasTwoFingers,
     setHasTwoFingers,
     start(focalY) {
-      const hourHeight = getHourHeight(settings.getState());
+      const startHeight = getHourHeight(settings.getState());
       const focalHours = (scroll.state.get().offsetY + focalY - gridTop) / hourHeight;
-      pinch.current = { hourHeight, focalY, focalHours, latestHeight: hourHeight };
+      pinch.current = { startHeight, focalY, focalHours, latestHeight: startHeight };
     },
     update(pinchScale) {
       if (pinch.current) {
         pinch.current.latestHeight = clamp(
-          Math.round(pinch.current.hourHeight * pinchScale),
+          Math.round(pinch.current.startHeight * pinchScale),
           MIN_HOUR_HEIGHT,
           MAX_HOUR_HEIGHT,
         );

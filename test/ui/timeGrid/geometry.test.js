@@ -1,4 +1,4 @@
-import { findFrameAt, listBlockFrames } from '../../../src/ui/timeGrid/geometry';
+import { findFrameAt, listBlockFrames, listLineMinutes } from '../../../src/ui/timeGrid/geometry';
 import { getAutoScrollSpeed } from '../../../src/ui/timeGrid/useAutoScroll';
 import { toRange } from '../../support/records';
 
@@ -30,6 +30,22 @@ it('clips a block to the displayed hours', () => {
 
 it('omits a block outside the displayed hours', () => {
   expect(listFrames(['5:00', '6:00'])).toEqual([]);
+});
+
+it('lists one grid line per snap step', () => {
+  expect(listLineMinutes(toRange('9:00', '10:00'), 15, [])).toEqual([540, 555, 570, 585, 600]);
+});
+
+it('omits the grid lines that a block covers or touches', () => {
+  const frames = listFrames(['9:15', '9:50']);
+
+  expect(listLineMinutes(toRange('9:00', '10:00'), 15, frames)).toEqual([540, 600]);
+});
+
+it('keeps the grid lines beside a block that is narrower than the grid', () => {
+  const frames = listFrames(['9:00', '10:00'], ['9:45', '10:30']);
+
+  expect(listLineMinutes(toRange('9:00', '10:00'), 30, frames)).toEqual([540, 570, 600]);
 });
 
 it('finds the touched one of two side-by-side blocks', () => {
