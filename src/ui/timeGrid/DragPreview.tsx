@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Activity } from '../../domain/records';
-import { getFillStyle } from '../theme/fillStyle';
+import { getOutlineColor } from '../theme/outlineColor';
 import { useTheme } from '../theme/theme';
 import { BLOCK_CONTAINER_STYLE, BlockContent, type TextPreferences } from './BlockContent';
 import type { Drag } from './drag';
-import { formatRingShadow } from './DropRing';
+import { getRingStyle } from './DropRing';
 import {
   AXIS_WIDTH,
   BLOCK_RADIUS,
@@ -62,7 +62,7 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
   });
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 + lift.get() * LIFT_SCALE }] }));
 
-  const boxShadow = formatRingShadow(isRefused ? colors.danger : activity.color, colors.background);
+  const visibleColor = getOutlineColor(activity.color, colors) ?? activity.color;
   const hasRoomForBothBadges = toY(scale, range.endMin) - toY(scale, range.startMin) >= BADGE_HEIGHT;
   const movingMin = target.kind === 'resize' && target.edge === 'end' ? range.endMin : range.startMin;
   const badgeMinutes = hasRoomForBothBadges ? [range.startMin, range.endMin] : [movingMin];
@@ -70,14 +70,13 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
   return (
     <View testID="drag-preview" aria-hidden className="pointer-events-none absolute inset-0">
       <View className="absolute inset-y-0" style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}>
-        {target.kind !== 'paint' && <OriginOutline frame={target.origin} color={activity.color} />}
+        {target.kind !== 'paint' && <OriginOutline frame={target.origin} color={visibleColor} />}
         <Animated.View
           testID="dragged-block"
           style={[
             BLOCK_CONTAINER_STYLE,
-            { left: 0, right: 0, borderRadius: BLOCK_RADIUS },
-            getFillStyle(activity.color, colors),
-            { boxShadow },
+            { left: 0, right: 0, borderRadius: BLOCK_RADIUS, backgroundColor: activity.color },
+            getRingStyle(isRefused ? colors.danger : visibleColor, colors.background),
             positionStyle,
             liftStyle,
           ]}

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import type { ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '../theme/theme';
@@ -8,8 +9,14 @@ import { AXIS_WIDTH, BLOCK_RADIUS, getRangeExtent, TRAILING_PADDING, type GridSc
 const FADE_DURATION_MS = 190;
 
 /** The outline and shadow of a lifted block. */
-export function formatRingShadow(ringColor: string, gapColor: string): string {
-  return `0 0 0 2px ${gapColor}, 0 0 0 4px ${ringColor}, 0 10px 24px rgba(0, 0, 0, 0.2)`;
+export function getRingStyle(ringColor: string, gapColor: string): ViewStyle {
+  return {
+    outlineColor: ringColor,
+    outlineWidth: 2,
+    outlineOffset: 2,
+    outlineStyle: 'solid',
+    boxShadow: `0 0 0 2px ${gapColor}, 0 10px 24px rgba(0, 0, 0, 0.2)`,
+  };
 }
 
 interface DropRingProps {
@@ -38,9 +45,9 @@ export function DropRing({ drag, color, scale, onFaded }: DropRingProps) {
           left: AXIS_WIDTH,
           right: TRAILING_PADDING,
           borderRadius: BLOCK_RADIUS,
-          boxShadow: formatRingShadow(color, colors.background),
           pointerEvents: 'none',
         },
+        getRingStyle(color, colors.background),
         fadeStyle,
       ]}
     />
