@@ -1,6 +1,6 @@
 import { getActivities, isActivityInUse } from '../database/activityQueries';
 import { getRecord } from '../database/reads';
-import type { ActivityIndex } from '../domain/activities';
+import { listActivitiesByName, type ActivityIndex } from '../domain/activities';
 import { parseColor } from '../domain/colors';
 import type { Activity } from '../domain/records';
 import { fail, succeed } from '../domain/result';
@@ -15,11 +15,8 @@ function parseActivityInput(input: ActivityInput, activities: ActivityIndex, act
   if (!name.ok) {
     return name;
   }
-  const hasName = (activity: Activity) => activity.name.toLowerCase() === name.value.toLowerCase();
   // Sync can merge two activities with one name; both must remain editable.
-  const sameNameActivities = [...activities.values()].filter(
-    (activity) => !activity.deleted && hasName(activity),
-  );
+  const sameNameActivities = listActivitiesByName(activities, name.value);
   if (sameNameActivities.length > 0 && !sameNameActivities.some((activity) => activity.id === activityId)) {
     return fail(sameNameActivities.every((activity) => activity.archived) ? 'nameArchived' : 'nameDuplicate');
   }

@@ -1,5 +1,6 @@
 import { compareStrings } from './collections';
 import type { Activity } from './records';
+import { parseName } from './text';
 
 /** All stored activities by id, including archived ones and tombstones, in display order. */
 export type ActivityIndex = ReadonlyMap<string, Activity>;
@@ -50,6 +51,14 @@ export function compareActivities(first: Activity, second: Activity): number {
 
 export function listActiveActivities(activities: ActivityIndex): Activity[] {
   return [...activities.values()].filter((activity) => !activity.archived && !activity.deleted);
+}
+
+/** Returns the active and archived activities whose name equals `text`, ignoring case and extra whitespace. */
+export function listActivitiesByName(activities: ActivityIndex, text: string): Activity[] {
+  const name = parseName(text);
+  return [...activities.values()].filter(
+    (activity) => name.ok && !activity.deleted && activity.name.toLowerCase() === name.value.toLowerCase(),
+  );
 }
 
 /** Returns the preset color that the fewest active activities use, preferring one far from the last in hue. */

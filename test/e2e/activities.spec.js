@@ -1,4 +1,11 @@
-import { expect, openPreview, openScreen, tapButton, test } from '../support/browser/preview';
+import {
+  expect,
+  openPreview,
+  openScreen,
+  tapButton,
+  test,
+  waitForAnimations,
+} from '../support/browser/preview';
 import { createFinger, dragFinger, getCenter, LONG_PRESS_HOLD_MS } from '../support/browser/touch';
 
 test('dragging a handle reorders the palette', async ({ page }) => {
@@ -40,9 +47,10 @@ test('the color picker sets a custom color by touch', async ({ page }) => {
   await tapButton(page, 'Reading');
   await tapButton(page, /Custom color/);
   const hexField = page.getByRole('textbox', { name: 'Hex color' });
+  await waitForAnimations(page);
   const { y } = await getCenter(hexField);
 
-  await dragFinger(page, { x: 200, y: y - 50 }, { x: 100, y: y - 50 });
+  await dragFinger(page, { x: 200, y: y + 120 }, { x: 100, y: y + 120 });
 
   await expect(hexField).not.toHaveValue('#B09DFB');
 });

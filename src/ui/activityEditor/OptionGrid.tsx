@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
+
 export function OptionGrid({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap p-2">
@@ -16,14 +18,15 @@ interface OptionCellProps {
   children: ReactNode;
 }
 
-/** One of six cells in a row of an `OptionGrid`. */
+/** A row of an `OptionGrid` has six cells, or eight on a tablet. */
 export function OptionCell({ label, isSelected, onPress, children }: OptionCellProps) {
+  const { isTablet } = useLayout();
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      className="h-12 w-[16.66%] items-center justify-center active:opacity-60"
+      className={`h-12 items-center justify-center active:opacity-60 ${isTablet ? 'w-[12.5%]' : 'w-[16.66%]'}`}
       onPress={onPress}
     >
       {children}

@@ -9,7 +9,7 @@ import type { Activity } from '../../../domain/records';
 import { formatCompactDuration } from '../../../domain/timeLabels';
 import { listActivityTotals } from '../../../domain/totals';
 import { ActivityEditorSheet } from '../../activityEditor/ActivityEditorSheet';
-import { useActivityRemoval } from '../../activityEditor/useActivityRemoval';
+import { useSetArchived } from '../../activityEditor/useSetArchived';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -24,12 +24,21 @@ import { ActivityRow } from './ActivityRow';
 import { SortableActivityList } from './SortableActivityList';
 import { WeekSidePanel } from './WeekSidePanel';
 
+const EMPTY_TEXT = {
+  title: 'No activities yet',
+  message: 'An activity is a name and a color to paint your days with, such as Deep work or Exercise.',
+};
+const ALL_ARCHIVED_TEXT = {
+  title: 'Your palette is empty',
+  message: 'Add an activity, or unarchive one below.',
+};
+
 export function ActivitiesScreen() {
   const activities = useActivities();
   const activeActivities = useMemo(() => listActiveActivities(activities), [activities]);
   const archivedActivities = useArchivedActivities();
   const weekPlans = useCurrentWeekPlans();
-  const { setArchived } = useActivityRemoval();
+  const setArchived = useSetArchived();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [editor, setEditor] = useState<{ activity: Activity | null } | null>(null);
 
@@ -66,8 +75,7 @@ export function ActivitiesScreen() {
           <Card>
             <StatusMessage
               icon={PaletteIcon}
-              title="No activities yet"
-              message="An activity is a name and a color, such as Deep work or Exercise. You paint your days with them."
+              {...(archivedActivities.length > 0 ? ALL_ARCHIVED_TEXT : EMPTY_TEXT)}
             >
               <Button label="+ Activity" onPress={openNewActivity} />
             </StatusMessage>

@@ -13,6 +13,7 @@ interface ActivityRowProps extends Pick<PressableProps, 'accessibilityActions' |
 }
 
 export function ActivityRow({ activity, detail, accessory, ...pressableProps }: ActivityRowProps) {
+  const isArchived = activity.archived || activity.deleted;
   return (
     <View className="flex-row items-center rounded-card bg-surface">
       <Pressable
@@ -24,7 +25,7 @@ export function ActivityRow({ activity, detail, accessory, ...pressableProps }: 
       >
         <ActivitySwatch activity={activity} size={36} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" tone={isArchived ? 'textMuted' : 'text'} numberOfLines={3}>
             {activity.name}
           </Text>
           {detail !== undefined && (

@@ -37,7 +37,8 @@ export function SortableActivityList({
   const reportResult = useReportResult(ERROR_MESSAGES);
   // The list keeps the dragged order itself, so after a failed write it is remounted with the stored order.
   const [failureCount, setFailureCount] = useState(0);
-  const [hasMoveButtons, setHasMoveButtons] = useState(false);
+  const [isReordering, setIsReordering] = useState(false);
+  const canReorder = activities.length > 1;
 
   async function storeOrder(orderedActivities: Activity[]) {
     const result = await reorderActivities(
@@ -55,6 +56,18 @@ export function SortableActivityList({
     storeOrder([...others.slice(0, index), activity, ...others.slice(index)]);
   }
 
+  const renderReorderControl = (activity: Activity, index: number) =>
+    isReordering ? (
+      <MoveButtons
+        activityName={activity.name}
+        isFirst={index === 0}
+        isLast={index === activities.length - 1}
+        onMove={(indexOffset) => moveActivity(activity, indexOffset)}
+      />
+    ) : (
+      <DragHandle />
+    );
+
   const renderRow = ({ item: activity, index }: { item: Activity; index: number }) => (
     <View>
       {index > 0 && <Divider />}
@@ -62,18 +75,7 @@ export function SortableActivityList({
         activity={activity}
         detail={getDetail(activity)}
         accessibilityActions={MOVE_ACTIONS}
-        accessory={
-          hasMoveButtons ? (
-            <MoveButtons
-              activityName={activity.name}
-              isFirst={index === 0}
-              isLast={index === activities.length - 1}
-              onMove={(indexOffset) => moveActivity(activity, indexOffset)}
-            />
-          ) : (
-            <DragHandle />
-          )
-        }
+        accessory={canReorder && renderReorderControl(activity, index)}
         onAccessibilityAction={(event) =>
           moveActivity(activity, event.nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
@@ -88,12 +90,12 @@ export function SortableActivityList({
         <Text variant="label" tone="textMuted" role="heading" className="flex-1">
           In your palette
         </Text>
-        {activities.length > 1 && (
+        {canReorder && (
           <Button
-            label={hasMoveButtons ? 'Done' : 'Reorder'}
+            label={isReordering ? 'Done' : 'Reorder'}
             variant="link"
             size="pill"
-            onPress={() => setHasMoveButtons(!hasMoveButtons)}
+            onPress={() => setIsReordering(!isReordering)}
           />
         )}
       </View>
