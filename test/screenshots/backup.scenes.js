@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { downloadBackup, pickBackup } from '../support/browser/backups';
-import { openScreen, tapButton } from '../support/browser/preview';
+import { openScreen, tapButton, waitForAnimations } from '../support/browser/preview';
 import { defineScene } from '../support/browser/scenes';
 
 const TEXT = readFileSync(require.resolve('../fixtures/backupVersion1.json'), 'utf8');
@@ -74,10 +74,18 @@ defineSettingsScene('restore-checking', 'Checking the backup', async (page) => {
   await tapButton(page, /^Yesterday/);
 });
 
+defineSettingsScene('restore-daily-damaged', 'Couldn’t read this backup', async (page) => {
+  await storeDailyBackups(page);
+  await stubFileStoreMethod(page, 'readBackup', 'rejected');
+  await tapButton(page, 'Automatic backups');
+  await tapButton(page, /^Yesterday/);
+});
+
 defineSettingsScene('restore-preview', 'What comes back', (page) => pickBackup(page, { text: TEXT }));
 
 defineSettingsScene('restore-done', 'Backup restored', async (page) => {
   await pickBackup(page, { text: TEXT });
+  await waitForAnimations(page);
   await tapButton(page, 'Restore');
 });
 
@@ -108,5 +116,6 @@ defineScene('database-restoring', { database: 'unreadable' }, async (page) => {
     window.previewServices.databaseFile.archive = () => new Promise(() => {});
   });
   await pickBackup(page, { text: TEXT });
+  await waitForAnimations(page);
   await tapButton(page, 'Restore');
 });

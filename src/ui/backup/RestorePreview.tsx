@@ -17,6 +17,7 @@ import { Row } from '../components/Row';
 import { Section } from '../components/Section';
 import { StatusMessage } from '../components/StatusMessage';
 import { TaskRow } from '../components/TaskRow';
+import { Text } from '../components/Text';
 
 const COUNT_ROWS = [
   { key: 'planCount', label: 'Plans', icon: CalendarDays },
@@ -26,7 +27,7 @@ const COUNT_ROWS = [
 ] as const;
 
 interface RestorePreviewProps {
-  pickedName: string | null;
+  sourceName: string;
   createdAtMs: number;
   summary: RestoreSummary;
   effectMessage: string;
@@ -36,7 +37,7 @@ interface RestorePreviewProps {
 }
 
 export function RestorePreview({
-  pickedName,
+  sourceName,
   createdAtMs,
   summary,
   effectMessage,
@@ -47,29 +48,36 @@ export function RestorePreview({
   const { date, minuteOfDay } = toLocalTime(createdAtMs, time.timeZone);
   return (
     <>
-      <Card>
+      <Card hasDividers>
         <TaskRow
           icon={FileClock}
           label={`${formatDate(date, time.today)} at ${formatTime(minuteOfDay, time.uses24HourClock)}`}
-          detail={isRestoring ? 'Restoring…' : (pickedName ?? 'Automatic backup')}
+          detail={isRestoring ? 'Restoring…' : sourceName}
           isRunning={isRestoring}
           progress={restoreFraction ? { label: 'Restoring', fraction: restoreFraction } : null}
         />
-      </Card>
-      {summary.skippedPlanCount > 0 && (
-        <Card>
+        {summary.skippedPlanCount > 0 && (
           <Row
             icon={TriangleAlert}
             label={`${formatCount(summary.skippedPlanCount, 'plan')} will be skipped due to overlap`}
             detail="You have other plans at that time."
           />
-        </Card>
-      )}
+        )}
+      </Card>
       {hasRestoredItems(summary) ? (
         <Section title="What comes back" footer={effectMessage}>
           <Card hasDividers>
             {COUNT_ROWS.filter(({ key }) => summary[key] > 0).map(({ key, label, icon }) => (
-              <Row key={key} icon={icon} label={label} value={summary[key].toLocaleString('en-US')} />
+              <Row
+                key={key}
+                icon={icon}
+                label={label}
+                accessory={
+                  <Text weight="bold" isNumeric>
+                    {summary[key].toLocaleString('en-US')}
+                  </Text>
+                }
+              />
             ))}
           </Card>
         </Section>

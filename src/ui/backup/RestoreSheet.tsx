@@ -1,3 +1,4 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -11,13 +12,14 @@ import type { Result } from '../../domain/result';
 import type { Services } from '../../services/Services';
 import { readTimeState } from '../../stores/timeStore';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { FieldError } from '../components/FieldError';
-import { ProgressBar } from '../components/ProgressBar';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
-import { Text } from '../components/Text';
+import { TaskRow } from '../components/TaskRow';
 import { ERROR_MESSAGES } from '../errorMessages';
+import { useSingleFlight } from '../hooks/useSingleFlight';
 import { getRefusalText, type PreviewFailure } from './backupMessages';
 import { RestorePreview } from './RestorePreview';
 
@@ -35,36 +37,39 @@ export interface RestoreTarget<Value> {
   onRestored(value: Value): void;
 }
 
-function ProgressStatus({ label, fraction }: { label: string; fraction: number }) {
-  return (
-    <View className="gap-3 px-4 py-5">
-      <ProgressBar label={label} fraction={fraction} />
-      <Text variant="label" weight="medium" tone="textMuted" className="text-center">
-        {label}…
-      </Text>
-    </View>
-  );
+interface RefusalMessageProps {
+  failure: PreviewFailure;
+  isDaily: boolean;
+  onPickAnother(): unknown;
 }
 
-function RefusalMessage({ failure, onPickFile }: { failure: PreviewFailure; onPickFile(): unknown }) {
-  const { title, message } = getRefusalText(failure);
+function RefusalMessage({ failure, isDaily, onPickAnother }: RefusalMessageProps) {
+  const { title, message } = getRefusalText(failure, isDaily);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <StatusMessage icon={FileX} title={title} message={`${message} Nothing was changed.`}>
-      <Button label="Pick another file" variant="tonal" onPress={onPickFile} />
+      <Button label={isDaily ? 'Pick another backup' : 'Pick another file'} onPress={onPickAnother} />
     </StatusMessage>
   );
 }
 
 interface RestoreSheetProps<Value> {
   source: BackupSource;
+  /** True if `source` was chosen in the list of daily backups, false if in the file picker. */
+  isDaily: boolean;
   target: RestoreTarget<Value>;
-  /** Called after the sheet has closed. */
-  onPickFile(): void;
+  /** Reopens that list or picker. Called after the sheet has closed. */
+  onPickAnother(): void;
   onClose(): void;
 }
 
-export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: RestoreSheetProps<Value>) {
+export function RestoreSheet<Value>({
+  source,
+  isDaily,
+  target,
+  onPickAnother,
+  onClose,
+}: RestoreSheetProps<Value>) {
   const sheet = useSheet(onClose);
   const [preview, setPreview] = useState<PreviewResult | null>(null);
   const [fraction, setFraction] = useState(0);
@@ -80,6 +85,7 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
     const result = await target.restore(backup, setFraction);
     if (!result.ok) {
       setStatus(result.error);
+      sheet.scrollRef.current?.scrollTo({ y: 0 });
       return;
     }
     setFraction(1);
@@ -87,20 +93,22 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
     target.onRestored(result.value);
   }
 
-  async function pickAnotherFile() {
+  const pickAnother = useSingleFlight(async () => {
     await sheet.close();
-    onPickFile();
-  }
+    onPickAnother();
+  });
 
   const isRestoring = status === 'restoring';
   const canRestore = preview?.ok === true && hasRestoredItems(preview.value.summary);
+  const closeLabel = canRestore || preview === null ? 'Cancel' : 'Close';
+  const sourceName = source.pickedName ?? 'Automatic backup';
   const header = (
     <View style={{ opacity: isRestoring ? 0.4 : 1 }}>
       <SheetHeader
         title={TITLE}
-        cancelLabel={canRestore || preview === null ? 'Cancel' : 'Close'}
+        cancelLabel={isDaily ? 'Back' : closeLabel}
         confirmLabel="Restore"
-        onCancel={() => !isRestoring && sheet.close()}
+        onCancel={() => !isRestoring && (isDaily ? pickAnother() : sheet.close())}
         onConfirm={canRestore ? () => restoreBackup(preview.value.backup) : undefined}
       />
     </View>
@@ -108,11 +116,23 @@ export function RestoreSheet<Value>({ source, target, onPickFile, onClose }: Res
   return (
     <Sheet sheet={sheet} label={TITLE} size="auto" header={header} isBusy={isRestoring}>
       <FieldError message={status === 'writeFailed' ? ERROR_MESSAGES.writeFailed : null} />
-      {preview === null && <ProgressStatus label="Checking the backup" fraction={fraction} />}
-      {preview?.ok === false && <RefusalMessage failure={preview} onPickFile={pickAnotherFile} />}
+      {preview === null && (
+        <Card>
+          <TaskRow
+            icon={FileClock}
+            label="Checking the backup…"
+            detail={sourceName}
+            isRunning
+            progress={fraction > 0 ? { label: 'Checking', fraction } : null}
+          />
+        </Card>
+      )}
+      {preview?.ok === false && (
+        <RefusalMessage failure={preview} isDaily={isDaily} onPickAnother={pickAnother} />
+      )}
       {preview?.ok && (
         <RestorePreview
-          pickedName={source.pickedName}
+          sourceName={sourceName}
           createdAtMs={preview.value.backup.createdAtMs}
           summary={preview.value.summary}
           effectMessage={target.effectMessage}

@@ -19,7 +19,7 @@ const REFUSALS = {
   },
   emptyFile: {
     title: 'This file is empty',
-    message: 'It may not have finished downloading. Download it again, or pick another backup.',
+    message: 'It may not have finished downloading. Download it again.',
   },
   notBackup: {
     title: 'This isn’t a Color Blocks backup',
@@ -27,7 +27,7 @@ const REFUSALS = {
   },
   truncated: {
     title: 'This backup is incomplete',
-    message: 'The end of the file is missing. Download or copy it again, or pick another backup.',
+    message: 'The end of the file is missing. Download or copy it again.',
   },
   malformed: {
     title: 'This backup is damaged',
@@ -43,7 +43,16 @@ const REFUSALS = {
   },
 } as const;
 
-export function getRefusalText(failure: PreviewFailure): { title: string; message: string } {
+/** The user never handled the file of a daily backup, so advice about files does not apply. */
+const DAILY_REFUSAL = { title: 'Couldn’t read this backup', message: 'Try one from another day.' };
+
+export function getRefusalText(
+  failure: PreviewFailure,
+  isDaily: boolean,
+): { title: string; message: string } {
+  if (isDaily && failure.error !== 'databaseUnreadable' && failure.error !== 'newerFormat') {
+    return DAILY_REFUSAL;
+  }
   if (failure.error !== 'invalidRecord') {
     return REFUSALS[failure.error];
   }

@@ -9,22 +9,34 @@ import { RestoreSheet, type RestoreTarget } from './RestoreSheet';
 export function useRestoreFlow<Value>(target: RestoreTarget<Value>) {
   const { services } = target;
   const [isListOpen, setIsListOpen] = useState(false);
-  const [source, setSource] = useState<BackupSource | null>(null);
-  const pickFile = useSingleFlight(async () => setSource(await pickBackupSource(services.fileStore)));
+  const [selection, setSelection] = useState<{ source: BackupSource; isDaily: boolean } | null>(null);
+
+  const showDailyBackups = () => setIsListOpen(true);
+  const pickFile = useSingleFlight(async () => {
+    const source = await pickBackupSource(services.fileStore);
+    setSelection(source && { source, isDaily: false });
+  });
 
   const sheets = (
     <>
       {isListOpen && (
         <DailyBackupsSheet
           services={services}
-          onSelect={({ fileName }) => setSource(getDailyBackupSource(services.fileStore, fileName))}
+          onSelect={({ fileName }) =>
+            setSelection({ source: getDailyBackupSource(services.fileStore, fileName), isDaily: true })
+          }
           onClose={() => setIsListOpen(false)}
         />
       )}
-      {source && (
-        <RestoreSheet source={source} target={target} onPickFile={pickFile} onClose={() => setSource(null)} />
+      {selection && (
+        <RestoreSheet
+          {...selection}
+          target={target}
+          onPickAnother={selection.isDaily ? showDailyBackups : pickFile}
+          onClose={() => setSelection(null)}
+        />
       )}
     </>
   );
-  return { pickFile, showDailyBackups: () => setIsListOpen(true), sheets };
+  return { pickFile, showDailyBackups, sheets };
 }

@@ -1,40 +1,26 @@
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { exportBackup } from '../../../actions/backupActions';
 import { restoreBackup } from '../../../actions/restoreActions';
 import { hasRestoredItems, type RestoreSummary } from '../../../domain/backup/computeRestore';
 import { formatCount } from '../../../domain/countLabels';
-import { EXPORT_ERROR_MESSAGES } from '../../backup/backupMessages';
+import { useExport } from '../../backup/useExport';
 import { useRestoreFlow } from '../../backup/useRestoreFlow';
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import { useApp } from '../../hooks/useApp';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToast } from '../../overlays/useToast';
 
 export function BackupSection() {
   const app = useApp();
   const toast = useToast();
-  /** Null unless an export is in progress. */
-  const [exportFraction, setExportFraction] = useState<number | null>(null);
+  const { exportFraction, exportError, startExport } = useExport();
   const isExporting = exportFraction !== null;
-
-  const handleExport = useSingleFlight(async () => {
-    setExportFraction(0);
-    const result = await exportBackup(app, setExportFraction);
-    setExportFraction(null);
-    if (result.ok) {
-      toast.show('Backup saved');
-    } else if (result.error !== 'cancelled') {
-      toast.showError(EXPORT_ERROR_MESSAGES[result.error]);
-    }
-  });
 
   function reportRestore(summary: RestoreSummary) {
     if (!hasRestoredItems(summary)) {
@@ -58,15 +44,25 @@ export function BackupSection() {
 
   return (
     <View>
-      <Section title="Backup" footer="Export to keep a copy off this device.">
+      <Section
+        title="Backup"
+        footer="Automatic backups stay on this device. Export one to keep a copy elsewhere."
+      >
         <Card hasDividers>
-          <TaskRow
-            icon={Upload}
-            label="Export backup"
-            isRunning={isExporting}
-            progress={isExporting ? { label: 'Exporting', fraction: exportFraction } : null}
-            onPress={handleExport}
-          />
+          <View>
+            <TaskRow
+              icon={Upload}
+              label="Export backup"
+              isRunning={isExporting}
+              progress={isExporting ? { label: 'Exporting', fraction: exportFraction } : null}
+              onPress={startExport}
+            />
+            {exportError && (
+              <View className="pb-3">
+                <FieldError message={exportError} />
+              </View>
+            )}
+          </View>
           <Row
             icon={Download}
             label="Restore from a file"
