@@ -54,3 +54,8 @@ textarea,
 svg {
   flex-shrink: 0;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

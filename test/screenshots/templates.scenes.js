@@ -1,4 +1,4 @@
-import { openScreen, selectMenuItem, tapButton } from '../support/browser/preview';
+import { openScreen, selectMenuItem, tapButton, waitForAnimations } from '../support/browser/preview';
 import { defineScene } from '../support/browser/scenes';
 
 const PRO = { pro: '1' };
@@ -12,6 +12,7 @@ function defineTemplateScene(name, parameters, buttonNames = [], prepare = async
     await openScreen(page, 'Templates');
     for (const buttonName of buttonNames) {
       await tapButton(page, buttonName);
+      await waitForAnimations(page);
     }
     await prepare(page);
   });

@@ -94,6 +94,21 @@ describe('editing a plan', () => {
     expect(await getDatePlans(app.database, TODAY)).toEqual(plans);
   });
 
+  it('lists the plan that the input overlaps', async () => {
+    const app = await createEditorApp();
+    await insertPlan(app);
+    await insertPlan(app, { start: '12:00', end: '13:00' });
+    await insertPlan(app, { start: '15:00', end: '16:00' });
+    await openEditor(app);
+
+    await typeText('End', '12:30');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText(/^Overlaps /)).toHaveAccessibleName(
+      'Overlaps Deep work, 12:00 to 13:00',
+    );
+  });
+
   // On a phone, Save dismisses the keyboard, and the field's blur event arrives after the press.
   it.each(['Start', 'End'])(
     'keeps the message of an invalid %s when the field loses focus',

@@ -22,7 +22,7 @@ export function ActivityCard({ activity, summary, children }: ActivityCardProps)
     <View className="gap-3 rounded-card p-3" style={getFillStyle(activity.color, colors)}>
       <View className="flex-row items-center gap-2 px-1 pt-0.5">
         <ActivityGlyph icon={activity.icon} color={color} size={20} />
-        <Text variant="heading" numberOfLines={1} className="flex-1" style={{ color }}>
+        <Text variant="heading" numberOfLines={2} className="flex-1" style={{ color }}>
           {activity.name}
         </Text>
         <Text variant="label" isNumeric maxFontSizeMultiplier={1.5} style={{ color }}>

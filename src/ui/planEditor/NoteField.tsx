@@ -15,14 +15,14 @@ export function NoteField({ value, onChange }: { value: string; onChange(note: s
   const isTooLong = characterCount > MAX_NOTE_LENGTH;
   return (
     <View className="gap-2">
-      <Card>
+      <Card className="py-3">
         <TextField
           label="Note"
           placeholder="Add a note"
           value={value}
           multiline
           textAlignVertical="top"
-          className="max-h-40 px-4 pb-5 pt-3.5"
+          className="max-h-40 px-4 py-0"
           onChangeText={onChange}
         />
         {characterCount >= MIN_COUNTED_LENGTH && (
@@ -30,7 +30,7 @@ export function NoteField({ value, onChange }: { value: string; onChange(note: s
             variant="caption"
             tone={isTooLong ? 'danger' : 'textMuted'}
             isNumeric
-            className="px-4 py-2 text-right"
+            className="px-4 pt-2 text-right"
           >
             {characterCount} / {MAX_NOTE_LENGTH}
           </Text>

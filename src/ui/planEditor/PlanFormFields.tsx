@@ -16,6 +16,7 @@ import { NotifyRow } from '../notifications/NotifyRow';
 import { ActivityChips } from './ActivityChips';
 import { ContinuationNotice } from './ContinuationNotice';
 import { NoteField } from './NoteField';
+import { OverlappedPlans } from './OverlappedPlans';
 import { TimeCard } from './TimeCard';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -33,6 +34,7 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat, onAddActivi
   const weekStart = useSetting('weekStart');
   const isPro = useSetting('proUnlocked');
   const { isNarrow } = useLayout();
+  const editedPlanIds = [opened?.plan.id, continuation?.id].filter((id) => id !== undefined);
   const anchorDate = opened?.series?.originalDate ?? form.date;
   const repeatLabel = form.repeat ? formatRepeat(form.repeat, anchorDate, weekStart) : 'Never';
   const untilDate = form.repeat?.untilDate;
@@ -57,6 +59,9 @@ export function PlanFormFields({ editor, onPressDate, onPressRepeat, onAddActivi
         <ContinuationNotice endMin={continuation.endMin} dateLabel={formatDate(continuation.date, today)} />
       )}
       <FieldError message={errors.save} />
+      {errors.overlappingPart && (
+        <OverlappedPlans part={errors.overlappingPart} replacedPlanIds={editedPlanIds} />
+      )}
       <ActivityChips
         activityId={form.activityId}
         onChange={(activityId) => updateForm({ activityId })}

@@ -63,6 +63,7 @@ export function TimeField({
   const { isNarrow } = useLayout();
   const uses24HourClock = useTime('uses24HourClock');
   const [isFocused, setIsFocused] = useState(false);
+  const text = typedText ?? formatTime(minuteOfDay, uses24HourClock);
   // The danger color can match `cardColor`, so an invalid field takes the theme's surface as its background.
   const color = isInvalid ? colors.danger : getTextColor(cardColor);
   const backgroundColor = isInvalid ? colors.surface : getFieldColor(cardColor, color);
@@ -76,7 +77,7 @@ export function TimeField({
       <TextField
         label={label}
         variant={isNarrow && !uses24HourClock ? 'heading' : 'title'}
-        value={typedText ?? formatTime(minuteOfDay, uses24HourClock)}
+        value={text}
         keyboardType={getKeyboardType(uses24HourClock)}
         returnKeyType="done"
         autoCapitalize="none"
@@ -98,6 +99,7 @@ export function TimeField({
             key={suffix}
             role="button"
             aria-label={`${label} ${suffix}`}
+            accessibilityValue={{ text }}
             className="h-11 flex-1 items-center justify-center active:opacity-50"
             style={{ backgroundColor }}
             onPress={() => onStep(direction)}

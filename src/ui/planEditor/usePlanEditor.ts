@@ -8,7 +8,7 @@ import type { PlanFields, PlanInput } from '../../domain/planInput';
 import type { Plan } from '../../domain/records';
 import { getRepeat } from '../../domain/series';
 import { parseNote } from '../../domain/text';
-import { applyTypedTimes, type TimeInputError } from '../../domain/timeInput';
+import { applyTypedTimes } from '../../domain/timeInput';
 import { formatTime } from '../../domain/timeLabels';
 import type { TimeRange } from '../../domain/timeRange';
 import type { SheetHandle } from '../components/Sheet';
@@ -19,30 +19,15 @@ import { useOpenedPlan } from '../hooks/useOpenedPlan';
 import { useOpenDate } from '../navigation/useOpenDate';
 import { usePermissionHint } from '../notifications/usePermissionHint';
 import { useToast } from '../overlays/useToast';
-import { EDITOR_MESSAGES, REPEAT_MESSAGES } from './editorMessages';
+import { toEditorErrors, type EditorErrors } from './editorErrors';
 import { createPlanForm, isFormChanged, parsePlanForm, type PlanForm } from './planForm';
 import { useRevealError } from './useRevealError';
-import { useSavePlan, type SaveFailure } from './useSavePlan';
+import { useSavePlan } from './useSavePlan';
 
 export type PlanEditorTarget =
   { kind: 'existing'; plan: Plan } | { kind: 'new'; date: DateString; range: TimeRange };
 
-/** The current error, keyed by the form section that shows it. */
-interface EditorErrors {
-  times?: TimeInputError;
-  save?: string;
-  repeat?: string;
-}
-
 export type PlanEditor = ReturnType<typeof usePlanEditor>;
-
-function toEditorErrors(failure: SaveFailure, input: PlanInput, today: DateString): EditorErrors {
-  const message = EDITOR_MESSAGES[failure.error];
-  if (failure.error === 'overlap' && (input.endsNextDay || failure.date !== input.date)) {
-    return { save: `${message} on ${formatDate(failure.date, today)}` };
-  }
-  return failure.error in REPEAT_MESSAGES ? { repeat: message } : { save: message };
-}
 
 /** Returns the fields that the editor opened with. `activityId` is empty if no activity can be preselected. */
 function useInitialFields(target: PlanEditorTarget): PlanFields {

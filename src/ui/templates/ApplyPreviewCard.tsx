@@ -31,13 +31,20 @@ function usePlacement(layout: Layout | null, target: ResolvedTarget | null): Pla
   }, [layout, target, data]);
 }
 
-function CountTile({ count, label }: { count: number | undefined; label: string }) {
+interface CountTileProps {
+  /** Undefined without a valid target. */
+  count: number | undefined;
+  label: string;
+  className: string;
+}
+
+function CountTile({ count, label, className }: CountTileProps) {
   const countText = count?.toLocaleString('en-US') ?? '–';
   return (
     <View
       accessible
       aria-label={`${count === undefined ? 'No blocks' : formatCount(count, 'block')} ${label}`}
-      className="shrink grow rounded-control bg-surface-muted px-3 py-2"
+      className={`rounded-control bg-surface-muted px-3 py-2 ${className}`}
     >
       <Text variant="heading" tone={count ? 'text' : 'textMuted'} isNumeric>
         {countText}
@@ -61,6 +68,7 @@ interface ApplyPreviewCardProps {
 export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps) {
   const placement = usePlacement(layout, target);
   const { isNarrow, hasLargeText } = useLayout();
+  const isCompact = isNarrow || hasLargeText;
   return (
     <Card className="gap-2.5 px-4 pb-4 pt-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -71,11 +79,15 @@ export function ApplyPreviewCard({ name, layout, target }: ApplyPreviewCardProps
           {layout && formatBlockSummary(layout.blocks)}
         </Text>
       </View>
-      {layout && !isNarrow && !hasLargeText && <LayoutPreview layout={layout} />}
+      {layout && !isCompact && <LayoutPreview layout={layout} />}
       {layout && <ContinuationCaption blocks={layout.blocks} />}
       <View className="flex-row gap-2">
-        <CountTile count={placement?.placedBlocks.length} label="to add" />
-        <CountTile count={placement?.skippedCount} label="skipped for overlap" />
+        <CountTile
+          count={placement?.placedBlocks.length}
+          label="to add"
+          className={isCompact ? 'min-w-20' : 'flex-1'}
+        />
+        <CountTile count={placement?.skippedCount} label="skipped for overlap" className="flex-1" />
       </View>
     </Card>
   );

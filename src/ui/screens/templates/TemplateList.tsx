@@ -9,7 +9,9 @@ import type { MenuItem } from '../../components/MenuButton';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { StatusMessage } from '../../components/StatusMessage';
+import { UndoButton } from '../../components/UndoButton';
 import { useSetting } from '../../hooks/useApp';
+import { useLayout } from '../../hooks/useLayout';
 import { useDialog } from '../../overlays/useDialog';
 import { PRO_FEATURES } from '../../pro/proFeatures';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
@@ -60,6 +62,7 @@ function ProFeatureSection() {
 export function TemplateList({ templates, templateSheets, onEdit }: TemplateListProps) {
   const showDialog = useDialog();
   const isUnlocked = useSetting('proUnlocked');
+  const { isTablet } = useLayout();
   const newItems = useNewTemplateItems(templateSheets, onEdit);
   const hasTemplates = templates.length > 0;
 
@@ -73,7 +76,12 @@ export function TemplateList({ templates, templateSheets, onEdit }: TemplateList
     <ListScreen
       title="Templates"
       actions={
-        isUnlocked && <IconButton icon={Plus} label="New template" variant="primary" onPress={showNewMenu} />
+        <>
+          <UndoButton />
+          {isUnlocked && (
+            <IconButton icon={Plus} label="New template" variant="primary" onPress={showNewMenu} />
+          )}
+        </>
       }
       sidePanel={
         isUnlocked ? (
@@ -88,6 +96,7 @@ export function TemplateList({ templates, templateSheets, onEdit }: TemplateList
       }
     >
       {!isUnlocked && <UnlockPrompt hasTemplates={hasTemplates} />}
+      {!isUnlocked && !hasTemplates && !isTablet && <ProFeatureSection />}
       {isUnlocked && !hasTemplates && (
         <>
           <StatusMessage
