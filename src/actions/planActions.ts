@@ -1,33 +1,12 @@
 import { getDatePlans, getPlan } from '../database/planQueries';
-import { getContinuation } from '../database/seriesQueries';
 import { findNextFreeRange } from '../domain/freeRanges';
-import { hasEqualBlockFields, parsePlanInput, type PlanInput, type PlanParts } from '../domain/planInput';
+import { hasEqualBlockFields, type PlanInput } from '../domain/planInput';
 import { createStandalonePlan, revisePlan } from '../domain/plans';
-import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';
 import type { AppContext } from './AppContext';
+import { createPartPlans, getEditedPlan, listReplacedPlans } from './editedPlan';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
-
-/** Returns one stored plan for each of `parts`: revisions of `plan` and `continuation`, or new plans for null. */
-export function createPartPlans(
-  context: AppContext,
-  plan: Plan | null,
-  { first, second }: PlanParts,
-  continuation: Plan | null = null,
-): Plan[] {
-  const { createId } = context.services;
-  const firstPlan = plan ? revisePlan(plan, first) : createStandalonePlan(createId(), first.date, first);
-  if (!second) {
-    return [firstPlan];
-  }
-  if (!continuation) {
-    return [firstPlan, createStandalonePlan(createId(), second.date, second)];
-  }
-  // The editor shows the note of the first part only, so a different note on the second must not be lost.
-  const note = continuation.note === plan?.note ? second.note : continuation.note;
-  return [firstPlan, revisePlan(continuation, { ...second, note })];
-}
 
 /**
  * Creates a plan if `planId` is null; otherwise edits that one plan or occurrence. If `input` ends on the
@@ -35,20 +14,16 @@ export function createPartPlans(
  */
 export function savePlan(context: AppContext, planId: string | null, input: PlanInput) {
   return runAction(context, async () => {
-    const parts = parsePlanInput(input);
-    if (!parts.ok) {
-      return parts;
+    const edited = await getEditedPlan(context, planId, input);
+    if (!edited.ok) {
+      return edited;
     }
-    const plan = planId === null ? null : await getPlan(context.database, planId);
-    if (planId !== null && !plan) {
-      return fail('planNotFound');
-    }
-    const { first, second } = parts.value;
-    const continuation = plan && second ? await getContinuation(context.database, plan) : null;
-    const plans = createPartPlans(context, plan, parts.value, continuation?.plan);
+    const { parts, opened } = edited.value;
+    const plans = createPartPlans(context, edited.value);
     // An unchanged occurrence is not stored, so that it keeps following its series.
-    const isUnchanged = plan?.date === first.date && hasEqualBlockFields(plan, first);
-    const overlap = await findOverlap(context.database, plans, plan);
+    const isUnchanged =
+      opened?.plan.date === parts.first.date && hasEqualBlockFields(opened.plan, parts.first);
+    const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited.value));
     return overlap ?? createDraft(isUnchanged ? plans.slice(1) : plans);
   });
 }

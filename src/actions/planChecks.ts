@@ -12,17 +12,17 @@ export interface OverlapFailure extends Failure<'overlap'> {
 
 /**
  * Returns a failure for the first of `plans` that adds an overlap on its date, or null. `plans` replace
- * `replacedPlan`. The occurrences of the series in `draftSeries` are taken as those records define them.
+ * `replacedPlans`. The occurrences of the series in `draftSeries` are taken as those records define them.
  */
 export async function findOverlap(
   database: Database,
   plans: readonly Plan[],
-  replacedPlan: Plan | null,
+  replacedPlans: readonly Plan[],
   draftSeries: readonly RepeatSeries[] = [],
 ): Promise<OverlapFailure | null> {
   const isDraftOccurrence = (plan: Plan) =>
     !plan.isException && draftSeries.some(({ seriesId }) => seriesId === plan.seriesId);
-  const isReplaced = ({ id }: Plan) => id === replacedPlan?.id || plans.some((plan) => plan.id === id);
+  const isReplaced = ({ id }: Plan) => [...replacedPlans, ...plans].some((plan) => plan.id === id);
 
   for (const plan of plans) {
     const currentPlans = await getDatePlans(database, plan.date);
@@ -31,7 +31,7 @@ export async function findOverlap(
       ...currentPlans.filter((other) => !isDraftOccurrence(other)),
       ...draftSchedule.plans.filter(isDraftOccurrence),
     ].filter((other) => !isReplaced(other));
-    if (addsOverlap(plan, replacedPlan?.date === plan.date ? replacedPlan : null, others)) {
+    if (addsOverlap(plan, replacedPlans.find(({ date }) => date === plan.date) ?? null, others)) {
       return { ...fail('overlap'), date: plan.date };
     }
   }

@@ -1,7 +1,5 @@
-import { getPlan } from '../database/planQueries';
-import { getNextScheduleTimestamp, getOpenedPlan, getSeriesRecords } from '../database/seriesQueries';
-import { suppressDetachedParts } from '../domain/overnightSeries';
-import { getChangedFields, parsePlanInput, type PlanInput } from '../domain/planInput';
+import { getNextScheduleTimestamp, getSeriesRecords } from '../database/seriesQueries';
+import { getChangedFields, type PlanInput } from '../domain/planInput';
 import { revisePlan } from '../domain/plans';
 import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';
@@ -15,14 +13,14 @@ import {
   type SeriesEdit,
 } from '../domain/seriesEdits';
 import type { AppContext } from './AppContext';
-import { createPartPlans } from './planActions';
+import { createPartPlans, getEditedPlan, listReplacedPlans, omitUnrelatedContinuation } from './editedPlan';
+import { draftSecondPart, draftSecondSeries, getOvernightChanges } from './overnightDrafts';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
 import { runProAction } from './runProAction';
 import {
   createPartOccurrences,
   draftOccurrenceRecords,
-  draftSecondSeries,
   listNewlySkippedDates,
   listUnmatchedExceptions,
   resolveUnmatchedExceptions,
@@ -52,41 +50,38 @@ async function chooseSeriesId(
 export function startRepeat(context: AppContext, planId: string | null, input: PlanInput, repeat: Repeat) {
   const { database, services, stores } = context;
   return runProAction(context, async () => {
-    const parts = parsePlanInput(input);
-    if (!parts.ok) {
-      return parts;
+    const result = await getEditedPlan(context, planId, input);
+    if (!result.ok) {
+      return result;
     }
+    const edited = omitUnrelatedContinuation(result.value);
+    const { parts, opened } = edited;
     const rule = { ...repeat, anchorDate: input.date, weekStart: stores.settings.getState().weekStart };
     const repeatError = findRepeatError(rule);
     if (repeatError) {
       return fail(repeatError);
     }
-    const plan = planId === null ? null : await getPlan(database, planId);
-    if (planId !== null && !plan) {
-      return fail('planNotFound');
-    }
 
     const isFirstOccurrence = listOccurrenceDates(rule, input.date, input.date).length > 0;
-    const seriesId = await chooseSeriesId(context, isFirstOccurrence ? plan : null);
+    const seriesId = await chooseSeriesId(context, isFirstOccurrence && opened ? opened.plan : null);
     const scheduleUpdatedAt = await getNextScheduleTimestamp(database, services.clock.getNowMs());
-    const segments = [createSegment(seriesId, parts.value.first, rule, scheduleUpdatedAt)];
-    const second = draftSecondSeries(context, segments, parts.value, {
-      startDate: input.date,
-      scheduleUpdatedAt,
-    });
+    const segments = [createSegment(seriesId, parts.first, rule, scheduleUpdatedAt)];
+    const second = draftSecondSeries(context, segments, parts, { startDate: input.date, scheduleUpdatedAt });
     if (!second.ok) {
       return second;
     }
 
-    const seriesRecords = [...segments, ...second.value];
-    const occurrences = createPartOccurrences(segments, second.value, input.date, parts.value);
-    const standalonePlans = plan && !isFirstOccurrence ? createPartPlans(context, plan, parts.value) : [];
-    const overlap = await findOverlap(database, [...occurrences, ...standalonePlans], plan);
+    const replacedPlans = listReplacedPlans(edited);
+    const occurrences = createPartOccurrences(segments, second.value, input.date, parts);
+    const standalonePlans = opened && !isFirstOccurrence ? createPartPlans(context, edited) : [];
+    const overlap = await findOverlap(database, [...occurrences, ...standalonePlans], replacedPlans);
     if (overlap) {
       return overlap;
     }
-    const tombstones = plan && isFirstOccurrence ? [revisePlan(plan, { deleted: true })] : [];
-    const records = [...seriesRecords, ...standalonePlans, ...tombstones];
+    const tombstones = isFirstOccurrence
+      ? replacedPlans.map((plan) => revisePlan(plan, { deleted: true }))
+      : [];
+    const records = [...segments, ...second.value, ...standalonePlans, ...tombstones];
     records.push(...(await draftOccurrenceRecords(database, occurrences, records, [])));
     return createDraft(records, await listNewlySkippedDates(context, records, input.date, input.date));
   });
@@ -99,21 +94,23 @@ export interface SeriesEditRequest extends SeriesConfirmations {
 }
 
 /**
- * Applies `repeat`, and the fields of `input` that differ from the occurrence `planId`, to its series.
- * A changed date moves only that occurrence. The failures `unmatchedExceptions` and `datesSkipped` are
- * questions: repeat the call with the answer.
+ * Applies `repeat`, and the fields of `input` that differ from the occurrence `planId`, to its series. An
+ * input that ends the next day also changes or creates the series after midnight. A changed date moves only
+ * that occurrence. The failures `unmatchedExceptions` and `datesSkipped` are questions: repeat the call with
+ * the answer.
  */
 export function editSeries(context: AppContext, planId: string, request: SeriesEditRequest) {
   const { database, services } = context;
   const { scope, input, repeat } = request;
   return runProAction(context, async () => {
-    const parts = parsePlanInput(input);
-    if (!parts.ok) {
-      return parts;
+    const result = await getEditedPlan(context, planId, input);
+    if (!result.ok) {
+      return result;
     }
-    const opened = await getOpenedPlan(database, planId);
+    const edited = omitUnrelatedContinuation(result.value);
+    const { parts, opened, continuation } = edited;
     if (!opened?.series) {
-      return fail(opened ? 'notRepeating' : 'planNotFound');
+      return fail('notRepeating');
     }
     const { plan, series } = opened;
     const { originalDate } = series;
@@ -126,46 +123,56 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
       return fail(repeatError);
     }
 
-    const { first } = parts.value;
-    // Every segment in scope must end at midnight to have a second part, so the times count as changed.
-    const overnightTimes = parts.value.second && { startMin: first.startMin, endMin: first.endMin };
-    const changes = { ...getChangedFields(plan, first), ...overnightTimes };
+    const changes = parts.second
+      ? getOvernightChanges(plan, parts.first)
+      : getChangedFields(plan, parts.first);
     const scheduleUpdatedAt = await getNextScheduleTimestamp(database, services.clock.getNowMs());
-    const startDate = getScopeStartDate(series, scope);
-    const revisedRecords = reviseSeries(series, { scope, changes, repeat, scheduleUpdatedAt });
-    const second = draftSecondSeries(context, revisedRecords, parts.value, { startDate, scheduleUpdatedAt });
+    const edit = { scope, changes, repeat, scheduleUpdatedAt };
+    const revisedRecords = reviseSeries(series, edit);
+    const second = draftSecondPart(context, edited, series, edit, revisedRecords);
     if (!second.ok) {
       return second;
     }
 
     // If the new rule omits the opened date, a moved plan stays, and an exception stays unless it is deleted.
-    const isMoved = first.date !== plan.date;
+    const isMoved = parts.first.date !== plan.date;
     const isRetained = isMoved || (plan.isException && request.unmatchedExceptions !== 'delete');
-    const occurrences = createPartOccurrences(revisedRecords, second.value, originalDate, parts.value);
-    const standalonePlans =
-      occurrences.length === 0 && isRetained ? createPartPlans(context, plan, parts.value) : [];
-    const seriesRecords = [...revisedRecords, ...second.value];
-    const overlap = await findOverlap(database, [...occurrences, ...standalonePlans], plan, seriesRecords);
+    const occurrences = createPartOccurrences(
+      revisedRecords,
+      second.value.seriesRecords,
+      originalDate,
+      parts,
+    );
+    const standalonePlans = occurrences.length === 0 && isRetained ? createPartPlans(context, edited) : [];
+    const seriesRecords = [...revisedRecords, ...second.value.seriesRecords];
+    const replacedPlans = listReplacedPlans(edited);
+    const overlap = await findOverlap(
+      database,
+      [...occurrences, ...standalonePlans],
+      replacedPlans,
+      seriesRecords,
+    );
     if (overlap) {
       return overlap;
     }
-    const unmatched = listUnmatchedExceptions(series, revisedRecords).filter(
-      ({ id }) => !isMoved || id !== planId,
+    const unmatched = [...listUnmatchedExceptions(series, revisedRecords), ...second.value.unmatched].filter(
+      ({ id }) => !isMoved || !replacedPlans.some((replaced) => replaced.id === id),
     );
     const tombstones = resolveUnmatchedExceptions(unmatched, request);
     if (!tombstones.ok) {
       return tombstones;
     }
 
-    const otherExceptions = series.exceptions.filter(({ id }) => id !== planId);
-    const records = [
-      ...seriesRecords,
-      ...standalonePlans,
-      ...tombstones.value,
-      ...suppressDetachedParts(otherExceptions, second.value),
-    ];
-    records.push(...(await draftOccurrenceRecords(database, occurrences, records, series.exceptions)));
-    const dates = await listNewlySkippedDates(context, records, startDate, originalDate);
+    // Of two records with one id, the later is stored.
+    const records = [...seriesRecords, ...second.value.tombstones, ...standalonePlans, ...tombstones.value];
+    const exceptions = [...series.exceptions, ...(continuation?.series?.exceptions ?? [])];
+    records.push(...(await draftOccurrenceRecords(database, occurrences, records, exceptions)));
+    const dates = await listNewlySkippedDates(
+      context,
+      records,
+      getScopeStartDate(series, scope),
+      originalDate,
+    );
     return dates.length > 0 && !request.acceptsSkippedDates
       ? { ...fail('datesSkipped'), dates }
       : createDraft(records);
@@ -180,18 +187,18 @@ export function stopRepeat(
   confirmations: SeriesConfirmations = {},
 ) {
   return runAction(context, async () => {
-    const parts = parsePlanInput(input);
-    if (!parts.ok) {
-      return parts;
+    const edited = await getEditedPlan(context, planId, input);
+    if (!edited.ok) {
+      return edited;
     }
-    const opened = await getOpenedPlan(context.database, planId);
+    const { opened } = edited.value;
     if (!opened?.series) {
-      return fail(opened ? 'notRepeating' : 'planNotFound');
+      return fail('notRepeating');
     }
     const { plan, series } = opened;
     const marker = createEndMarker(series.segment, series.originalDate);
-    const plans = createPartPlans(context, null, parts.value);
-    const overlap = await findOverlap(context.database, plans, plan, [marker]);
+    const plans = createPartPlans(context, { ...edited.value, opened: null });
+    const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited.value), [marker]);
     if (overlap) {
       return overlap;
     }

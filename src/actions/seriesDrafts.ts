@@ -1,7 +1,6 @@
 import type { Database } from '../database/database';
 import { getDraftSchedule, getNewlySkippedOccurrences } from '../database/seriesQueries';
 import { addDays, toSingleDateRange, type DateRange, type DateString } from '../domain/dates';
-import { createSecondSeries } from '../domain/overnightSeries';
 import { hasEqualBlockFields, type PlanParts } from '../domain/planInput';
 import { revisePlan } from '../domain/plans';
 import type { Plan, RepeatSeries } from '../domain/records';
@@ -21,22 +20,6 @@ export type DraftRecord = Plan | RepeatSeries;
 export interface SeriesConfirmations {
   unmatchedExceptions?: 'keep' | 'delete';
   acceptsSkippedDates?: boolean;
-}
-
-/** Returns the segments of the series after midnight, or none if `parts` has no second part. */
-export function draftSecondSeries(
-  context: AppContext,
-  records: readonly RepeatSeries[],
-  { second }: PlanParts,
-  options: { startDate: DateString; scheduleUpdatedAt: number },
-) {
-  return second
-    ? createSecondSeries(records, {
-        ...options,
-        seriesId: context.services.createId(),
-        endMin: second.endMin,
-      })
-    : succeed<RepeatSeries[]>([]);
 }
 
 /** Returns `parts` as the occurrences of `originalDate`, or none if that date does not match `records`. */

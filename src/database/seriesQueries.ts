@@ -15,7 +15,7 @@ import { findMatchingSegment, type OpenedPlan, type OpenedSeries } from '../doma
 import { getOriginalDate } from '../domain/seriesIds';
 import { MINUTES_PER_DAY } from '../domain/timeRange';
 import type { Database } from './database';
-import { getDatePlans, getPlan, getSegmentSpans, getStoredPlans } from './planQueries';
+import { getDatePlans, getPlan, getScheduleSource, getSegmentSpans, getStoredPlans } from './planQueries';
 import { getRecords } from './reads';
 
 export async function getSeriesRecords(
@@ -97,8 +97,8 @@ export async function getNewlySkippedOccurrences(
   range: DateRange,
   draftRecords: readonly AnyRecord[],
 ): Promise<Plan[]> {
-  const storedPlans = await getStoredPlans(database, range);
-  const current = computeSchedule(storedPlans, await getSegmentSpans(database), range);
+  const { storedPlans, spans } = await getScheduleSource(database, range);
+  const current = computeSchedule(storedPlans, spans, range);
   const draft = await applyDraft(database, storedPlans, range, draftRecords);
   const skippedIds = new Set(current.skippedOccurrences.map(({ id }) => id));
   return draft.skippedOccurrences.filter(({ id }) => !skippedIds.has(id));

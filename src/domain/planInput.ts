@@ -45,6 +45,15 @@ export function getChangedFields(previous: BlockFields, next: BlockFields): Part
   };
 }
 
+/** The editor shows the note of the first part only, so a different note on `continuation` must not be lost. */
+export function getContinuationNote(
+  first: BlockFields,
+  continuation: BlockFields,
+  editedNote: string,
+): string {
+  return continuation.note === first.note ? editedNote : continuation.note;
+}
+
 /** Validates `input` and splits it at midnight if it ends on the next date. Only the first part notifies. */
 export function parseBlockInput(input: BlockInput): Result<Parts<BlockFields>, BlockInputError> {
   const note = parseNote(input.note);

@@ -1,5 +1,6 @@
 import { indexById } from './collections';
 import { toWeekday } from './dates';
+import { getContinuationNote } from './planInput';
 import { pickBlockFields, type BlockFields, type TemplateBlock } from './records';
 import type { JoinedBlock, LayoutBlock, TemplateKind } from './templates';
 import { MINUTES_PER_DAY } from './timeRange';
@@ -70,7 +71,7 @@ export function toMoveRevision(block: JoinedBlock, startMin: number): BlockRevis
   };
 }
 
-/** Returns the records that apply `revision` to `block`. A note that only the continuation has is kept. */
+/** Returns the records that apply `revision` to `block`. */
 export function reviseBlock(
   block: JoinedBlock,
   { fields, continuationEndMin }: BlockRevision,
@@ -84,7 +85,7 @@ export function reviseBlock(
     activityId: fields.activityId,
     startMin: 0,
     endMin: continuationEndMin,
-    note: previous && previous.note !== block.note ? previous.note : fields.note,
+    note: previous ? getContinuationNote(block, previous, fields.note) : fields.note,
     notify: previous?.notify ?? false,
   };
   return createBlockRecords(id, templateId, { ...fields, dayOffset, continuation });

@@ -1,0 +1,61 @@
+import { getContinuation, getOpenedPlan } from '../database/seriesQueries';
+import { isSecondSeries } from '../domain/overnightSeries';
+import { getContinuationNote, parsePlanInput, type PlanInput, type PlanParts } from '../domain/planInput';
+import { createStandalonePlan, revisePlan } from '../domain/plans';
+import type { Plan } from '../domain/records';
+import { fail, succeed } from '../domain/result';
+import type { OpenedPlan } from '../domain/series';
+import type { AppContext } from './AppContext';
+
+/** The validated input of the editor, and the plans that it replaces. */
+export interface EditedPlan {
+  parts: PlanParts;
+  /** Null for a new plan. */
+  opened: OpenedPlan | null;
+  /** The current part after midnight of `opened`. Null unless `parts` has a second part. */
+  continuation: OpenedPlan | null;
+}
+
+/** Validates `input` and reads the plan with `planId`, which is null for a new plan. */
+export async function getEditedPlan({ database }: AppContext, planId: string | null, input: PlanInput) {
+  const parts = parsePlanInput(input);
+  if (!parts.ok) {
+    return parts;
+  }
+  const opened = planId === null ? null : await getOpenedPlan(database, planId);
+  if (planId !== null && !opened) {
+    return fail('planNotFound');
+  }
+  const { first, second } = parts.value;
+  const continuation = opened && second && (await getContinuation(database, opened.plan));
+  if (!opened || !second || !continuation) {
+    return succeed<EditedPlan>({ parts: parts.value, opened, continuation: null });
+  }
+  const note = getContinuationNote(opened.plan, continuation.plan, second.note);
+  return succeed<EditedPlan>({ parts: { first, second: { ...second, note } }, opened, continuation });
+}
+
+export function listReplacedPlans({ opened, continuation }: EditedPlan): Plan[] {
+  return [opened, continuation].flatMap((replaced) => replaced?.plan ?? []);
+}
+
+/** Returns one stored plan for each part: a revision of the plan that it replaces, or a new plan. */
+export function createPartPlans(
+  { services }: AppContext,
+  { parts, opened, continuation }: EditedPlan,
+): Plan[] {
+  const createPartPlan = (fields: PlanParts['first'], replaced: OpenedPlan | null) =>
+    replaced
+      ? revisePlan(replaced.plan, fields)
+      : createStandalonePlan(services.createId(), fields.date, fields);
+  const firstPlan = createPartPlan(parts.first, opened);
+  return parts.second ? [firstPlan, createPartPlan(parts.second, continuation)] : [firstPlan];
+}
+
+/** A continuation that belongs to an unrelated series is not replaced, so the second part overlaps it. */
+export function omitUnrelatedContinuation(edited: EditedPlan): EditedPlan {
+  const firstSeries = edited.opened?.series;
+  const secondSeries = edited.continuation?.series;
+  const isRelated = !secondSeries || (firstSeries && isSecondSeries(secondSeries, firstSeries));
+  return isRelated ? edited : { ...edited, continuation: null };
+}

@@ -1,0 +1,156 @@
+import { resizePlan } from '../../src/actions/gridActions';
+import { savePlan } from '../../src/actions/planActions';
+import { startRepeat, stopRepeat } from '../../src/actions/seriesActions';
+import { undo } from '../../src/actions/undo';
+import { getDatePlans } from '../../src/database/planQueries';
+import { createTestApp } from '../support/createTestApp';
+import { deletePlan, getPlanTimes, insertPlan, insertSeries, toMinutes, toRange } from '../support/records';
+import { buildInput, buildRepeat, changeSeries, getDate } from '../support/series';
+
+const UNTIL_SEVEN = { start: '23:00', end: '7:00', endsNextDay: true };
+const UNTIL_EIGHT = { ...toRange('23:00', '8:00'), endsNextDay: true };
+
+let app;
+
+async function getFirstPart(dayIndex) {
+  return (await getDatePlans(app.database, getDate(dayIndex))).find(({ endMin }) => endMin === 1440);
+}
+
+async function getSecondPart(dayIndex) {
+  return (await getDatePlans(app.database, getDate(dayIndex))).find(({ startMin }) => startMin === 0);
+}
+
+/** Returns the end hour of the plan at 0:00 on each of `dayCount` dates from tomorrow; null where there is none. */
+async function listEndHours(dayCount) {
+  const parts = await Promise.all(Array.from({ length: dayCount }, (_, index) => getSecondPart(index + 1)));
+  return parts.map((part) => (part ? part.endMin / 60 : null));
+}
+
+async function editNight(dayIndex, scope, request) {
+  return changeSeries(app, (await getFirstPart(dayIndex)).id, scope, request);
+}
+
+beforeEach(async () => {
+  app = await createTestApp({ isPro: true });
+});
+
+describe('a new end for a daily repeat from 23:00 to 7:00', () => {
+  beforeEach(() => startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat()));
+
+  it.each([
+    ['all', [8, 8, 8]],
+    ['following', [7, 8, 8]],
+  ])('applies to the scope %s', async (scope, expectedHours) => {
+    await editNight(1, scope, { changes: UNTIL_EIGHT });
+
+    expect(await listEndHours(3)).toEqual(expectedHours);
+  });
+
+  it('keeps the edits and deletions of other mornings', async () => {
+    await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('10:00'));
+    await deletePlan(app, (await getSecondPart(3)).id);
+
+    await editNight(0, 'all', { changes: UNTIL_EIGHT });
+
+    expect(await listEndHours(4)).toEqual([8, 10, null, 8]);
+  });
+
+  it('replaces an edit of the opened night', async () => {
+    await resizePlan(app, (await getSecondPart(1)).id, 'end', toMinutes('10:00'));
+
+    await editNight(0, 'all', { changes: UNTIL_EIGHT });
+
+    expect(await listEndHours(2)).toEqual([8, 8]);
+  });
+
+  it('applies a new activity to both parts', async () => {
+    await editNight(0, 'all', { changes: { ...UNTIL_EIGHT, activityId: 'sleep' } });
+
+    expect(await getDatePlans(app.database, getDate(2))).toMatchObject([
+      { activityId: 'sleep' },
+      { activityId: 'sleep' },
+    ]);
+  });
+
+  it('applies a new rule to both parts', async () => {
+    await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { freq: 'weekly', weekdays: [2, 4] } });
+
+    expect(await listEndHours(4)).toEqual([8, null, 8, null]);
+  });
+
+  it('applies a new end date to both parts', async () => {
+    await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { untilDate: getDate(1) } });
+
+    expect(await listEndHours(3)).toEqual([8, 8, null]);
+  });
+
+  it('refuses a monthly rule on the 28th', async () => {
+    const result = await editNight(19, 'following', { changes: UNTIL_EIGHT, repeat: { freq: 'monthly' } });
+
+    expect(result).toEqual({ ok: false, error: 'monthlyOvernight' });
+  });
+
+  it('asks about an edited morning that the new rule omits', async () => {
+    await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('10:00'));
+
+    const result = await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { interval: 2 } });
+
+    expect(result).toEqual({ ok: false, error: 'unmatchedExceptions', dates: [getDate(2)] });
+  });
+
+  it('is refused if the opened morning would overlap', async () => {
+    await insertPlan(app, { date: getDate(1), start: '7:30', end: '9:00' });
+
+    const result = await editNight(0, 'all', { changes: UNTIL_EIGHT });
+
+    expect(result).toEqual({ ok: false, error: 'overlap', date: getDate(1) });
+  });
+
+  it('is reverted by one undo', async () => {
+    await editNight(1, 'following', { changes: UNTIL_EIGHT });
+
+    await undo(app);
+
+    expect(await listEndHours(3)).toEqual([7, 7, 7]);
+  });
+
+  it('applies when the repeat is turned off', async () => {
+    const plan = await getFirstPart(1);
+
+    await stopRepeat(app, plan.id, { ...plan, ...UNTIL_EIGHT });
+
+    expect(await listEndHours(2)).toEqual([7, 8]);
+  });
+});
+
+it('repeats a stored overnight plan, whose continuation becomes the first occurrence', async () => {
+  await savePlan(app, null, buildInput(UNTIL_SEVEN));
+  const plan = await getFirstPart(0);
+
+  await startRepeat(app, plan.id, { ...plan, ...UNTIL_EIGHT }, buildRepeat());
+
+  expect(await getPlanTimes(app, getDate(1))).toEqual(['0:00-8:00', '23:00-24:00']);
+});
+
+it('changes the continuation of an overnight plan whose date the new repeat omits', async () => {
+  await savePlan(app, null, buildInput(UNTIL_SEVEN));
+  const plan = await getFirstPart(0);
+
+  await startRepeat(
+    app,
+    plan.id,
+    { ...plan, ...UNTIL_EIGHT },
+    buildRepeat({ freq: 'weekly', weekdays: [4] }),
+  );
+
+  expect(await listEndHours(3)).toEqual([8, null, 8]);
+});
+
+it('replaces a standalone continuation when its series becomes overnight', async () => {
+  await insertSeries(app, { start: '23:00', end: '24:00' });
+  await insertPlan(app, { date: getDate(1), start: '0:00', end: '7:00' });
+
+  await editNight(0, 'all', { changes: UNTIL_EIGHT });
+
+  expect(await listEndHours(2)).toEqual([8, 8]);
+});
