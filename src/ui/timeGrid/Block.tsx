@@ -16,6 +16,7 @@ import {
   type BlockFrame,
   type GridBlock,
 } from './geometry';
+import { NowLineSegment } from './NowLine';
 import { LONG_PRESS_MS } from './useGridGestures';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -34,6 +35,8 @@ interface BlockProps extends TextPreferences {
   frame: BlockFrame;
   activity: Activity;
   remainingMin: number | undefined;
+  /** The position of the now line in the grid, if it crosses this block. */
+  nowY: number | undefined;
   onCommand(command: BlockCommand, blockId: string): void;
 }
 
@@ -41,6 +44,7 @@ export const Block = memo(function BlockButton({
   block,
   frame,
   activity,
+  nowY,
   onCommand,
   ...contentProps
 }: BlockProps) {
@@ -70,6 +74,7 @@ export const Block = memo(function BlockButton({
       onLongPress={ignoreLongPress}
       onPress={() => onCommand('open', block.id)}
     >
+      {nowY !== undefined && <NowLineSegment y={nowY - frame.top} fill={activity.color} />}
       <BlockContent
         {...contentProps}
         activity={activity}

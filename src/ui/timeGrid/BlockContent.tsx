@@ -5,7 +5,7 @@ import { StyleSheet, Text } from 'react-native';
 import { getTextColor } from '../../domain/colors';
 import { clamp } from '../../domain/dragRanges';
 import type { Activity } from '../../domain/records';
-import { formatDuration, formatTimeRange } from '../../domain/timeLabels';
+import { formatDuration, formatTime, formatTimeRange } from '../../domain/timeLabels';
 import { getDurationMin, type TimeRange } from '../../domain/timeRange';
 import { Glyph } from '../components/ActivityGlyph';
 import { getActivityGlyph } from '../theme/activityIcons';
@@ -69,8 +69,11 @@ export function BlockContent(props: BlockContentProps) {
   const glyphStyle = { marginTop: lineTop, lineHeight };
   const nameStyle = { color, lineHeight, marginTop: lineTop, fontSize: isNameOnly ? 11 : 14 * textScale };
   const noteLineCount = Math.floor((height - 1.5 * STACKED_PADDING) / lineHeight) - 2;
-  const glyph = getActivityGlyph(activity.icon);
-  const times = formatTimeRange(range, props.uses24HourClock);
+  // Overlapping blocks share the width, which leaves no room for the end time or a scaled icon.
+  const glyph = isOverlapping && textScale > 1 ? undefined : getActivityGlyph(activity.icon);
+  const times = isOverlapping
+    ? formatTime(range.startMin, props.uses24HourClock)
+    : formatTimeRange(range, props.uses24HourClock);
   const hasDuration = !isNameOnly && !isOverlapping && (isStacked || textScale === 1);
 
   function renderLines(text: string, lineIndex: number, lineCount: number) {

@@ -23,7 +23,7 @@ import type { DragController } from './useDragController';
 
 const STEP_DURATION_MS = 70;
 const LIFT_DURATION_MS = 120;
-const LIFT_SCALE = 0.015;
+const LIFT_OUTSET = 2;
 
 /** Covers the dragged block with a dashed outline, so that the block itself does not re-render. */
 function OriginOutline({ frame, color }: { frame: BlockFrame; color: string }) {
@@ -60,7 +60,7 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
     const config = { duration: STEP_DURATION_MS };
     return { top: withTiming(top, config), height: withTiming(height, config) };
   });
-  const liftStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 + lift.get() * LIFT_SCALE }] }));
+  const liftStyle = useAnimatedStyle(() => ({ marginHorizontal: -lift.get() * LIFT_OUTSET }));
 
   const visibleColor = getOutlineColor(activity.color, colors) ?? activity.color;
   const hasRoomForBothBadges = toY(scale, range.endMin) - toY(scale, range.startMin) >= BADGE_HEIGHT;

@@ -7,6 +7,7 @@ import { AXIS_WIDTH, getColumnStyle, TRAILING_PADDING, type BlockFrame } from '.
 import type { DragController } from './useDragController';
 
 const HANDLE_SIZE = 44;
+const HANDLE_COLOR = '#FFFFFF';
 
 interface ResizeHandlesProps {
   frame: BlockFrame;
@@ -46,8 +47,8 @@ function ResizeHandle({
       >
         {!isDragging && (
           <View
-            className="pointer-events-none h-3 w-8 rounded-full border-2 border-background bg-text"
-            style={SHADOWS.control}
+            className="pointer-events-none h-3 w-8 rounded-full border-2 border-text"
+            style={[SHADOWS.control, { backgroundColor: HANDLE_COLOR }]}
           />
         )}
       </View>

@@ -74,6 +74,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
     }),
     [blocks, scale, snapMin],
   );
+  const isNowDisplayed = nowMin !== undefined && nowMin >= hours.startMin && nowMin <= hours.endMin;
   const blockById = indexById(blocks);
   const gridHeight = toY(scale, hours.endMin);
   const contentHeight = gridTop + gridHeight + BOTTOM_PADDING + (laterCount > 0 ? CHIP_HEIGHT : 0);
@@ -152,6 +153,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
                 <GridLines scale={scale} frames={frames} snapMin={snapMin} />
               </View>
             </GestureDetector>
+            {isNowDisplayed && <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />}
             <GestureDetector gesture={gestures.move} touchAction="pan-y">
               <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
                 {frames.map((frame) => {
@@ -165,15 +167,13 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
                       frame={frame}
                       activity={resolveActivity(activities, block.activityId)}
                       remainingMin={isCurrent ? block.endMin - nowMin : undefined}
+                      nowY={isCurrent && isNowDisplayed ? toY(scale, nowMin) : undefined}
                       onCommand={handleBlockCommand}
                     />
                   );
                 })}
               </View>
             </GestureDetector>
-            {nowMin !== undefined && nowMin >= hours.startMin && nowMin <= hours.endMin && (
-              <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />
-            )}
             <GridOverlay
               controller={controller}
               scroll={scroll}
