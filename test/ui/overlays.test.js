@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { isEditorOpen, openPlanEditor } from '../support/planEditor';
@@ -9,6 +9,10 @@ import { renderDay } from '../support/renderDay';
 
 function getNativeSheet() {
   return screen.UNSAFE_getByType(TrueSheet).instance;
+}
+
+function getToastOffset() {
+  return StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom;
 }
 
 /** Keeps the open sheet in its dismiss animation until the returned function is called. */
@@ -71,7 +75,33 @@ it('shows a toast above the keyboard', async () => {
 
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
 
-  expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(336);
+  expect(getToastOffset()).toBeGreaterThan(336);
+});
+
+describe('the offset of a toast', () => {
+  const PALETTE_HEIGHT = 88;
+
+  async function showToastAbovePalette() {
+    await renderDay({ plans: [['9:00', '10:00']] });
+    fireEvent(screen.getByTestId('palette'), 'layout', {
+      nativeEvent: { layout: { height: PALETTE_HEIGHT } },
+    });
+    await selectMenuItem('Clear day');
+  }
+
+  it('clears the palette', async () => {
+    await showToastAbovePalette();
+
+    expect(getToastOffset()).toBeGreaterThan(PALETTE_HEIGHT);
+  });
+
+  it('is smaller on a screen without a palette', async () => {
+    await showToastAbovePalette();
+
+    await openScreen('Settings');
+
+    expect(getToastOffset()).toBeLessThan(PALETTE_HEIGHT);
+  });
 });
 
 it('opens the date of an undone change from the toast', async () => {

@@ -16,10 +16,9 @@ import { ThemeScope } from '../theme/ThemeScope';
 import { useOverlayStore, type Toast } from './overlayStore';
 
 const TOAST_DURATION_MS = 3000;
-const BUTTON_TOAST_DURATION_MS = 6000;
-/** Clears the palette of the Day view. */
-const BOTTOM_OFFSET = 104;
-const KEYBOARD_GAP = 12;
+/** For a toast with an error or a button. */
+const LONG_TOAST_DURATION_MS = 6000;
+const BOTTOM_GAP = 16;
 
 function hasButton(toast: Toast): boolean {
   return toast.undoEntry !== null || toast.action !== undefined;
@@ -60,6 +59,7 @@ function ToastContent({ toast }: { toast: Toast }) {
 export function ToastHost() {
   const store = useOverlayStore();
   const toast = useStore(store, (state) => state.toast);
+  const paletteHeight = useStore(store, (state) => state.paletteHeight);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
 
@@ -68,7 +68,7 @@ export function ToastHost() {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = hasButton(toast) ? BUTTON_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const durationMs = toast.isError || hasButton(toast) ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, toast]);
@@ -95,7 +95,7 @@ export function ToastHost() {
         testID="toast"
         className="absolute max-w-[92%] self-center"
         style={{
-          bottom: insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + KEYBOARD_GAP),
+          bottom: Math.max(paletteHeight, insets.bottom + keyboardHeight) + BOTTOM_GAP,
           pointerEvents,
         }}
       >

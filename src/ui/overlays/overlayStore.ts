@@ -43,6 +43,8 @@ export interface OverlayState {
   openSheetCount: number;
   /** The number of open sheets with unsaved input. */
   dirtySheetCount: number;
+  /** Includes the bottom safe area; 0 on a screen without a palette. */
+  paletteHeight: number;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
@@ -51,6 +53,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     dialog: null,
     openSheetCount: 0,
     dirtySheetCount: 0,
+    paletteHeight: 0,
   }));
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { listActiveActivities } from '../../../domain/activities';
-import { toSingleDateRange } from '../../../domain/dates';
+import { toSingleDateRange, type DateString } from '../../../domain/dates';
 import { sumDurationMin } from '../../../domain/timeRange';
 import { listActivityTotals } from '../../../domain/totals';
 import { LoadError } from '../../components/LoadError';
@@ -14,10 +14,10 @@ import { TotalsBar } from '../../components/TotalsBar';
 import { useActivities } from '../../hooks/useActivities';
 import { useSetting, useViewState } from '../../hooks/useApp';
 import { usePlans } from '../../hooks/usePlans';
+import { Palette } from '../../palette/Palette';
 import { PlanEditorSheet, type PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
 import { RunningLateSheet } from '../../runningLate/RunningLateSheet';
 import { useTemplateMenu } from '../../templates/useTemplateMenu';
-import { Palette } from '../../timeGrid/Palette';
 import { DateTransition } from '../period/DateTransition';
 import { PeriodHeader } from '../period/PeriodHeader';
 import { useClearMenuItem } from '../period/useClearMenuItem';
@@ -36,7 +36,7 @@ export function DayScreen() {
   const hasSeenPaintHint = useSetting('hasSeenPaintHint');
   const getNewPlanTarget = useNewPlanTarget();
   const [editorTarget, setEditorTarget] = useState<PlanEditorTarget | null>(null);
-  const [lateDate, setLateDate] = useState<string | null>(null);
+  const [lateDate, setLateDate] = useState<DateString | null>(null);
 
   const plans = data?.plans ?? [];
   const hasPlans = plans.length > 0;
@@ -54,7 +54,7 @@ export function DayScreen() {
   return (
     <Screen sidePanel={<DaySidePanel date={date} totals={data && totals} />}>
       <PeriodHeader period="day" totalMin={data && sumDurationMin(plans)} menuItems={menuItems} />
-      <View className="px-5 pb-2 pt-0.5">
+      <View className="pb-2 pl-5 pr-4 pt-0.5">
         <TotalsBar totals={totals} />
       </View>
       <OverlapNotice plans={plans} />

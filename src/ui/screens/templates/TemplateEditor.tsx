@@ -18,7 +18,7 @@ import { useSetting } from '../../hooks/useApp';
 import { useToast } from '../../overlays/useToast';
 import { ContinuationCaption } from '../../templates/ContinuationCaption';
 import type { TemplateSheets } from '../../templates/useTemplateSheets';
-import { Palette } from '../../timeGrid/Palette';
+import { Palette } from '../../palette/Palette';
 import { usePaintActivity } from '../../timeGrid/usePaintActivity';
 import type { BlockTarget } from './BlockSheet';
 import { TemplateEditorHeader } from './TemplateEditorHeader';
