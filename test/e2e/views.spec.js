@@ -66,3 +66,13 @@ test('check 7: a date with plans of 2 h and 1.5 h shows 3.5 h and a two-color st
     .evaluateAll((paths) => paths.map((path) => path.getAttribute('fill')));
   expect(fills).toEqual(['#88A8FF', '#B09DFB']);
 });
+
+for (const width of [320, 360, 375]) {
+  test(`the longest title of a week fits in a width of ${width}`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 700 });
+    await openPreview(page, { link: 'colorblocks://week/2028-05-31' });
+    const title = page.getByText('May 29 – Jun 4, 2028');
+
+    await expect.poll(() => title.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  });
+}

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isDateInRange, type DateString } from '../../../domain/dates';
 import { addPeriods, getPeriodRange, PERIODS, type Period } from '../../../domain/periods';
@@ -9,34 +9,15 @@ import { DatePickerSheet } from '../../components/DatePickerSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton, type MenuItem } from '../../components/MenuButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { COMPACT_TEXT_SCALE, Text } from '../../components/Text';
 import { UndoButton } from '../../components/UndoButton';
 import { useApp, useSetting, useTime, useViewState } from '../../hooks/useApp';
 import { useLayout } from '../../hooks/useLayout';
 import { DrawerButton } from '../../navigation/DrawerButton';
 import { ROUTE_TITLES, useAppNavigation } from '../../navigation/routes';
-import { formatPeriodTitle, formatPlannedTotal } from './periodLabels';
+import { CURRENT_PERIOD_LABELS, formatPeriodTitle, formatPlannedTotal } from './periodLabels';
+import { PeriodTitle } from './PeriodTitle';
 
 const PERIOD_OPTIONS = PERIODS.map((period) => ({ value: period, label: ROUTE_TITLES[period] }));
-const NARROW_TITLE_STYLE = { fontSize: 20, letterSpacing: -0.5 };
-
-/** The arrow points toward today, so that the button does not read as a label of the displayed date. */
-function TodayButton({ isTodayEarlier, onPress }: { isTodayEarlier: boolean; onPress(): void }) {
-  return (
-    <Pressable
-      role="button"
-      aria-label="Go to today"
-      className="-my-3 h-11 justify-center active:opacity-60"
-      onPress={onPress}
-    >
-      <View className="rounded-full bg-accent px-2.5 py-0.5">
-        <Text variant="caption" weight="bold" tone="onAccent" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
-          {isTodayEarlier ? '← Today' : 'Today →'}
-        </Text>
-      </View>
-    </Pressable>
-  );
-}
 
 interface PeriodHeaderProps {
   period: Period;
@@ -57,9 +38,6 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
 
   const selectDate = (selectedDate: DateString) => stores.view.setState({ selectedDate });
   const title = formatPeriodTitle(period, range, today);
-  const isCurrent = isDateInRange(today, range);
-  const total = totalMin === null ? '' : formatPlannedTotal(period, totalMin);
-  const subtitleVariant = isNarrow ? 'caption' : 'label';
   const actions = (
     <>
       <UndoButton />
@@ -83,60 +61,30 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
           {actions}
         </View>
       )}
-      <View className={`flex-row items-center gap-1 pb-2 pl-5 pr-4 ${isWideTablet ? 'pt-3' : 'pt-0.5'}`}>
-        <View className="flex-1">
-          <Pressable
-            role="button"
-            aria-label={`${title}, choose date`}
-            className="-mb-3 max-w-full self-start pb-3 active:opacity-60"
-            onPress={() => setIsPickingDate(true)}
-          >
-            <Text
-              variant="title"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={isNarrow && NARROW_TITLE_STYLE}
-            >
-              {title}
-            </Text>
-          </Pressable>
-          <View pointerEvents="box-none" className="min-h-5 flex-row items-center gap-2">
-            <Text
-              variant={subtitleVariant}
-              weight="medium"
-              tone="textMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-              className="shrink"
-            >
-              {isCurrent && (
-                <Text
-                  variant={subtitleVariant}
-                  weight="semibold"
-                  tone="accent"
-                  maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-                >
-                  {period === 'day' ? 'Today' : `This ${period}`}
-                </Text>
-              )}
-              {isCurrent && total !== '' ? ` · ${total}` : total}
-            </Text>
-            {!isCurrent && <TodayButton isTodayEarlier={today < date} onPress={() => selectDate(today)} />}
-          </View>
+      <View className={`flex-row items-center pb-2 pl-5 pr-3.5 ${isWideTablet ? 'pt-3' : 'pt-1'}`}>
+        <PeriodTitle
+          title={title}
+          currentLabel={isDateInRange(today, range) ? CURRENT_PERIOD_LABELS[period] : null}
+          total={totalMin === null ? null : formatPlannedTotal(period, totalMin)}
+          isTodayEarlier={today < date}
+          onPressTitle={() => setIsPickingDate(true)}
+          onPressToday={() => selectDate(today)}
+        />
+        <View className="flex-row gap-1">
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${period}`}
+            variant="secondary"
+            onPress={() => selectDate(addPeriods(period, date, -1))}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${period}`}
+            variant="secondary"
+            onPress={() => selectDate(addPeriods(period, date, 1))}
+          />
+          {isWideTablet && actions}
         </View>
-        <IconButton
-          icon={ChevronLeft}
-          label={`Previous ${period}`}
-          variant="secondary"
-          onPress={() => selectDate(addPeriods(period, date, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={`Next ${period}`}
-          variant="secondary"
-          onPress={() => selectDate(addPeriods(period, date, 1))}
-        />
-        {isWideTablet && actions}
       </View>
       {isPickingDate && (
         <DatePickerSheet

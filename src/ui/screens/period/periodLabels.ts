@@ -3,6 +3,13 @@ import { toDateParts, type DateRange, type DateString } from '../../../domain/da
 import type { Period } from '../../../domain/periods';
 import { formatCompactDuration, formatDuration } from '../../../domain/timeLabels';
 
+export const CURRENT_PERIOD_LABELS: Record<Period, string> = {
+  day: 'Today',
+  week: 'This week',
+  month: 'This month',
+  year: 'This year',
+};
+
 export function formatPeriodTitle(period: Period, range: DateRange, today: DateString): string {
   switch (period) {
     case 'day':
