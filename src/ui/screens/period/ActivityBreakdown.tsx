@@ -28,14 +28,15 @@ interface BreakdownRowProps {
   totalMin: number;
   /** The duration of the longest activity, whose bar has the full width. */
   maxDurationMin: number;
+  /** The formatted `total.durationMin`. */
+  duration: string;
   highlight?: Highlight;
 }
 
-function BreakdownRow({ total, totalMin, maxDurationMin, highlight }: BreakdownRowProps) {
+function BreakdownRow({ total, totalMin, maxDurationMin, duration, highlight }: BreakdownRowProps) {
   const { colors } = useTheme();
   const { hasLargeText } = useLayout();
   const { activity, durationMin } = total;
-  const duration = formatCompactDuration(durationMin);
   const share = formatShare(durationMin, totalMin);
   const isHighlighted = highlight?.activityId === activity.id;
   const isDimmed = Boolean(highlight?.activityId) && !isHighlighted;
@@ -105,10 +106,15 @@ interface ActivityBreakdownProps {
   totals: readonly ActivityTotal[];
   /** Makes each row a toggle that highlights its activity. */
   highlight?: Highlight;
+  formatTotal?(durationMin: number): string;
 }
 
 /** Lists hours and share by activity, longest first. Renders nothing for empty `totals`. */
-export function ActivityBreakdown({ totals, highlight }: ActivityBreakdownProps) {
+export function ActivityBreakdown({
+  totals,
+  highlight,
+  formatTotal = formatCompactDuration,
+}: ActivityBreakdownProps) {
   const sortedTotals = sortTotalsByDuration(totals);
   const [longestTotal] = sortedTotals;
   if (!longestTotal) {
@@ -140,6 +146,7 @@ export function ActivityBreakdown({ totals, highlight }: ActivityBreakdownProps)
             total={total}
             totalMin={totalMin}
             maxDurationMin={longestTotal.durationMin}
+            duration={formatTotal(total.durationMin)}
             highlight={highlight}
           />
         ))}
