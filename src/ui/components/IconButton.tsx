@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 
@@ -32,12 +32,14 @@ export function IconButton({
       aria-label={label}
       accessibilityHint={accessibilityHint}
       disabled={isDisabled}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${BACKGROUND_CLASSES[variant]} ${isDisabled ? 'opacity-30' : ''}`}
+      className={`h-11 w-11 p-0.5 active:opacity-60 ${isDisabled ? 'opacity-30' : ''}`}
       onPress={() => onPress()}
     >
-      <Badge>
-        <Icon icon={icon} tone={variant === 'primary' ? 'onAccent' : 'text'} size={22} />
-      </Badge>
+      <View className={`flex-1 items-center justify-center rounded-full ${BACKGROUND_CLASSES[variant]}`}>
+        <Badge>
+          <Icon icon={icon} tone={variant === 'primary' ? 'onAccent' : 'text'} size={22} />
+        </Badge>
+      </View>
     </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,8 @@ import { useLayout } from '../hooks/useLayout';
 import { DrawerButton } from '../navigation/DrawerButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
+
+const SCROLL_THROTTLE_MS = 16;
 
 interface ListScreenProps {
   title: string;
@@ -19,24 +21,36 @@ interface ListScreenProps {
 /** A screen with a title above one scrolling column of sections. */
 export function ListScreen({ title, actions, sidePanel, scrollRef, children }: ListScreenProps) {
   const insets = useSafeAreaInsets();
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
+  // The padding aligns the panel with the top of the scrolling column.
+  const alignedSidePanel = sidePanel ? <View className="gap-5 pt-12">{sidePanel}</View> : null;
   return (
-    <Screen sidePanel={sidePanel}>
-      {!isTablet && (
-        <View className="px-2 pt-1">
-          <DrawerButton />
+    <Screen sidePanel={alignedSidePanel}>
+      <View className={`border-b ${isScrolled ? 'border-border' : 'border-transparent'}`}>
+        {!isTablet && !isNarrow && (
+          <View className="px-2 pt-1">
+            <DrawerButton />
+          </View>
+        )}
+        <View
+          className={`w-full max-w-2xl flex-row items-center self-center pb-[7px] pr-3.5 ${isNarrow ? 'pl-1' : 'gap-1 pl-5'} ${isTablet ? 'pt-3' : 'pt-1'}`}
+        >
+          {isNarrow && <DrawerButton />}
+          <Text variant="title" role="heading" numberOfLines={1} className="flex-1 py-1.5">
+            {title}
+          </Text>
+          {actions}
         </View>
-      )}
-      <View
-        className={`w-full max-w-2xl flex-row items-center gap-2 self-center pb-2 pl-5 pr-4 ${isTablet ? 'pt-3' : 'pt-1'}`}
-      >
-        <Text variant="title" role="heading" numberOfLines={1} className="flex-1 py-1.5">
-          {title}
-        </Text>
-        {actions}
       </View>
       {/* By default it would capture the first tap in a descendant sheet whose keyboard is open. */}
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      >
         <View
           className="w-full max-w-2xl grow gap-5 self-center px-4 pt-1"
           style={{ paddingBottom: insets.bottom + 24 }}

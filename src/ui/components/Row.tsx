@@ -18,6 +18,7 @@ export interface RowProps {
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
   isDisabled?: boolean;
+  isBusy?: boolean;
   /** If defined, the row has the role `checkedRole`. */
   isChecked?: boolean;
   checkedRole?: 'radio' | 'switch' | 'checkbox';
@@ -34,6 +35,7 @@ export function Row({
   tone = 'text',
   accessory,
   isDisabled = false,
+  isBusy,
   isChecked,
   checkedRole = 'radio',
   onPress,
@@ -73,6 +75,7 @@ export function Row({
       role={isChecked === undefined ? 'button' : checkedRole}
       aria-label={[label, value, detail].filter(Boolean).join(', ')}
       aria-checked={isChecked}
+      aria-busy={isBusy}
       disabled={isDisabled}
       className={`${ROW_CLASSES} active:bg-surface-muted ${isDisabled ? 'opacity-40' : ''}`}
       onPress={() => onPress()}

@@ -3,10 +3,9 @@ import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } fr
 import { Keyboard, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { mixColors } from '../../domain/colors';
 import { useOverlayStore } from '../overlays/overlayStore';
 import { useDialog } from '../overlays/useDialog';
-import { useTheme } from '../theme/theme';
+import { getRaisedBackground, useTheme } from '../theme/theme';
 import { ThemeScope } from '../theme/ThemeScope';
 
 export interface SheetHandle {
@@ -101,10 +100,8 @@ export function Sheet({
   isBusy = false,
   children,
 }: SheetProps) {
-  const { colors, colorScheme } = useTheme();
-  // A dark sheet is lighter than the screen, so that its edge shows against the dimmed backdrop.
-  const backgroundColor =
-    colorScheme === 'dark' ? mixColors(colors.background, colors.surface, 0.5) : colors.background;
+  const theme = useTheme();
+  const backgroundColor = getRaisedBackground(theme);
   const showDialog = useDialog();
 
   useSheetCounter('openSheetCount', true);
@@ -132,7 +129,7 @@ export function Sheet({
       maxContentWidth={MAX_WIDTH}
       backgroundColor={backgroundColor}
       backgroundStyle={{ backgroundColor }}
-      grabberOptions={{ color: colors.border, adaptive: false }}
+      grabberOptions={{ color: theme.colors.border, adaptive: false }}
       accessibilityOptions={{ paneTitle: label }}
       dismissible={!isDirty && !isBusy}
       header={<ThemeScope className={header ? 'pt-4' : 'pt-6'}>{header}</ThemeScope>}

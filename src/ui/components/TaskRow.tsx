@@ -15,7 +15,11 @@ export function TaskRow({ isRunning, progress, ...rowProps }: TaskRowProps) {
   const { colors } = useTheme();
   return (
     <View>
-      <Row {...rowProps} accessory={isRunning && <ActivityIndicator color={colors.accent} />} />
+      <Row
+        {...rowProps}
+        isBusy={isRunning}
+        accessory={isRunning && <ActivityIndicator color={colors.accent} />}
+      />
       {progress && <ProgressBar isInRow {...progress} />}
     </View>
   );

@@ -19,7 +19,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TemplatesScreen } from '../screens/templates/TemplatesScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
 import { YearScreen } from '../screens/year/YearScreen';
-import { useTheme } from '../theme/theme';
+import { getRaisedBackground, useTheme } from '../theme/theme';
 import { DrawerContent } from './DrawerContent';
 import { ROUTE_TITLES, type RouteName, type RouteParams } from './routes';
 import { useExternalNavigation } from './useExternalNavigation';
@@ -27,6 +27,7 @@ import { useExternalNavigation } from './useExternalNavigation';
 const Drawer = createDrawerNavigator<RouteParams>();
 
 const DRAWER_WIDTHS = { rail: 96, permanent: 248, overlay: 300 };
+const MIN_BACKDROP_WIDTH = 56;
 const DOCUMENT_TITLE = { enabled: false };
 
 /** Unmounts a hidden screen, so that it holds no subscription and does no work. */
@@ -51,7 +52,8 @@ function renderDrawerContent(props: DrawerContentComponentProps) {
 }
 
 export function Navigator() {
-  const { colors, colorScheme } = useTheme();
+  const theme = useTheme();
+  const { colors, colorScheme } = theme;
   const { isTablet, isWideTablet } = useLayout();
   const { width } = useSafeAreaFrame();
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -65,7 +67,12 @@ export function Navigator() {
       colors: { ...DefaultTheme.colors, primary: accent, background, card: background, text, border },
     };
   }, [colors, colorScheme]);
-  const tabletDrawerWidth = isWideTablet ? DRAWER_WIDTHS.permanent : DRAWER_WIDTHS.rail;
+  const drawerStyle = isTablet
+    ? { width: isWideTablet ? DRAWER_WIDTHS.permanent : DRAWER_WIDTHS.rail }
+    : {
+        width: Math.min(DRAWER_WIDTHS.overlay, width - MIN_BACKDROP_WIDTH),
+        backgroundColor: getRaisedBackground(theme),
+      };
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
@@ -76,7 +83,7 @@ export function Navigator() {
         screenOptions={{
           headerShown: false,
           drawerType: isTablet ? 'permanent' : 'front',
-          drawerStyle: { width: isTablet ? tabletDrawerWidth : Math.min(DRAWER_WIDTHS.overlay, width - 56) },
+          drawerStyle,
           overlayAccessibilityLabel: 'Close navigation',
         }}
       >

@@ -20,6 +20,49 @@ function OptionAccessory({ option }: { option: DialogOption }) {
   return option.isSelected ? <Icon icon={Check} tone="accent" /> : null;
 }
 
+/** An option that a button can show in full. */
+function isPlainOption({ detail, isLocked, isSelected }: DialogOption): boolean {
+  return detail === undefined && !isLocked && isSelected === undefined;
+}
+
+interface DialogOptionsProps {
+  options: readonly DialogOption[];
+  onChoose(value: unknown): void;
+}
+
+function DialogOptions({ options, onChoose }: DialogOptionsProps) {
+  // A card with one row would look like a text field.
+  const onlyOption = options.length === 1 ? options[0] : undefined;
+  if (onlyOption && isPlainOption(onlyOption)) {
+    return (
+      <Button
+        label={onlyOption.label}
+        icon={onlyOption.icon}
+        variant={onlyOption.isDestructive ? 'danger' : 'primary'}
+        isDisabled={onlyOption.isDisabled}
+        onPress={() => onChoose(onlyOption.value)}
+      />
+    );
+  }
+  return (
+    <Card hasDividers>
+      {options.map((option) => (
+        <Row
+          key={option.label}
+          icon={option.icon}
+          label={option.label}
+          detail={option.detail}
+          tone={option.isDestructive ? 'danger' : 'text'}
+          isDisabled={option.isDisabled}
+          isChecked={option.isSelected}
+          accessory={<OptionAccessory option={option} />}
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </Card>
+  );
+}
+
 function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unknown): void }) {
   const chosenValue = useRef<unknown>(null);
   const sheet = useSheet(() => onClose(chosenValue.current));
@@ -32,7 +75,7 @@ function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unkno
 
   return (
     <Sheet sheet={sheet} label={dialog.title} size="auto">
-      <View className="gap-1 px-4">
+      <View className="gap-1 px-4 pb-1">
         <Text variant="heading" role="heading" className="text-center">
           {dialog.title}
         </Text>
@@ -42,21 +85,7 @@ function DialogSheet({ dialog, onClose }: { dialog: Dialog; onClose(value: unkno
           </Text>
         )}
       </View>
-      <Card hasDividers>
-        {dialog.options.map((option) => (
-          <Row
-            key={option.label}
-            icon={option.icon}
-            label={option.label}
-            detail={option.detail}
-            tone={option.isDestructive ? 'danger' : 'text'}
-            isDisabled={option.isDisabled}
-            isChecked={option.isSelected}
-            accessory={<OptionAccessory option={option} />}
-            onPress={() => chooseValue(option.value)}
-          />
-        ))}
-      </Card>
+      <DialogOptions options={dialog.options} onChoose={chooseValue} />
       <Button label={dialog.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => chooseValue(null)} />
     </Sheet>
   );

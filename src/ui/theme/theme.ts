@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import { mixColors } from '../../domain/colors';
 import { THEMES, type ColorScheme, type ThemeColors } from '../../domain/themes';
 
 export interface Theme {
@@ -16,6 +17,11 @@ export const SHADOWS = {
   floating: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.16)' },
   bar: { boxShadow: '0 -4px 20px rgba(0, 0, 0, 0.07)' },
 } as const;
+
+/** The background of a sheet or drawer. In dark mode it is lighter than the screen, so that its edge shows. */
+export function getRaisedBackground({ colors, colorScheme }: Theme): string {
+  return colorScheme === 'dark' ? mixColors(colors.background, colors.surface, 0.5) : colors.background;
+}
 
 export const ThemeContext = createContext<Theme>({ colors: THEMES.paper.light, colorScheme: 'light' });
 

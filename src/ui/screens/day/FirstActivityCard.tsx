@@ -59,7 +59,7 @@ export function FirstActivityCard() {
         contentContainerClassName={`grow justify-center py-4 pr-4 ${isNarrow ? 'pl-4' : 'pl-[58px]'}`}
       >
         <View
-          className="w-full max-w-sm items-center gap-2 self-center rounded-card bg-surface px-4 py-6"
+          className="w-full max-w-sm items-center gap-2 self-center rounded-card border border-border bg-surface px-4 py-6"
           style={SHADOWS.floating}
         >
           {!isNarrow && (
@@ -75,7 +75,7 @@ export function FirstActivityCard() {
           <Text variant="label" weight="medium" tone="textMuted" className="text-center">
             Create your first activity, then drag down the grid to plan time for it.
           </Text>
-          <View className="mt-2 flex-row flex-wrap justify-center gap-2">
+          <View className="mt-2 max-w-xs flex-row flex-wrap justify-center gap-2">
             {[DEEP_WORK, EXERCISE, MEALS, READING].map((suggestion) => (
               <Chip
                 key={suggestion.name}
