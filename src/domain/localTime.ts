@@ -6,21 +6,34 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
+
 /** Creating an `Intl.DateTimeFormat` costs far more than using it, so there is one per time zone. */
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * `Intl` can reject a name that the device reports for its own zone, such as an alias or `GMT+05:30`.
+ * The default zone of a formatter is that same zone.
+ */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+  }
+}
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formatterByTimeZone.get(timeZone);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
+    formatter = createFormatter(timeZone);
     formatterByTimeZone.set(timeZone, formatter);
   }
   return formatter;

@@ -30,3 +30,10 @@ describe('toInstantMs', () => {
     );
   });
 });
+
+it("converts in the system's zone if Intl rejects the zone's name", () => {
+  const instantMs = Date.parse('2027-03-09T10:25Z');
+  const systemTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  expect(toLocalTime(instantMs, 'GMT+05:30')).toEqual(toLocalTime(instantMs, systemTimeZone));
+});
