@@ -18,6 +18,8 @@ export type ChangeListener = (change: DatabaseChange) => void;
 export interface Database {
   watermelon: WatermelonDatabase;
   listeners: Set<ChangeListener>;
+  /** Resolves when the last queued writer has finished. It never rejects. */
+  writerQueue: Promise<void>;
   /** Memoized by `getSegmentSpans`. `writeBatch` clears it when a series record changes. */
   segmentSpans: Promise<SegmentSpan[]> | null;
   /** The records that a restore inserted since launch, except those that sync then found in the cloud. */
@@ -60,6 +62,7 @@ export async function openDatabase(
     return succeed({
       watermelon: new WatermelonDatabase({ adapter, modelClasses }),
       listeners: new Set(),
+      writerQueue: Promise.resolve(),
       segmentSpans: null,
       exclusiveImportIds: new Set(),
     });
@@ -77,7 +80,16 @@ export function subscribeToChanges(database: Database, listener: ChangeListener)
   };
 }
 
-/** Runs `work` after all earlier writers have finished. It is a lock, not a transaction, and is not reentrant. */
+/**
+ * Runs `work` after all earlier writers have finished. It is a lock, not a transaction, and is not reentrant.
+ * WatermelonDB's `write` is not used: it starts a queued writer from a timer, which does not fire in the
+ * background, and in development it leaves a 1.5 s timer for each.
+ */
 export function runWriter<Value>(database: Database, work: () => Promise<Value>): Promise<Value> {
-  return database.watermelon.write(work);
+  const result = database.writerQueue.then(work);
+  database.writerQueue = result.then(
+    () => {},
+    () => {},
+  );
+  return result;
 }
