@@ -1,5 +1,5 @@
 import { indexById } from '../domain/collections';
-import type { AnyRecord } from '../domain/records';
+import { isRetracted, type AnyRecord, type RecordChange } from '../domain/records';
 import { compareVersions } from '../domain/syncPayload';
 import type { SaveOutcome } from '../services/SyncStore';
 import { runWriter, type Database } from './database';
@@ -25,7 +25,10 @@ export async function getUploads(database: Database, states: readonly SyncState[
   });
 }
 
-/** A saved record stays pending if it was edited while the request was in progress. */
+/**
+ * A saved record stays pending if it was edited while the request was in progress. If it was retracted, the
+ * retraction becomes a deletion that is newer than the saved version, which would otherwise replace it.
+ */
 function storeAcknowledgements(
   database: Database,
   sentRecords: readonly AnyRecord[],
@@ -34,18 +37,23 @@ function storeAcknowledgements(
   return runWriter(database, async () => {
     const outcomeById = indexById(outcomes);
     const storedById = await getStoredVersions(database, sentRecords);
+    const changes: RecordChange[] = [];
     const writes: RowWrite[] = [];
     for (const sentRecord of sentRecords) {
       const outcome = outcomeById.get(sentRecord.id);
       const key = { recordType: sentRecord.type, recordId: sentRecord.id };
       if (outcome?.status === 'saved') {
-        const pending = compareVersions(storedById.get(sentRecord.id)!, sentRecord) !== 0;
+        const stored = storedById.get(sentRecord.id)!;
+        const pending = compareVersions(stored, sentRecord) !== 0;
+        if (pending && isRetracted(stored)) {
+          changes.push({ before: stored, after: { ...stored, updatedAt: sentRecord.updatedAt + 1 } });
+        }
         writes.push(toSyncStateWrite({ ...key, changeTag: outcome.changeTag, pending }, false));
       } else if (outcome?.status === 'missing') {
         writes.push(toSyncStateWrite({ ...key, changeTag: null, pending: true }, false));
       }
     }
-    await writeBatch(database, { changes: [], origin: 'remote' }, writes);
+    await writeBatch(database, { changes, origin: 'remote' }, writes);
   });
 }
 

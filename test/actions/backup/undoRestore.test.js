@@ -5,7 +5,7 @@ import { exportText, restoreText } from '../../support/backups';
 import { createTestApp } from '../../support/createTestApp';
 import { getPlanTimes, insertPlan, toRange } from '../../support/records';
 import { changeSeries, createSeriesApp, getDailyStarts } from '../../support/series';
-import { createSyncedPair, syncApps } from '../../support/syncDevices';
+import { createSyncedPair, interceptNextSave, syncApps } from '../../support/syncDevices';
 
 describe('with plans that the cloud already has', () => {
   /** `newPhone` has restored the backup of `phone`, and has sync off. */
@@ -66,6 +66,23 @@ describe('with plans that the restore has uploaded', () => {
 
     expect(await getPlanTimes(tablet)).toEqual([]);
   });
+});
+
+it('deletes plans that were being uploaded when the restore was undone', async () => {
+  const source = await createTestApp();
+  await insertPlan(source);
+  const { phone, tablet } = await createSyncedPair();
+  await restoreText(phone, await exportText(source));
+  interceptNextSave(phone, async (records, save) => {
+    const result = await save(records);
+    await syncApps(tablet);
+    await undo(phone);
+    return result;
+  });
+
+  await syncApps(phone, phone, tablet, phone);
+
+  expect([await getPlanTimes(phone), await getPlanTimes(tablet)]).toEqual([[], []]);
 });
 
 it('lets a second restore insert the same segments and exceptions', async () => {
