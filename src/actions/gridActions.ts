@@ -66,7 +66,7 @@ export function resizePlan(context: AppContext, planId: string, edge: RangeEdge,
 
 /**
  * Deletes every plan in `range` and returns their count. Skipped occurrences are deleted too;
- * otherwise they would appear once the plans that displaced them are gone.
+ * otherwise they would appear once the plans that displaced them are deleted.
  */
 export function clearPlans(context: AppContext, range: DateRange) {
   return runAction(context, async () => {

@@ -96,8 +96,8 @@ export interface SeriesEditRequest extends SeriesConfirmations {
 /**
  * Applies `repeat`, and the fields of `input` that differ from the occurrence `planId`, to its series. An
  * input that ends the next day also changes or creates the series after midnight. A changed date moves only
- * that occurrence. The failures `unmatchedExceptions` and `datesSkipped` are questions: repeat the call with
- * the answer.
+ * that occurrence. The failures `unmatchedExceptions` and `datesSkipped` request a confirmation:
+ * repeat the call with it.
  */
 export function editSeries(context: AppContext, planId: string, request: SeriesEditRequest) {
   const { database, services } = context;

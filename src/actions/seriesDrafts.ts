@@ -16,7 +16,7 @@ const SKIP_CHECK_FUTURE_DAY_COUNT = 365;
 
 export type DraftRecord = Plan | RepeatSeries;
 
-/** The user's answers to the `unmatchedExceptions` and `datesSkipped` failures of an earlier attempt. */
+/** The user's responses to the `unmatchedExceptions` and `datesSkipped` failures of an earlier attempt. */
 export interface SeriesConfirmations {
   unmatchedExceptions?: 'keep' | 'delete';
   acceptsSkippedDates?: boolean;
@@ -43,7 +43,7 @@ export function createPartOccurrences(
 
 /**
  * Returns the plan records that make each of `occurrences` display as given once `records` are committed.
- * An occurrence that its series produces anyway gets no exception, and loses one that it has in `exceptions`.
+ * An occurrence that its series produces anyway gets no exception, and its record in `exceptions` is undone.
  */
 export async function draftOccurrenceRecords(
   database: Database,
@@ -76,7 +76,7 @@ export function listUnmatchedExceptions(series: OpenedSeries, nextRecords: reado
   });
 }
 
-/** Returns the tombstones that the user chose for `exceptions`, or a failure that asks for the choice. */
+/** Returns the tombstones that the user chose for `exceptions`, or a failure that requests the choice. */
 export function resolveUnmatchedExceptions(exceptions: readonly Plan[], confirmations: SeriesConfirmations) {
   const choice = confirmations.unmatchedExceptions;
   if (exceptions.length > 0 && choice === undefined) {

@@ -24,7 +24,7 @@ const EMPTY_SCHEDULE: NotificationSchedule = { notifications: [], retainedIds: [
 export interface NotificationScheduler extends BackgroundTask {
   /** Holds null until the first read from the system. Each run updates it. */
   accessStore: StoreApi<{ access: NotificationAccess | null }>;
-  /** Asks for permission and reschedules. A service error is logged, not thrown. */
+  /** Requests permission and reschedules. A service error is logged, not thrown. */
   requestPermission(): Promise<void>;
   /** Starts a requested run without waiting for the delay. */
   flush(): Promise<void>;

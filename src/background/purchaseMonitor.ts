@@ -25,8 +25,8 @@ export function createPurchaseMonitor({ services, stores }: AppContext): Purchas
   }
 
   /**
-   * Closing the payment sheet triggers a foreground check, whose answer can predate the purchase.
-   * An answer therefore locks Pro only if nothing unlocked it while the request was in flight.
+   * Closing the payment sheet triggers a foreground check, whose response can predate the purchase.
+   * A response therefore locks Pro only if nothing unlocked it while the request was in flight.
    */
   async function applyEntitlement<Response extends RestoreResult>(request: Promise<Response>) {
     const initialUnlockCount = unlockCount;
@@ -35,7 +35,7 @@ export function createPurchaseMonitor({ services, stores }: AppContext): Purchas
       unlockPro();
     } else if ((response === 'notOwned' || response === 'pending') && unlockCount === initialUnlockCount) {
       stores.settings.setState({ proUnlocked: false });
-      // The App Store reports a pending purchase as `notOwned`, so that answer does not clear `isPending`.
+      // The App Store reports a pending purchase as `notOwned`, so that response does not clear `isPending`.
       if (response === 'pending') {
         status.setState({ isPending: true });
       }
@@ -68,7 +68,7 @@ export function createPurchaseMonitor({ services, stores }: AppContext): Purchas
       ];
       checkEntitlement();
     },
-    // Does not wait for the store, which can take minutes to answer.
+    // Does not wait for the store, which can take minutes to respond.
     async stop() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       unsubscribers = [];

@@ -6,7 +6,7 @@ import { toCanonicalJson, type AnyRecord } from './records';
 import { recordSchema } from './recordSchema';
 import { fail, succeed, type Result } from './result';
 
-/** Increase it with every change to a record's fields: an older app would drop the fields that it does not know. */
+/** Increase it with every change to a record's fields: an older app would drop unknown fields. */
 const PAYLOAD_VERSION = 1;
 
 /** Changes with each app update, after which a payload that failed to decode may succeed. */

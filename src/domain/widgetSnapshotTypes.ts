@@ -3,7 +3,7 @@
  * declarations. A date is `YYYY-MM-DD` and a color is `#RRGGBB`.
  */
 export interface WidgetSnapshot {
-  /** A widget ignores a snapshot whose version it does not know. */
+  /** A widget ignores a snapshot with an unsupported version. */
   version: number;
   /** Epoch milliseconds. */
   generatedAt: number;

@@ -123,7 +123,7 @@ describe('editing the fields of a series', () => {
     expect(await getPlanTimes(app)).toEqual(['9:00-10:00']);
   });
 
-  it('does not ask about a date that was already skipped', async () => {
+  it('requests no confirmation for a date that was already skipped', async () => {
     const { app, getId } = await createSeriesApp();
     await insertPlan(app, { date: getDate(2) });
 
@@ -187,7 +187,7 @@ describe('changing the rule of a series', () => {
     expect(await getPlanDates(app, 16)).toEqual([0, 8, 15].map(getDate));
   });
 
-  it('asks about exceptions whose original date no longer matches', async () => {
+  it('requests a confirmation for exceptions whose original date no longer matches', async () => {
     const { app, getId } = await createSeriesApp();
     await movePlan(app, getId(1), toMinutes('7:00'));
     await movePlan(app, getId(2), toMinutes('7:00'));
@@ -200,7 +200,7 @@ describe('changing the rule of a series', () => {
   it.each([
     ['keep', ['9:00', '7:00', '9:00']],
     ['delete', ['9:00', '', '9:00']],
-  ])('applies the answer %s to such exceptions', async (unmatchedExceptions, expectedStarts) => {
+  ])('applies the choice %s to such exceptions', async (unmatchedExceptions, expectedStarts) => {
     const { app, getId } = await createSeriesApp();
     await movePlan(app, getId(1), toMinutes('7:00'));
 
@@ -300,7 +300,7 @@ describe('stopRepeat', () => {
     expect(await getDailyStarts(app, 2)).toEqual(['7:00', '']);
   });
 
-  it('asks about later exceptions', async () => {
+  it('requests a confirmation for later exceptions', async () => {
     const { app, getId } = await createSeriesApp();
     await movePlan(app, getId(2), toMinutes('7:00'));
 

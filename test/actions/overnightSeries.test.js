@@ -26,7 +26,7 @@ async function listEndHours(dayCount) {
   return parts.map((part) => (part ? part.endMin / 60 : null));
 }
 
-async function editNight(dayIndex, scope, request) {
+async function editFirstPart(dayIndex, scope, request) {
   return changeSeries(app, (await getFirstPart(dayIndex)).id, scope, request);
 }
 
@@ -41,30 +41,30 @@ describe('a new end for a daily repeat from 23:00 to 7:00', () => {
     ['all', [8, 8, 8]],
     ['following', [7, 8, 8]],
   ])('applies to the scope %s', async (scope, expectedHours) => {
-    await editNight(1, scope, { changes: UNTIL_EIGHT });
+    await editFirstPart(1, scope, { changes: UNTIL_EIGHT });
 
     expect(await listEndHours(3)).toEqual(expectedHours);
   });
 
-  it('keeps the edits and deletions of other mornings', async () => {
+  it('keeps the edits and deletions of other continuations', async () => {
     await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('10:00'));
     await deletePlan(app, (await getSecondPart(3)).id);
 
-    await editNight(0, 'all', { changes: UNTIL_EIGHT });
+    await editFirstPart(0, 'all', { changes: UNTIL_EIGHT });
 
     expect(await listEndHours(4)).toEqual([8, 10, null, 8]);
   });
 
-  it('replaces an edit of the opened night', async () => {
+  it('replaces an edit of the opened continuation', async () => {
     await resizePlan(app, (await getSecondPart(1)).id, 'end', toMinutes('10:00'));
 
-    await editNight(0, 'all', { changes: UNTIL_EIGHT });
+    await editFirstPart(0, 'all', { changes: UNTIL_EIGHT });
 
     expect(await listEndHours(2)).toEqual([8, 8]);
   });
 
   it('applies a new activity to both parts', async () => {
-    await editNight(0, 'all', { changes: { ...UNTIL_EIGHT, activityId: 'sleep' } });
+    await editFirstPart(0, 'all', { changes: { ...UNTIL_EIGHT, activityId: 'sleep' } });
 
     expect(await getDatePlans(app.database, getDate(2))).toMatchObject([
       { activityId: 'sleep' },
@@ -73,41 +73,44 @@ describe('a new end for a daily repeat from 23:00 to 7:00', () => {
   });
 
   it('applies a new rule to both parts', async () => {
-    await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { freq: 'weekly', weekdays: [2, 4] } });
+    await editFirstPart(0, 'all', { changes: UNTIL_EIGHT, repeat: { freq: 'weekly', weekdays: [2, 4] } });
 
     expect(await listEndHours(4)).toEqual([8, null, 8, null]);
   });
 
   it('applies a new end date to both parts', async () => {
-    await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { untilDate: getDate(1) } });
+    await editFirstPart(0, 'all', { changes: UNTIL_EIGHT, repeat: { untilDate: getDate(1) } });
 
     expect(await listEndHours(3)).toEqual([8, 8, null]);
   });
 
   it('refuses a monthly rule on the 28th', async () => {
-    const result = await editNight(19, 'following', { changes: UNTIL_EIGHT, repeat: { freq: 'monthly' } });
+    const result = await editFirstPart(19, 'following', {
+      changes: UNTIL_EIGHT,
+      repeat: { freq: 'monthly' },
+    });
 
     expect(result).toEqual({ ok: false, error: 'monthlyOvernight' });
   });
 
-  it('asks about an edited morning that the new rule omits', async () => {
+  it('requests a confirmation for an exception after midnight that the new rule omits', async () => {
     await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('10:00'));
 
-    const result = await editNight(0, 'all', { changes: UNTIL_EIGHT, repeat: { interval: 2 } });
+    const result = await editFirstPart(0, 'all', { changes: UNTIL_EIGHT, repeat: { interval: 2 } });
 
     expect(result).toEqual({ ok: false, error: 'unmatchedExceptions', dates: [getDate(2)] });
   });
 
-  it('is refused if the opened morning would overlap', async () => {
+  it('is refused if the opened continuation would overlap', async () => {
     await insertPlan(app, { date: getDate(1), start: '7:30', end: '9:00' });
 
-    const result = await editNight(0, 'all', { changes: UNTIL_EIGHT });
+    const result = await editFirstPart(0, 'all', { changes: UNTIL_EIGHT });
 
     expect(result).toEqual({ ok: false, error: 'overlap', date: getDate(1) });
   });
 
   it('is reverted by one undo', async () => {
-    await editNight(1, 'following', { changes: UNTIL_EIGHT });
+    await editFirstPart(1, 'following', { changes: UNTIL_EIGHT });
 
     await undo(app);
 
@@ -150,7 +153,7 @@ it('replaces a standalone continuation when its series becomes overnight', async
   await insertSeries(app, { start: '23:00', end: '24:00' });
   await insertPlan(app, { date: getDate(1), start: '0:00', end: '7:00' });
 
-  await editNight(0, 'all', { changes: UNTIL_EIGHT });
+  await editFirstPart(0, 'all', { changes: UNTIL_EIGHT });
 
   expect(await listEndHours(2)).toEqual([8, 8]);
 });

@@ -181,7 +181,7 @@ describe('permission', () => {
     expect(await getTriggerTimes(app)).toEqual(['2027-03-09T11:45Z']);
   });
 
-  it('never asks for permission by itself', async () => {
+  it('never requests permission by itself', async () => {
     const { app, service } = await createAppWithScheduledPlan();
     service.permission = 'undetermined';
 

@@ -90,7 +90,7 @@ it('detects a pending purchase on launch', async () => {
   expect(purchaseMonitor.status.getState().isPending).toBe(true);
 });
 
-it('ignores an entitlement answer that predates a purchase', async () => {
+it('ignores an entitlement response that predates a purchase', async () => {
   const { app, purchases } = await startMonitor();
   const releaseResponses = purchases.holdResponses();
   await enterForeground(app);

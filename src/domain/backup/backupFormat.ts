@@ -7,7 +7,7 @@ import { fail, succeed, type Failure, type Success } from '../result';
 import { PAGE_SIZE, type ProgressListener } from './progress';
 
 const FORMAT_NAME = 'color-blocks-backup';
-/** Increase it with every change to a record's fields: an older app would drop the fields that it does not know. */
+/** Increase it with every change to a record's fields: an older app would drop unknown fields. */
 const FORMAT_VERSION = 1;
 const FILE_PREFIX = `{"format":"${FORMAT_NAME}"`;
 /** The brackets that close `records` and the document. A complete file has them in its last `TAIL_LENGTH` characters. */

@@ -167,7 +167,7 @@ describe('an account change', () => {
     expect(getSyncStatus(app).failure.error).toBe('accountChanged');
   });
 
-  it('asks again if the account changes before the confirmation', async () => {
+  it('requests another confirmation if the account changes before the confirmation', async () => {
     const { app, engine, store } = await createAppInNewAccount();
     store.cloud = new FakeCloud('account3');
 
@@ -226,7 +226,7 @@ describe('a device restored from a backup', () => {
     expect([await getPlanTimes(app), await getPlanTimes(restored)]).toEqual([[], []]);
   });
 
-  it('asks before uploading to another account', async () => {
+  it('requests a confirmation before uploading to another account', async () => {
     const { app } = await createAppWithUploadedPlan();
     const restored = await createRestoredApp(new FakeCloud('account2'), copyDatabaseFile(app));
 
