@@ -1,4 +1,4 @@
-import { openScreen, tapButton } from '../support/browser/preview';
+import { openScreen, tapButton, waitForAnimations } from '../support/browser/preview';
 import { defineScene } from '../support/browser/scenes';
 
 const BUY_LABEL = 'Buy Pro for $9.99';
@@ -6,6 +6,7 @@ const BUY_LABEL = 'Buy Pro for $9.99';
 async function openPaywall(page) {
   await openScreen(page, 'Templates');
   await tapButton(page, 'Unlock Pro');
+  await waitForAnimations(page);
 }
 
 async function buyPro(page) {

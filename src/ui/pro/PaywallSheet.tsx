@@ -15,7 +15,7 @@ import type { PurchaseNotice } from './purchaseNotices';
 import { usePaywall, type Paywall } from './usePaywall';
 
 /** In a shorter window the illustration would push the Buy button out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 function FeatureRow({ icon, label, detail }: (typeof PRO_FEATURES)[number]) {
   return (
@@ -55,14 +55,14 @@ function BuyButton({ paywall, isUnlocked }: { paywall: Paywall; isUnlocked: bool
     return <Button label="Pro unlocked" icon={Check} isDisabled onPress={buyPro} />;
   }
   if (request === 'load') {
-    return <Button label="Getting the price…" isBusy onPress={loadProduct} />;
+    return <Button label="Getting price…" isBusy onPress={loadProduct} />;
   }
   if (!product) {
     return <Button label="Try again" isDisabled={request !== null} onPress={loadProduct} />;
   }
   return (
     <Button
-      label={request === 'buy' ? 'Waiting for the store…' : `Buy Pro for ${product.displayPrice}`}
+      label={request === 'buy' ? 'Buying…' : `Buy Pro for ${product.displayPrice}`}
       isBusy={request === 'buy'}
       isDisabled={request === 'restore'}
       onPress={buyPro}
@@ -101,7 +101,7 @@ export function PaywallSheet({ onClose }: { onClose(): void }) {
             Plan it once with Pro
           </Text>
           <Text variant="label" weight="medium" tone="textMuted">
-            One purchase, yours to keep. No subscription.
+            One purchase. No subscription.
           </Text>
         </View>
         {PRO_FEATURES.map((feature) => (

@@ -35,7 +35,7 @@ describe('paywall', () => {
 
     await pressButton(/^Buy Pro,/);
 
-    expect(screen.getByRole('button', { name: 'Getting the price…' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Getting price…' })).toBeDisabled();
   });
 
   it('disables both store buttons while buying', async () => {
@@ -44,7 +44,7 @@ describe('paywall', () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Buying…' })).toBeDisabled();
     expect(screen.getAllByRole('button', { name: 'Restore purchases' }).at(-1)).toBeDisabled();
   });
 

@@ -40,12 +40,12 @@ export function ProSection() {
     <Section title="Pro">
       <Card hasDividers>
         {isUnlocked ? (
-          <Row icon={BadgeCheck} label="Pro is unlocked" detail="Repeats and templates are yours to keep" />
+          <Row icon={BadgeCheck} label="Pro is unlocked" detail="Thank you for your support" />
         ) : (
           <Row
             icon={Sparkles}
             label="Buy Pro"
-            detail={isPending ? PURCHASE_NOTICES.pending.title : 'Repeats and templates, in one purchase'}
+            detail={isPending ? PURCHASE_NOTICES.pending.title : 'Repeats and templates'}
             tone="accent"
             onPress={requirePro}
           />
