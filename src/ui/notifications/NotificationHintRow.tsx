@@ -22,13 +22,13 @@ const HINTS = {
   denied: {
     icon: BellOff,
     label: 'Allow in system settings',
-    detail: 'Notifications are blocked on this device',
+    detail: 'Notifications are blocked',
     command: 'openPermissionSettings',
   },
   inexact: {
     icon: AlarmClock,
     label: 'Allow exact alarms',
-    detail: 'Otherwise notifications can arrive late',
+    detail: 'Or notifications can be late',
     command: 'openExactAlarmSettings',
   },
 } as const;
@@ -44,7 +44,7 @@ export function NotificationHintRow() {
   return (
     <>
       <Divider />
-      <Row {...rowProps} tone="accent" onPress={commands[command]} />
+      <Row {...rowProps} tone={status === 'denied' ? 'danger' : 'accent'} onPress={commands[command]} />
     </>
   );
 }

@@ -46,7 +46,7 @@ export function BackupSection() {
     <View>
       <Section
         title="Backup"
-        footer="Automatic backups stay on this device. Export one to keep a copy elsewhere."
+        footer="Automatic backups stay on this device. Export a backup to keep a copy elsewhere."
       >
         <Card hasDividers>
           <View>

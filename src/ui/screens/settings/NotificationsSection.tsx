@@ -22,7 +22,7 @@ export function NotificationsSection() {
   return (
     <Section
       title="Notifications"
-      footer={notificationsOn ? 'Each plan also has its own Notify me switch.' : undefined}
+      footer={notificationsOn ? 'For a plan you already have, turn on Notify me in its editor.' : undefined}
     >
       <Card hasDividers>
         <NotifyRow

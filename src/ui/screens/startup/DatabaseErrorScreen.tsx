@@ -36,7 +36,7 @@ function RecoveryOptions({ services, onRetry }: Omit<DatabaseErrorScreenProps, '
     services,
     context: null,
     effectMessage: ARCHIVE_MESSAGE,
-    restore: (backup) => replaceDatabase(services, backup.records),
+    restore: (backup, onProgress) => replaceDatabase(services, backup.records, onProgress),
     onRestored: onRetry,
   });
 
