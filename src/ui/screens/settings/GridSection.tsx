@@ -13,6 +13,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useApp, useSetting, useTime } from '../../hooks/useApp';
+import { useLayout } from '../../hooks/useLayout';
 import { ChoiceRow } from './ChoiceRow';
 import { VisibleHoursSheet } from './VisibleHoursSheet';
 
@@ -25,6 +26,7 @@ const SNAP_OPTIONS = SNAP_STEPS_MIN.map((value) => ({
 export function GridSection() {
   const { settings } = useApp().stores;
   const uses24HourClock = useTime('uses24HourClock');
+  const { isNarrow } = useLayout();
   const weekStart = useSetting('weekStart');
   const snap = useSetting('snap');
   const visibleHours = [useSetting('visibleStartHour'), useSetting('visibleEndHour')];
@@ -37,18 +39,19 @@ export function GridSection() {
           <Row
             icon={Clock}
             label="Visible hours"
-            value={visibleHours.map((hour) => formatHour(hour, uses24HourClock)).join(' – ')}
+            value={visibleHours.map((hour) => formatHour(hour, uses24HourClock)).join(isNarrow ? '–' : ' – ')}
             onPress={() => setIsEditingHours(true)}
           />
           <Row
             icon={Magnet}
             label="Snap"
+            detail="minutes"
             accessory={
               <SegmentedControl
                 label="Snap"
                 options={SNAP_OPTIONS}
                 value={snap}
-                className="w-40"
+                className="w-36"
                 onChange={(nextSnap) => settings.setState({ snap: nextSnap })}
               />
             }

@@ -4,9 +4,9 @@ import { ListScreen } from '../../components/ListScreen';
 import { useLayout } from '../../hooks/useLayout';
 import { useSyncAlert } from '../../sync/useSyncAlert';
 import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
 import { BackupSection } from './BackupSection';
 import { GridSection } from './GridSection';
-import { LookSection } from './LookSection';
 import { NotificationsSection } from './NotificationsSection';
 import { ProSection } from './ProSection';
 import { SyncSection } from './SyncSection';
@@ -25,7 +25,7 @@ export function SettingsScreen() {
   return (
     <ListScreen title="Settings" sidePanel={secondarySections}>
       {isSyncFirst && <SyncSection />}
-      <LookSection />
+      <AppearanceSection />
       <GridSection />
       <NotificationsSection />
       {!isSyncFirst && <SyncSection />}

@@ -53,7 +53,7 @@ function ThemeOption({ themeName, isSelected, onPress }: ThemeOptionProps) {
   );
 }
 
-export function LookSection() {
+export function AppearanceSection() {
   const { settings } = useApp().stores;
   const selectedTheme = useSetting('theme');
   return (
