@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeCloud } from '../../dev/FakeCloud';
 import { FakeSyncStore } from '../../dev/FakeSyncStore';
@@ -104,6 +105,31 @@ it.each([
   await pressButton(/^Sync now/);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+async function openSignedOutSettings() {
+  const app = await createSyncedApp();
+  app.services.syncStore.status = 'signedOut';
+  await app.tasks.syncEngine.syncNow();
+  await openSettings(app);
+  return app;
+}
+
+it('announces a problem', async () => {
+  await openSignedOutSettings();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Not signed in to the cloud storage',
+  );
+});
+
+it('allows the consent UI on Sync now while signed out', async () => {
+  const app = await openSignedOutSettings();
+  const getAccountId = jest.spyOn(app.services.syncStore, 'getAccountId');
+
+  await pressButton(/^Sync now/);
+
+  expect(getAccountId).toHaveBeenCalledWith({ isInteractive: true });
 });
 
 it.each([

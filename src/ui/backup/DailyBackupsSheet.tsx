@@ -1,7 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 
 import { listDailyBackups } from '../../actions/backupActions';
 import { RETAINED_BACKUP_COUNT, type DailyBackup } from '../../domain/backup/dailyBackups';
@@ -11,15 +9,15 @@ import { addDays, type DateString } from '../../domain/dates';
 import type { Result } from '../../domain/result';
 import type { Services } from '../../services/Services';
 import { readTimeState } from '../../stores/timeStore';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { LoadingIndicator } from '../components/LoadingIndicator';
+import { RetryMessage } from '../components/RetryMessage';
 import { Row } from '../components/Row';
 import { Sheet, useSheet } from '../components/Sheet';
 import { SheetHeader } from '../components/SheetHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { Text } from '../components/Text';
 import { useSingleFlight } from '../hooks/useSingleFlight';
-import { useTheme } from '../theme/theme';
 
 const TITLE = 'Automatic backups';
 
@@ -39,7 +37,6 @@ interface DailyBackupsSheetProps {
 
 export function DailyBackupsSheet({ services, onSelect, onClose }: DailyBackupsSheetProps) {
   const sheet = useSheet(onClose);
-  const { colors } = useTheme();
   const [backups, setBackups] = useState<Result<DailyBackup[], 'listFailed'> | null>(null);
   const { today } = readTimeState(services);
 
@@ -61,19 +58,13 @@ export function DailyBackupsSheet({ services, onSelect, onClose }: DailyBackupsS
       size="auto"
       header={<SheetHeader title={TITLE} cancelLabel="Close" onCancel={sheet.close} />}
     >
-      {backups === null && (
-        <View className="py-16">
-          <ActivityIndicator aria-label="Loading" color={colors.accent} />
-        </View>
-      )}
+      {backups === null && <LoadingIndicator label="Loading your backups" />}
       {backups?.ok === false && (
-        <StatusMessage
-          icon={CircleAlert}
+        <RetryMessage
           title="Couldn’t load your backups"
-          message="Nothing was changed. Try again."
-        >
-          <Button label="Retry" onPress={() => setBackups(null)} />
-        </StatusMessage>
+          message="Nothing was changed."
+          onRetry={() => setBackups(null)}
+        />
       )}
       {backups?.ok && backups.value.length === 0 && (
         <StatusMessage

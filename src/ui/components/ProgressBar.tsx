@@ -4,11 +4,9 @@ interface ProgressBarProps {
   label: string;
   /** 0 to 1. */
   fraction: number;
-  /** Draws a thin bar along the bottom edge of the parent, which is a row of a card. */
-  isInRow?: boolean;
 }
 
-export function ProgressBar({ label, fraction, isInRow = false }: ProgressBarProps) {
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -18,7 +16,7 @@ export function ProgressBar({ label, fraction, isInRow = false }: ProgressBarPro
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={`overflow-hidden rounded-full bg-surface-muted ${isInRow ? 'absolute bottom-0 left-4 right-4 h-[3px]' : 'h-2'}`}
+      className="h-1 overflow-hidden rounded-full bg-surface-muted"
     >
       <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
     </View>

@@ -10,17 +10,22 @@ interface TaskRowProps extends Pick<RowProps, 'icon' | 'label' | 'detail' | 'onP
   progress?: { label: string; fraction: number } | null;
 }
 
-/** A row for an asynchronous task. It has no chevron, since it opens no other view. */
+/** A row for an asynchronous task. It opens no other view, so the accent color replaces the chevron. */
 export function TaskRow({ isRunning, progress, ...rowProps }: TaskRowProps) {
   const { colors } = useTheme();
   return (
     <View>
       <Row
         {...rowProps}
+        tone={rowProps.onPress ? 'accent' : 'text'}
         isBusy={isRunning}
         accessory={isRunning && <ActivityIndicator color={colors.accent} />}
       />
-      {progress && <ProgressBar isInRow {...progress} />}
+      {progress && (
+        <View className="px-4 pb-3">
+          <ProgressBar {...progress} />
+        </View>
+      )}
     </View>
   );
 }

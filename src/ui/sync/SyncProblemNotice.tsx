@@ -7,13 +7,16 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import type { SyncStatus } from '../../background/sync/syncStatus';
+import { mixColors } from '../../domain/colors';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useApp } from '../hooks/useApp';
+import { useTheme } from '../theme/theme';
 import { getProblemText } from './syncMessages';
 import { requiresUserAction, type SyncProblem } from './syncProblems';
 
@@ -29,36 +32,55 @@ const ICON_BY_PROBLEM: Record<SyncProblem, LucideIcon> = {
   unknown: CloudAlert,
 };
 
-export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; status: SyncStatus }) {
-  const { services, tasks } = useApp();
-  const { title, message } = getProblemText(problem, status, services.syncStore.displayName);
+function AccountChangeButtons({ isSyncing }: { isSyncing: boolean }) {
+  const { syncEngine } = useApp().tasks;
   return (
-    <View className="gap-3 px-4 py-3">
-      <View accessible role="alert" className="flex-row gap-3">
-        <View className="pt-px">
-          <Icon icon={ICON_BY_PROBLEM[problem]} tone={requiresUserAction(problem) ? 'danger' : 'textMuted'} />
-        </View>
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label="Merge with this account"
+        isBusy={isSyncing}
+        className="shrink grow"
+        onPress={syncEngine.confirmAccountChange}
+      />
+      <Button
+        label="Turn sync off"
+        variant="secondary"
+        className="grow"
+        onPress={() => syncEngine.setEnabled(false)}
+      />
+    </View>
+  );
+}
+
+export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; status: SyncStatus }) {
+  const { colors } = useTheme();
+  const { title, message } = getProblemText(problem, status, useApp().services.syncStore.displayName);
+  const isActionRequired = requiresUserAction(problem);
+  const backgroundColor = isActionRequired
+    ? mixColors(colors.surface, colors.danger, 0.08)
+    : colors.surfaceMuted;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View className="gap-2 px-2 pb-2">
+      <View
+        accessible
+        role="alert"
+        className="flex-row items-center gap-3 rounded-control px-2 py-3"
+        style={{ backgroundColor }}
+      >
+        <Icon icon={ICON_BY_PROBLEM[problem]} tone={isActionRequired ? 'danger' : 'textMuted'} />
         <View className="flex-1 gap-0.5">
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" tone="textMuted">
-            {message}
+          <Text variant="label" tone={isActionRequired ? 'danger' : 'text'}>
+            {title}
           </Text>
+          <Text variant="caption">{message}</Text>
         </View>
       </View>
-      {problem === 'accountChanged' && (
-        <View className="gap-2 pb-1">
-          <Button
-            label="Merge with this account"
-            isBusy={status.isSyncing}
-            onPress={tasks.syncEngine.confirmAccountChange}
-          />
-          <Button
-            label="Turn sync off"
-            variant="secondary"
-            onPress={() => tasks.syncEngine.setEnabled(false)}
-          />
-        </View>
-      )}
+      {problem === 'accountChanged' && <AccountChangeButtons isSyncing={status.isSyncing} />}
     </View>
   );
 }

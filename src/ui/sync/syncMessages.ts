@@ -16,7 +16,7 @@ export function getProblemText(problem: SyncProblem, status: SyncStatus, cloudNa
     },
     signedOut: {
       title: 'Not signed in to the cloud storage',
-      message: `Sign in to ${cloudName} on this device. If sync doesn’t resume, turn it off and on again.`,
+      message: `Sign in to ${cloudName} on this device, then tap Sync now.`,
     },
     storageFull: {
       title: `${cloudName} storage is full`,

@@ -56,7 +56,7 @@ export function ActivitiesScreen() {
       <ListScreen
         title="Activities"
         scrollRef={scrollRef}
-        sidePanel={<WeekSidePanel totals={weekPlans ? weekTotals : null} />}
+        sidePanel={activeActivities.length > 0 && <WeekSidePanel totals={weekPlans ? weekTotals : null} />}
         actions={
           <>
             <UndoButton />

@@ -86,7 +86,7 @@ export function SortableActivityList({
 
   return (
     <View>
-      <View className="min-h-11 flex-row items-center pl-4">
+      <View className="-mb-1 min-h-11 flex-row items-center pl-4">
         <Text variant="label" tone="textMuted" role="heading" className="flex-1">
           In your palette
         </Text>

@@ -103,6 +103,7 @@ function BreakdownRow({ total, totalMin, maxDurationMin, duration, highlight }: 
 }
 
 interface ActivityBreakdownProps {
+  title?: string;
   totals: readonly ActivityTotal[];
   /** Makes each row a toggle that highlights its activity. */
   highlight?: Highlight;
@@ -111,6 +112,7 @@ interface ActivityBreakdownProps {
 
 /** Lists hours and share by activity, longest first. Renders nothing for empty `totals`. */
 export function ActivityBreakdown({
+  title = 'By activity',
   totals,
   highlight,
   formatTotal = formatCompactDuration,
@@ -125,7 +127,7 @@ export function ActivityBreakdown({
     <View className="gap-2">
       <View className="flex-row items-center justify-between px-4">
         <Text variant="label" tone="textMuted" role="heading" className="shrink">
-          By activity
+          {title}
         </Text>
         {highlight?.activityId ? (
           <Pressable

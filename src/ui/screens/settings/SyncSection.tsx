@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useStore } from 'zustand';
 
 import type { SyncStatus } from '../../../background/sync/syncStatus';
-import { Card } from '../../components/Card';
+import { Card, Divider } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TaskRow } from '../../components/TaskRow';
@@ -12,11 +12,14 @@ import { formatElapsedTime, formatSyncSummary } from '../../sync/syncMessages';
 import { SyncProblemNotice } from '../../sync/SyncProblemNotice';
 import { getSyncProblem } from '../../sync/syncProblems';
 
-function SyncNowRow({ status: { isSyncing, progress } }: { status: SyncStatus }) {
+function SyncNowRow({ status: { isSyncing, progress, failure } }: { status: SyncStatus }) {
   const { services, tasks } = useApp();
   const lastSyncAt = useSetting('lastSyncAt');
   // The subscription renders the elapsed time again each minute.
   useTime('nowMin');
+  // Only `setEnabled` may show the store's consent UI, which a signed-out Google account needs.
+  const startSync = () =>
+    failure?.error === 'signedOut' ? tasks.syncEngine.setEnabled(true) : tasks.syncEngine.syncNow();
   return (
     <TaskRow
       icon={RefreshCw}
@@ -32,7 +35,7 @@ function SyncNowRow({ status: { isSyncing, progress } }: { status: SyncStatus })
           ? { label: 'Uploading', fraction: progress.doneCount / progress.totalCount }
           : null
       }
-      onPress={tasks.syncEngine.syncNow}
+      onPress={startSync}
     />
   );
 }
@@ -45,7 +48,7 @@ export function SyncSection() {
   const cloudName = services.syncStore.displayName;
   return (
     <Section title="Sync" footer={`Turn it on for each device that uses your ${cloudName}.`}>
-      <Card hasDividers>
+      <Card>
         <SwitchRow
           icon={Cloud}
           label={`Sync with ${cloudName}`}
@@ -54,7 +57,12 @@ export function SyncSection() {
           onChange={tasks.syncEngine.setEnabled}
         />
         {problem && <SyncProblemNotice problem={problem} status={status} />}
-        {isSyncOn && problem !== 'accountChanged' && <SyncNowRow status={status} />}
+        {isSyncOn && problem !== 'accountChanged' && (
+          <>
+            <Divider />
+            <SyncNowRow status={status} />
+          </>
+        )}
       </Card>
     </Section>
   );
