@@ -7,7 +7,7 @@ import type { Activity } from '../../domain/records';
 import { formatBlockLabel } from '../../domain/timeLabels';
 import { getFillStyle, getInnerOutlineStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
-import { BLOCK_CONTAINER_STYLE, BlockContent, type TextPreferences } from './BlockContent';
+import { BLOCK_CONTAINER_STYLE, renderBlockContent, type TextPreferences } from './blockContent';
 import {
   BLOCK_RADIUS,
   getColumnStyle,
@@ -46,12 +46,14 @@ export const Block = memo(function BlockButton({
   activity,
   nowY,
   onCommand,
-  ...contentProps
+  remainingMin,
+  uses24HourClock,
+  fontScale,
 }: BlockProps) {
   const { colors } = useTheme();
   const isOverlapping = frame.columnCount > 1;
   const isShort = frame.height < MIN_LABELED_HEIGHT;
-  const label = formatBlockLabel(activity.name, block, contentProps.uses24HourClock);
+  const label = formatBlockLabel(activity.name, block, uses24HourClock);
   const style: StyleProp<ViewStyle> = [
     BLOCK_CONTAINER_STYLE,
     getColumnStyle(frame),
@@ -75,15 +77,17 @@ export const Block = memo(function BlockButton({
       onPress={() => onCommand('open', block.id)}
     >
       {nowY !== undefined && <NowLineSegment y={nowY - frame.top} fill={activity.color} />}
-      <BlockContent
-        {...contentProps}
-        activity={activity}
-        range={block}
-        height={frame.height}
-        note={block.note}
-        isRepeating={Boolean(block.seriesId)}
-        isOverlapping={isOverlapping}
-      />
+      {renderBlockContent({
+        activity,
+        range: block,
+        height: frame.height,
+        note: block.note,
+        isRepeating: Boolean(block.seriesId),
+        isOverlapping,
+        remainingMin,
+        uses24HourClock,
+        fontScale,
+      })}
     </Pressable>
   );
 });

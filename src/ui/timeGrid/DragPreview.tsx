@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import type { Activity } from '../../domain/records';
 import { getOutlineColor } from '../theme/outlineColor';
 import { useTheme } from '../theme/theme';
-import { BLOCK_CONTAINER_STYLE, BlockContent, type TextPreferences } from './BlockContent';
+import { BLOCK_CONTAINER_STYLE, renderBlockContent, type TextPreferences } from './blockContent';
 import type { Drag } from './drag';
 import { getRingStyle } from './DropRing';
 import {
@@ -81,12 +81,12 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
             liftStyle,
           ]}
         >
-          <BlockContent
-            {...textPreferences}
-            activity={activity}
-            range={range}
-            height={getRangeExtent(scale, range).height}
-          />
+          {renderBlockContent({
+            ...textPreferences,
+            activity,
+            range,
+            height: getRangeExtent(scale, range).height,
+          })}
         </Animated.View>
       </View>
       {badgeMinutes.map((minute, index) => (

@@ -3,7 +3,7 @@ import type { PinchGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import type { Activity } from '../../domain/records';
-import type { TextPreferences } from './BlockContent';
+import type { TextPreferences } from './blockContent';
 import type { DragTarget } from './drag';
 import { DragPreview } from './DragPreview';
 import { DropRing } from './DropRing';

@@ -7,7 +7,7 @@ import { splitIntoChunks } from '../../domain/collections';
 import { formatHour } from '../../domain/timeLabels';
 import { getDurationMin } from '../../domain/timeRange';
 import { useTheme } from '../theme/theme';
-import type { TextPreferences } from './BlockContent';
+import type { TextPreferences } from './blockContent';
 import { AXIS_WIDTH, toY, type GridScale } from './geometry';
 
 const MAX_TEXT_SCALE = 1.2;

@@ -7,9 +7,8 @@ import { clamp } from '../../domain/dragRanges';
 import type { Activity } from '../../domain/records';
 import { formatDuration, formatTime, formatTimeRange } from '../../domain/timeLabels';
 import { getDurationMin, type TimeRange } from '../../domain/timeRange';
-import { Glyph } from '../components/ActivityGlyph';
 import { getActivityGlyph } from '../theme/activityIcons';
-import { REPEAT_GLYPH, WARNING_GLYPH } from '../theme/iconFont';
+import { getGlyphStyle, REPEAT_GLYPH, WARNING_GLYPH } from '../theme/iconFont';
 import { MIN_LABELED_HEIGHT } from './geometry';
 
 // Heights at a text scale of 1.
@@ -22,7 +21,7 @@ const MAX_TEXT_SCALE = 1.6;
 const PADDING = 12;
 const GAP = 7;
 
-/** The parent of `BlockContent` lays out its first line, which saves one view per block. */
+/** The parent of the content lays out its first line, which saves one view per block. */
 export const BLOCK_CONTAINER_STYLE = {
   position: 'absolute',
   flexDirection: 'row',
@@ -34,6 +33,7 @@ export const BLOCK_CONTAINER_STYLE = {
 const styles = StyleSheet.create({
   name: { flex: 1, fontFamily: 'Inter', fontWeight: '600' },
   detail: { fontFamily: 'Inter', fontWeight: '500', fontVariant: ['tabular-nums'] },
+  stacked: { position: 'absolute', right: PADDING },
 });
 
 export interface TextPreferences {
@@ -41,7 +41,7 @@ export interface TextPreferences {
   fontScale: number;
 }
 
-interface BlockContentProps extends TextPreferences {
+interface BlockContentOptions extends TextPreferences {
   activity: Activity;
   range: TimeRange;
   height: number;
@@ -52,40 +52,59 @@ interface BlockContentProps extends TextPreferences {
   remainingMin?: number;
 }
 
-/** Drops the note, then the times, then the name as `height` decreases, and never draws a partial line. */
-export function BlockContent(props: BlockContentProps) {
-  const { activity, range, height, note, isRepeating, isOverlapping, remainingMin } = props;
+/**
+ * Drops the note, then the times, then the name as `height` decreases, and never draws a partial line.
+ * This and its parts are not components, since each would add to the mount time of every block.
+ */
+export function renderBlockContent(options: BlockContentOptions) {
+  const { activity, range, height, note, isRepeating, isOverlapping, remainingMin, uses24HourClock } =
+    options;
   if (height < MIN_LABELED_HEIGHT) {
     return null;
   }
   const color = getTextColor(activity.color);
-  const textScale = clamp(Math.min(props.fontScale, height / MIN_SINGLE_LINE_HEIGHT), 1, MAX_TEXT_SCALE);
+  const textScale = clamp(Math.min(options.fontScale, height / MIN_SINGLE_LINE_HEIGHT), 1, MAX_TEXT_SCALE);
   const isNameOnly = height < MIN_SINGLE_LINE_HEIGHT;
   const isStacked = height >= MIN_STACKED_HEIGHT * textScale;
   const lineHeight = isNameOnly ? MIN_LABELED_HEIGHT : LINE_HEIGHT * textScale;
   const iconSize = isNameOnly ? 11 : 16 * textScale;
-  const lineTop = isStacked ? STACKED_PADDING : (height - lineHeight) / 2;
+  const marginTop = isStacked ? STACKED_PADDING : (height - lineHeight) / 2;
+  const nameStyle = [
+    styles.name,
+    { color, lineHeight, marginTop, fontSize: isNameOnly ? 11 : 14 * textScale },
+  ];
   const detailStyle = [styles.detail, { color, lineHeight, fontSize: 12 * textScale }];
-  const glyphStyle = { marginTop: lineTop, lineHeight };
-  const nameStyle = { color, lineHeight, marginTop: lineTop, fontSize: isNameOnly ? 11 : 14 * textScale };
   const noteLineCount = Math.floor((height - 1.5 * STACKED_PADDING) / lineHeight) - 2;
-  // Overlapping blocks share the width, which leaves no room for the end time or a scaled icon.
-  const glyph = isOverlapping && textScale > 1 ? undefined : getActivityGlyph(activity.icon);
-  const times = isOverlapping
-    ? formatTime(range.startMin, props.uses24HourClock)
-    : formatTimeRange(range, props.uses24HourClock);
   const hasDuration = !isNameOnly && !isOverlapping && (isStacked || textScale === 1);
+  // Overlapping blocks share the width, which leaves no room for the end time or a scaled icon.
+  const activityGlyph = isOverlapping && textScale > 1 ? undefined : getActivityGlyph(activity.icon);
+  const times = isOverlapping
+    ? formatTime(range.startMin, uses24HourClock)
+    : formatTimeRange(range, uses24HourClock);
+
+  function renderGlyph(glyph: string, size: number) {
+    return (
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[getGlyphStyle(color, size), { marginTop, lineHeight }]}
+      >
+        {glyph}
+      </Text>
+    );
+  }
 
   function renderLines(text: string, lineIndex: number, lineCount: number) {
-    const left = glyph ? PADDING + iconSize + GAP : PADDING;
     const position = {
-      position: 'absolute',
-      left,
-      right: PADDING,
-      top: lineTop + lineIndex * lineHeight,
-    } as const;
+      left: activityGlyph ? PADDING + iconSize + GAP : PADDING,
+      top: marginTop + lineIndex * lineHeight,
+    };
     return (
-      <Text allowFontScaling={false} numberOfLines={lineCount} style={[detailStyle, position]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={lineCount}
+        style={[detailStyle, styles.stacked, position]}
+      >
         {text}
       </Text>
     );
@@ -93,17 +112,15 @@ export function BlockContent(props: BlockContentProps) {
 
   return (
     <>
-      {glyph && <Glyph glyph={glyph} color={color} size={iconSize} style={glyphStyle} />}
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, nameStyle]}>
+      {activityGlyph && renderGlyph(activityGlyph, iconSize)}
+      <Text allowFontScaling={false} numberOfLines={1} style={nameStyle}>
         {activity.name}
         {!isStacked && !isNameOnly && <Text style={detailStyle}>{`\u2002${times}`}</Text>}
       </Text>
-      {isOverlapping && <Glyph glyph={WARNING_GLYPH} color={color} size={iconSize} style={glyphStyle} />}
-      {isRepeating && hasDuration && (
-        <Glyph glyph={REPEAT_GLYPH} color={color} size={12 * textScale} style={glyphStyle} />
-      )}
+      {isOverlapping && renderGlyph(WARNING_GLYPH, iconSize)}
+      {isRepeating && hasDuration && renderGlyph(REPEAT_GLYPH, 12 * textScale)}
       {hasDuration && (
-        <Text allowFontScaling={false} style={[detailStyle, { marginTop: lineTop }]}>
+        <Text allowFontScaling={false} style={[detailStyle, { marginTop }]}>
           {remainingMin === undefined
             ? formatDuration(getDurationMin(range))
             : `${formatDuration(remainingMin)} left`}
