@@ -4,7 +4,7 @@ import { revisePlan } from '../domain/plans';
 import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';
 import { listOccurrenceDates } from '../domain/recurrence';
-import { findRepeatError, type Repeat } from '../domain/series';
+import { findRepeatError, type OpenedSeries, type Repeat } from '../domain/series';
 import {
   createEndMarker,
   createSegment,
@@ -179,7 +179,22 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
   });
 }
 
-/** Ends the series before the occurrence `planId` and stores `input` as a standalone plan. Needs no Pro. */
+/** Returns the records that end `series` before its opened occurrence `plan`, and the exceptions after it. */
+function draftSeriesEnd(plan: Plan, series: OpenedSeries) {
+  const marker = createEndMarker(series.segment, series.originalDate);
+  return {
+    marker,
+    tombstones: plan.isException ? [revisePlan(plan, { deleted: true })] : [],
+    unmatched: listUnmatchedExceptions(series, [...series.records, marker]).filter(
+      ({ id }) => id !== plan.id,
+    ),
+  };
+}
+
+/**
+ * Ends the series before the occurrence `planId` and stores `input` as a standalone plan. An input that
+ * ends the next day ends the series after midnight too. Needs no Pro.
+ */
 export function stopRepeat(
   context: AppContext,
   planId: string,
@@ -187,30 +202,33 @@ export function stopRepeat(
   confirmations: SeriesConfirmations = {},
 ) {
   return runAction(context, async () => {
-    const edited = await getEditedPlan(context, planId, input);
-    if (!edited.ok) {
-      return edited;
+    const result = await getEditedPlan(context, planId, input);
+    if (!result.ok) {
+      return result;
     }
-    const { opened } = edited.value;
+    const edited = omitUnrelatedContinuation(result.value);
+    const { parts, opened, continuation } = edited;
     if (!opened?.series) {
       return fail('notRepeating');
     }
-    const { plan, series } = opened;
-    const marker = createEndMarker(series.segment, series.originalDate);
-    const plans = createPartPlans(context, { ...edited.value, opened: null });
-    const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited.value), [marker]);
+    const seriesEnds = [opened, continuation].flatMap((part) =>
+      part?.series ? [draftSeriesEnd(part.plan, part.series)] : [],
+    );
+    const markers = seriesEnds.map(({ marker }) => marker);
+    const standaloneContinuation = continuation?.series ? null : continuation;
+    const plans = createPartPlans(context, { parts, opened: null, continuation: standaloneContinuation });
+    const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited), markers);
     if (overlap) {
       return overlap;
     }
-    const unmatched = listUnmatchedExceptions(series, [...series.records, marker]);
-    const tombstones = resolveUnmatchedExceptions(
-      unmatched.filter(({ id }) => id !== planId),
+    const unmatched = resolveUnmatchedExceptions(
+      seriesEnds.flatMap((end) => end.unmatched),
       confirmations,
     );
-    if (!tombstones.ok) {
-      return tombstones;
+    if (!unmatched.ok) {
+      return unmatched;
     }
-    const replacedException = plan.isException ? [revisePlan(plan, { deleted: true })] : [];
-    return createDraft([marker, ...plans, ...replacedException, ...tombstones.value]);
+    const tombstones = seriesEnds.flatMap((end) => end.tombstones);
+    return createDraft([...markers, ...plans, ...tombstones, ...unmatched.value]);
   });
 }

@@ -116,13 +116,36 @@ describe('a new end for a daily repeat from 23:00 to 7:00', () => {
 
     expect(await listEndHours(3)).toEqual([7, 7, 7]);
   });
+});
 
-  it('applies when the repeat is turned off', async () => {
+describe('turning off a daily repeat from 23:00 to 7:00', () => {
+  async function stopFromTomorrow(confirmations) {
     const plan = await getFirstPart(1);
+    return stopRepeat(app, plan.id, { ...plan, ...UNTIL_EIGHT }, confirmations);
+  }
 
-    await stopRepeat(app, plan.id, { ...plan, ...UNTIL_EIGHT });
+  beforeEach(() => startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat()));
 
-    expect(await listEndHours(2)).toEqual([7, 8]);
+  it('ends both series', async () => {
+    await stopFromTomorrow();
+
+    expect(await listEndHours(3)).toEqual([7, 8, null]);
+  });
+
+  it('does not duplicate an edited continuation', async () => {
+    await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('10:00'));
+
+    await stopFromTomorrow();
+
+    expect(await getPlanTimes(app, getDate(2))).toEqual(['0:00-8:00']);
+  });
+
+  it('deletes the later exceptions of the second series on confirmation', async () => {
+    await resizePlan(app, (await getSecondPart(3)).id, 'end', toMinutes('10:00'));
+
+    await stopFromTomorrow({ unmatchedExceptions: 'delete' });
+
+    expect(await listEndHours(3)).toEqual([7, 8, null]);
   });
 });
 
