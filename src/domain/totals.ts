@@ -25,10 +25,15 @@ export function listActivityTotals(
   return [...totalById.values()].sort((first, second) => compareActivities(first.activity, second.activity));
 }
 
-/** Orders by descending duration, then by `sortIndex`. The first element is the dominant activity. */
+/** Orders by descending duration, then by `sortIndex`. */
 export function sortTotalsByDuration(totals: readonly ActivityTotal[]): ActivityTotal[] {
   return [...totals].sort(
     (first, second) =>
       second.durationMin - first.durationMin || compareActivities(first.activity, second.activity),
   );
+}
+
+/** Returns the activity with the most minutes in `blocks`, which must not be empty. */
+export function getDominantActivity(blocks: readonly BlockFields[], activities: ActivityIndex): Activity {
+  return sortTotalsByDuration(listActivityTotals(blocks, activities))[0]!.activity;
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../support/createTestApp';
 import { openScreen, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { renderDay } from '../support/renderDay';
 
 it('opens a screen from the drawer', async () => {
   await renderApp(await createTestApp());
@@ -18,6 +19,14 @@ it('selects the date that is picked from the title', async () => {
   await pressControl('checkbox', 'Fri, March 19');
 
   expect(screen.getByRole('button', { name: 'Fri, March 19, choose date' })).toBeOnTheScreen();
+});
+
+it('marks the dates that have plans in the date picker', async () => {
+  await renderDay({ plans: [['9:00', '10:00']] });
+
+  await pressButton(/choose date/);
+
+  expect(await screen.findByHintText('Has plans')).toHaveAccessibleName('Tue, March 9');
 });
 
 it('returns from another date with the Today button', async () => {

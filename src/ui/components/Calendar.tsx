@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import { formatDate, formatMonth, getWeekdayName } from '../../domain/dateLabels';
 import { addMonths, listWeekdays, toDateParts, type DateString } from '../../domain/dates';
-import { listMonthRows } from '../../domain/periods';
+import { getPeriodRange, listMonthRows } from '../../domain/periods';
 import { useSetting, useTime } from '../hooks/useApp';
+import { useDominantColors } from '../hooks/useDominantColors';
 import { useLayout } from '../hooks/useLayout';
 import { getFillStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
@@ -13,9 +14,8 @@ import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { COMPACT_TEXT_SCALE, Text } from './Text';
 
-/** Every month is padded to this many rows, so that the arrows stay under the finger. */
-const ROW_COUNT = 6;
-const EMPTY_ROW = Array<null>(7).fill(null);
+/** Six rows of 44 points. A shorter month spreads its rows over it, so the arrows stay under the finger. */
+const ROWS_STYLE = { height: 264 };
 
 interface DateCellProps {
   date: DateString;
@@ -66,27 +66,27 @@ interface CalendarProps {
   /** A selection covers whole rows, which are then drawn as bands. */
   selectsRows?: boolean;
   isSelected(date: DateString): boolean;
-  getMarkerColor?(date: DateString): string | undefined;
   onChangeMonth(month: DateString): void;
   onPressDate(date: DateString): void;
 }
 
+/** A month in which each date with plans has a dot in the color of its dominant activity. */
 export function Calendar({
   month,
   selectsRows = false,
   isSelected,
-  getMarkerColor,
   onChangeMonth,
   onPressDate,
 }: CalendarProps) {
   const weekStart = useSetting('weekStart');
   const today = useTime('today');
   const rows = listMonthRows(month, weekStart);
+  const colorByDate = useDominantColors(getPeriodRange('month', month, weekStart));
   const { isNarrow } = useLayout();
   const content = (
     <>
       <View className="flex-row items-center">
-        <Text weight="bold" role="heading" className="flex-1 pl-3">
+        <Text weight="bold" role="heading" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} className="flex-1 pl-3">
           {formatMonth(month)}
         </Text>
         <IconButton
@@ -115,27 +115,29 @@ export function Calendar({
           </Text>
         ))}
       </View>
-      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
-        <View key={rowIndex} testID="calendar-row" className="h-11 flex-row">
-          {selectsRows && rows[rowIndex]?.some((date) => date !== null && isSelected(date)) && (
-            <View className="absolute inset-x-0 inset-y-0.5 rounded-full bg-accent" />
-          )}
-          {(rows[rowIndex] ?? EMPTY_ROW).map((date, columnIndex) =>
-            date === null ? (
-              <View key={columnIndex} className="flex-1" />
-            ) : (
-              <DateCell
-                key={date}
-                date={date}
-                today={today}
-                isSelected={isSelected(date)}
-                markerColor={getMarkerColor?.(date)}
-                onPress={onPressDate}
-              />
-            ),
-          )}
-        </View>
-      ))}
+      <View className="justify-around" style={ROWS_STYLE}>
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex} testID="calendar-row" className="h-11 flex-row">
+            {selectsRows && row.some((date) => date !== null && isSelected(date)) && (
+              <View className="absolute inset-x-0 inset-y-0.5 rounded-full bg-accent" />
+            )}
+            {row.map((date, columnIndex) =>
+              date === null ? (
+                <View key={columnIndex} className="flex-1" />
+              ) : (
+                <DateCell
+                  key={date}
+                  date={date}
+                  today={today}
+                  isSelected={isSelected(date)}
+                  markerColor={colorByDate.get(date)}
+                  onPress={onPressDate}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
     </>
   );
   // A card in a narrow sheet has no room for seven cells of 44 points.

@@ -10,7 +10,6 @@ import { Calendar } from '../components/Calendar';
 import { FieldError } from '../components/FieldError';
 import { Text } from '../components/Text';
 import { useSetting, useTime } from '../hooks/useApp';
-import { useDominantColors } from './useDominantColors';
 
 interface PickedDatesFieldProps {
   kind: TemplateKind;
@@ -34,7 +33,6 @@ export function PickedDatesField({
 }: PickedDatesFieldProps) {
   const weekStart = useSetting('weekStart');
   const today = useTime('today');
-  const colorByDate = useDominantColors(getPeriodRange('month', month, weekStart));
   const getPeriodStart = (date: DateString) => getPeriodRange(kind, date, weekStart).startDate;
 
   /** Includes the first and last date, because a picked date can lie outside the displayed month. */
@@ -74,7 +72,6 @@ export function PickedDatesField({
         month={month}
         isSelected={(date) => dates.includes(getPeriodStart(date))}
         selectsRows={kind === 'week'}
-        getMarkerColor={(date) => colorByDate.get(date)}
         onChangeMonth={onChangeMonth}
         onPressDate={toggleDate}
       />

@@ -5,7 +5,7 @@ import type { DateString } from '../../../domain/dates';
 import type { Plan } from '../../../domain/records';
 import type { ThemeColors } from '../../../domain/themes';
 import { sumDurationMin } from '../../../domain/timeRange';
-import { listActivityTotals, sortTotalsByDuration } from '../../../domain/totals';
+import { getDominantActivity } from '../../../domain/totals';
 import { createPaint, createPaintLookup, type Paint } from '../period/canvas/shapes';
 
 /** The amount of the activity's color at each intensity level. */
@@ -34,8 +34,8 @@ export function getDominantTints(
   const getPaint = createPaintLookup(colors, null);
   const tintByDate: YearTints['tintByDate'] = new Map();
   for (const [date, datePlans] of groupBy(plans, (plan) => plan.date)) {
-    const dominantTotal = sortTotalsByDuration(listActivityTotals(datePlans, activities))[0]!;
-    tintByDate.set(date, { paint: getPaint(dominantTotal.activity), durationMin: sumDurationMin(datePlans) });
+    const paint = getPaint(getDominantActivity(datePlans, activities));
+    tintByDate.set(date, { paint, durationMin: sumDurationMin(datePlans) });
   }
   return { tintByDate, scale: null };
 }
