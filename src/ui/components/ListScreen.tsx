@@ -1,13 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { DrawerButton } from '../navigation/DrawerButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
-
-const SCROLL_THROTTLE_MS = 16;
 
 interface ListScreenProps {
   title: string;
@@ -22,12 +21,12 @@ interface ListScreenProps {
 export function ListScreen({ title, actions, sidePanel, scrollRef, children }: ListScreenProps) {
   const insets = useSafeAreaInsets();
   const { isTablet, isNarrow } = useLayout();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { headerClassName, scrollProps } = useScrollEdge();
   // The padding aligns the panel with the top of the scrolling column.
   const alignedSidePanel = sidePanel ? <View className="gap-5 pt-12">{sidePanel}</View> : null;
   return (
     <Screen sidePanel={alignedSidePanel}>
-      <View className={`border-b ${isScrolled ? 'border-border' : 'border-transparent'}`}>
+      <View className={headerClassName}>
         {!isTablet && !isNarrow && (
           <View className="px-2 pt-1">
             <DrawerButton />
@@ -43,13 +42,12 @@ export function ListScreen({ title, actions, sidePanel, scrollRef, children }: L
           {actions}
         </View>
       </View>
-      {/* By default it would capture the first tap in a descendant sheet whose keyboard is open. */}
+      {/* By default a scroll view captures the first tap in a descendant sheet whose keyboard is open. */}
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
-        scrollEventThrottle={SCROLL_THROTTLE_MS}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        {...scrollProps}
       >
         <View
           className="w-full max-w-2xl grow gap-5 self-center px-4 pt-1"

@@ -89,7 +89,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   return (
     <ScrollView aria-hidden={!isVisible} contentContainerClassName="grow">
       <View
-        className={`grow ${isRail ? 'px-2' : 'px-3'}`}
+        className={`grow ${isRail ? 'px-1.5' : 'px-3'}`}
         style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 20, marginLeft: insets.left }}
       >
         <View className={`flex-row items-center gap-3 pb-5 ${isRail ? 'justify-center' : 'px-3'}`}>

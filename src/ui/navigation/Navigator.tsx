@@ -26,7 +26,7 @@ import { useExternalNavigation } from './useExternalNavigation';
 
 const Drawer = createDrawerNavigator<RouteParams>();
 
-const DRAWER_WIDTHS = { rail: 96, permanent: 248, overlay: 300 };
+const DRAWER_WIDTHS = { rail: 88, permanent: 248, overlay: 300 };
 const MIN_BACKDROP_WIDTH = 56;
 const DOCUMENT_TITLE = { enabled: false };
 

@@ -21,6 +21,8 @@ import { DAY_NUMBER_HEIGHT, layOutMonth, layOutStrip, WEEKDAY_ROW_HEIGHT } from 
 const CARD_RADIUS = 10;
 const STRIP_RADIUS = 6;
 const TODAY_RADIUS = 12;
+/** A larger total would touch the strip. */
+const MAX_TOTAL_SCALE = 1.1;
 /** Below this width, "10.5 h" fits a cell only in the smaller font. */
 const MIN_REGULAR_WIDTH = 330;
 
@@ -42,11 +44,11 @@ export const MonthGrid = memo(function MonthGridContent(props: PeriodGridProps) 
     })),
   );
   // The cards are drawn over the segments, each with a rounded hole that gives its strip the corners.
-  const cardPaths = days.map(
-    ({ cell, summary }) =>
-      formatRoundedRectPath(cell.cardFrame, CARD_RADIUS) +
-      (summary.totalMin > 0 ? formatRoundedRectPath(cell.stripFrame, STRIP_RADIUS) : ''),
-  );
+  const cardsPath = cells.map(({ cardFrame }) => formatRoundedRectPath(cardFrame, CARD_RADIUS)).join('');
+  const holesPath = days
+    .filter(({ summary }) => summary.totalMin > 0)
+    .map(({ cell }) => formatRoundedRectPath(cell.stripFrame, STRIP_RADIUS))
+    .join('');
   // The card covers the corners of an outlined segment, so its strip gets an outline as a whole.
   const outlinePaths = days
     .filter(({ summary }) => summary.totals.some(({ activity }) => getPaint(activity).outline))
@@ -61,13 +63,17 @@ export const MonthGrid = memo(function MonthGridContent(props: PeriodGridProps) 
   const todayNumber = dayNumbers.find(({ date }) => date === today);
   const weekdayTextProps = getGridTextProps(colors.textMuted, 12, styles.weekday);
   const totalFontSize = size.width < MIN_REGULAR_WIDTH ? 10 : 11;
-  const totalTextProps = getGridTextProps(colors.textMuted, totalFontSize, styles.total);
+  const totalTextProps = {
+    ...getGridTextProps(colors.textMuted, totalFontSize, styles.total),
+    maxFontSizeMultiplier: MAX_TOTAL_SCALE,
+  };
 
   return (
     <View testID="month-grid" style={size}>
       <Canvas size={size}>
         <ShapeLayer testID="month-strip" shapes={segments} />
-        <Path d={cardPaths.join('')} fill={colors.surface} fillRule="evenodd" />
+        <Path d={cardsPath + holesPath} fill={colors.surface} fillRule="evenodd" />
+        <Path d={cardsPath} fill="none" stroke={colors.border} strokeWidth={0.75} />
         {outlinePaths.length > 0 && (
           <Path d={outlinePaths.join('')} fill="none" stroke={colors.textMuted} strokeOpacity={0.45} />
         )}

@@ -6,12 +6,12 @@ import type { Frame, Size } from '../period/canvas/shapes';
 
 export const WEEKDAY_ROW_HEIGHT = 22;
 export const DAY_NUMBER_HEIGHT = 30;
-const TOTAL_HEIGHT = 20;
+const TOTAL_HEIGHT = 21;
 
-const CELL_GAP = 3;
+const CELL_GAP = 4;
 const MIN_ROW_HEIGHT = 76;
 const MAX_ROW_ASPECT_RATIO = 2.8;
-const STRIP_INSET_RATIO = 0.11;
+const STRIP_INSET_RATIO = 0.1;
 
 export interface MonthCell {
   date: DateString;

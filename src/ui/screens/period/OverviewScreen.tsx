@@ -11,18 +11,19 @@ import type { MenuItem } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { useApp } from '../../hooks/useApp';
 import { useLayout } from '../../hooks/useLayout';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { useAppNavigation } from '../../navigation/routes';
 import { PlanEditorSheet, type PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
-import { ActivityBreakdown } from './ActivityBreakdown';
 import type { Size } from './canvas/shapes';
-import { EmptyPeriodCard } from './EmptyPeriodCard';
 import type { PeriodGridProps } from './PeriodGridProps';
 import { PeriodHeader } from './PeriodHeader';
 import { PeriodPager } from './PeriodPager';
+import { PeriodSummary } from './PeriodSummary';
 import { useNewPlanTarget } from './useNewPlanTarget';
 import type { PeriodOverview } from './usePeriodOverview';
 
-const SIDE_PADDING = 12;
+/** A grid insets its content by about 2 points, which aligns it with the cards. */
+const SIDE_PADDING = 14;
 /** Leaves seven touch targets of 44 points in a window of 320. */
 const NARROW_SIDE_PADDING = 6;
 const BOTTOM_PADDING = 16;
@@ -44,6 +45,7 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
   const { isTablet, isNarrow } = useLayout();
   const sidePadding = isNarrow ? NARROW_SIDE_PADDING : SIDE_PADDING;
   const bottomPadding = useSafeAreaInsets().bottom + BOTTOM_PADDING;
+  const { headerClassName, scrollProps } = useScrollEdge();
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const [editorTarget, setEditorTarget] = useState<PlanEditorTarget | null>(null);
@@ -74,26 +76,27 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
     icon: Plus,
     onSelect: () => setEditorTarget(getNewPlanTarget(date, data?.plans ?? [])),
   };
-  const summary =
-    totals.length > 0 ? (
-      <ActivityBreakdown totals={totals} highlight={highlight} />
-    ) : (
-      <EmptyPeriodCard period={period} onPlanDay={() => openPeriod('day', date)} />
-    );
+  const summary = <PeriodSummary overview={overview} />;
+  // On the smallest phones the grid fills the screen, which would hide the prompt of an empty period.
+  const isSummaryFirst = isNarrow && totals.length === 0;
 
   return (
-    <Screen sidePanel={data ? summary : <View />}>
-      <PeriodHeader
-        period={period}
-        totalMin={data && sumDurationMin(data.plans)}
-        menuItems={[addPlanItem, ...menuItems]}
-      />
+    <Screen sidePanel={summary}>
+      <View className={headerClassName}>
+        <PeriodHeader
+          period={period}
+          totalMin={data && sumDurationMin(data.plans)}
+          menuItems={[addPlanItem, ...menuItems]}
+        />
+      </View>
       <ScrollView
+        {...scrollProps}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomPadding }}
         onLayout={(event) => setMeasuredSize(event.nativeEvent.layout)}
       >
-        {data ? (
+        {data && (
           <PeriodPager startDate={data.range.startDate} onSwipe={changePeriod}>
+            {isSummaryFirst && <View className="px-2 pb-3">{summary}</View>}
             <View style={{ paddingHorizontal: sidePadding }}>
               <Grid
                 range={data.range}
@@ -103,9 +106,11 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
                 onOpen={openPeriod}
               />
             </View>
-            {!isTablet && <View className="px-4 pt-3">{summary}</View>}
+            {!isTablet && !isSummaryFirst && (
+              <View className={`pt-3 ${isNarrow ? 'px-2' : 'px-4'}`}>{summary}</View>
+            )}
           </PeriodPager>
-        ) : null}
+        )}
         {!data &&
           (query.hasFailed ? (
             <LoadError onRetry={query.retry} />

@@ -48,7 +48,9 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
   return (
     <View>
       {!isWideTablet && (
-        <View className={`flex-row items-center pt-1 ${isNarrow ? 'px-1' : 'gap-1 px-2'}`}>
+        <View
+          className={`flex-row items-center ${isTablet ? 'pt-4' : 'pt-1'} ${isNarrow ? 'px-1' : 'gap-1 px-2'}`}
+        >
           {isTablet ? <View className="w-2" /> : <DrawerButton />}
           <SegmentedControl
             label="View"

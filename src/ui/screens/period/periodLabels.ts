@@ -25,7 +25,7 @@ export function formatPeriodTitle(period: Period, range: DateRange, today: DateS
 
 export function formatPlannedTotal(period: Period, totalMin: number): string {
   if (totalMin === 0) {
-    return 'Nothing planned yet';
+    return period === 'day' ? 'Nothing planned yet' : 'Nothing planned';
   }
   return `${period === 'day' ? formatDuration(totalMin) : formatCompactDuration(totalMin)} planned`;
 }

@@ -19,7 +19,7 @@ export function OverlapNotice({ dates, onOpenDate }: OverlapNoticeProps) {
   const firstDate = dates[0]!;
   const days = dates.length === 1 ? getWeekdayName(getWeekday(firstDate)) : `${dates.length} days`;
   return (
-    <View className="px-1" style={{ height: OVERLAP_NOTICE_HEIGHT }}>
+    <View className="px-0.5" style={{ height: OVERLAP_NOTICE_HEIGHT }}>
       <Pressable
         role="button"
         className="h-11 flex-row items-center gap-2 rounded-control border border-border bg-surface px-3 active:opacity-60"

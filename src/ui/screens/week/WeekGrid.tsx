@@ -75,8 +75,8 @@ export const WeekGrid = memo(function WeekGridContent(props: PeriodGridProps) {
       )}
       <View style={layout.size}>
         <WeekCanvas layout={layout} axisHours={axisHours} today={today} getPaint={getPaint} />
-        <WeekLabels layout={layout} axisHours={axisHours} getPaint={getPaint} />
         {todayColumn && <WeekNowLine scale={layout.scale} trackFrame={todayColumn.trackFrame} />}
+        <WeekLabels layout={layout} axisHours={axisHours} getPaint={getPaint} />
         {layout.columns.map(({ summary, touchFrame }) => {
           const weekdayName = getWeekdayName(getWeekday(summary.date));
           const warning = overlapDates.includes(summary.date) ? ', has overlapping plans' : '';

@@ -43,7 +43,7 @@ export function WeekLabels({ layout, axisHours, getPaint }: WeekLabelsProps) {
   }
 
   function renderBlockLabels({ plan, activity, frame }: WeekBlock) {
-    const { icon, name, startTime } = layOutBlockContent(frame);
+    const { icon, name, isNameCompact, startTime } = layOutBlockContent(frame);
     const { textColor } = getPaint(activity);
     const labels = [];
     const glyph = getActivityGlyph(activity.icon);
@@ -58,7 +58,8 @@ export function WeekLabels({ layout, axisHours, getPaint }: WeekLabelsProps) {
       labels.push(renderLabel(`initial${plan.id}`, initial, textColor, style));
     }
     if (name) {
-      labels.push(renderLabel(`name${plan.id}`, activity.name, textColor, name));
+      const style = isNameCompact ? { ...name, ...styles.compactName } : name;
+      labels.push(renderLabel(`name${plan.id}`, activity.name, textColor, style));
     }
     if (startTime) {
       const time = formatTime(plan.startMin, uses24HourClock);
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
     fontWeight: '500',
     fontVariant: ['tabular-nums'],
   },
+  compactName: { paddingHorizontal: 1, fontSize: 10, letterSpacing: -0.3, textAlign: 'center' },
   initial: { width: ICON_SIZE + 4, textAlign: 'center', fontWeight: '700' },
 });

@@ -17,7 +17,7 @@ export function IntensityLegend({ scale }: { scale: IntensityScale }) {
     <View
       accessible
       aria-label={`${scale.activityName}, up to ${maxDuration} a day`}
-      className="flex-1 flex-row items-center gap-1 px-1"
+      className="flex-1 flex-row items-center gap-1 px-0.5"
     >
       <Text {...TEXT_PROPS} tone="text" weight="semibold" className="flex-1">
         {scale.activityName}

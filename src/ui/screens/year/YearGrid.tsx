@@ -12,7 +12,7 @@ import { useTheme } from '../../theme/theme';
 import { Canvas, ShapeLayer, TouchTarget } from '../period/canvas/Canvas';
 import { getGridTextProps } from '../period/canvas/gridText';
 import { NumberLayer } from '../period/canvas/NumberLayer';
-import { formatRoundedRectPath, insetFrame } from '../period/canvas/shapes';
+import { formatRoundedRectPath, insetFrame, type Frame } from '../period/canvas/shapes';
 import type { PeriodGridProps } from '../period/PeriodGridProps';
 import { IntensityLegend } from './IntensityLegend';
 import { YearDateTarget } from './YearDateTarget';
@@ -25,6 +25,18 @@ const CELL_INSET = 0.75;
 const RADIUS_RATIO = 0.25;
 const FONT_SIZE_RATIO = 0.53;
 const MAX_FONT_SIZE = 13;
+
+/** The wider stroke separates the ring from the tints on both sides. */
+function TodayRing({ frame, radius }: { frame: Frame; radius: number }) {
+  const { colors } = useTheme();
+  const path = formatRoundedRectPath(frame, radius);
+  return (
+    <>
+      <Path d={path} fill="none" stroke={colors.background} strokeWidth={3.5} />
+      <Path d={path} fill="none" stroke={colors.text} strokeWidth={1.5} />
+    </>
+  );
+}
 
 export const YearGrid = memo(function YearGridContent(props: PeriodGridProps) {
   const { range, plans, highlightedActivityId, availableSize, onOpen } = props;
@@ -62,14 +74,7 @@ export const YearGrid = memo(function YearGridContent(props: PeriodGridProps) {
       <View style={layout.size}>
         <Canvas size={layout.size}>
           <ShapeLayer testID="year-tint" shapes={marks} />
-          {todayCell && (
-            <Path
-              d={formatRoundedRectPath(todayCell.frame, radius + CELL_INSET)}
-              fill="none"
-              stroke={colors.text}
-              strokeWidth={1.5}
-            />
-          )}
+          {todayCell && <TodayRing frame={todayCell.frame} radius={radius + CELL_INSET} />}
           <NumberLayer
             labels={marks}
             fontSize={Math.min(layout.cellWidth * FONT_SIZE_RATIO, MAX_FONT_SIZE)}

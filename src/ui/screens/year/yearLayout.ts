@@ -6,7 +6,7 @@ import type { Frame, Size } from '../period/canvas/shapes';
 
 /** The heading is the touch target that opens the month, and it also separates the rows of months. */
 const HEADING_HEIGHT = 44;
-const SIDE_INSET = 4;
+const SIDE_INSET = 2;
 const MONTH_GAP = 11;
 const MIN_CELL_WIDTH = 14.5;
 const MIN_LARGE_TEXT_CELL_WIDTH = 22;

@@ -3,8 +3,8 @@ import type { Activity } from '../../../../domain/records';
 import type { ThemeColors } from '../../../../domain/themes';
 import { getOutlineColor } from '../../../theme/outlineColor';
 
-const DIMMED_COLOR_AMOUNT = 0.16;
-const DIMMED_TEXT_AMOUNT = 0.5;
+const DIMMED_COLOR_AMOUNT = 0.22;
+const DIMMED_TEXT_AMOUNT = 0.7;
 
 export interface Size {
   width: number;
