@@ -54,3 +54,20 @@ test('the color picker sets a custom color by touch', async ({ page }) => {
 
   await expect(hexField).not.toHaveValue('#B09DFB');
 });
+
+test('a downward drag in the color picker changes the color and keeps the sheet open', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+  await openScreen(page, 'Activities');
+  await tapButton(page, 'Reading');
+  await waitForAnimations(page);
+  await tapButton(page, /Custom color/);
+  await waitForAnimations(page);
+  const hexField = page.getByRole('textbox', { name: 'Hex color' });
+  const { y } = await getCenter(hexField);
+
+  await dragFinger(page, { x: 200, y: y + 80 }, { x: 200, y: y + 250 });
+  await waitForAnimations(page);
+
+  await expect(hexField).not.toHaveValue('#B09DFB');
+  await expect(page.getByText('Discard your changes?')).toBeHidden();
+});

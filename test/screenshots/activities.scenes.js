@@ -41,6 +41,7 @@ defineScene('activity-editor-archived-name', { fixture: 'sample' }, async (page)
 defineScene('activity-custom-color', { fixture: 'sample' }, async (page) => {
   await openEditor(page, 'Reading');
   await tapButton(page, /Custom color/);
+  await waitForAnimations(page);
   await page.getByRole('textbox', { name: 'Hex color' }).fill('teal');
   await tapButton(page, 'Done');
 });

@@ -121,7 +121,7 @@ it('offers to unarchive the activity that has the name of a new one', async () =
   fireEvent.changeText(screen.getByLabelText('Name'), 'deep work');
   await pressButton('Save');
 
-  await pressButton('Unarchive and use it');
+  await pressButton('Unarchive it');
 
   const [activity] = await getActiveActivities(app);
   expect(activity.name).toBe('Deep work');

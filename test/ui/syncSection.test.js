@@ -119,7 +119,7 @@ it('announces a problem', async () => {
   await openSignedOutSettings();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Not signed in to the cloud storage',
+    expect.stringContaining('Not signed in to the cloud storage'),
   );
 });
 

@@ -57,7 +57,7 @@ export function ActivityEditorSheet({ activity, onClose }: ActivityEditorSheetPr
         <FieldError message={error && ACTIVITY_MESSAGES[error]} />
         {error === 'nameArchived' && !activity && (
           <Button
-            label="Unarchive and use it"
+            label="Unarchive it"
             icon={ArchiveRestore}
             variant="tonal"
             onPress={editor.unarchiveDuplicate}

@@ -3,9 +3,9 @@ import { MAX_BACKUP_SIZE_MB } from '../../domain/backup/backupFormat';
 
 export type PreviewFailure = Extract<PreviewResult, { ok: false }>;
 
-export const EXPORT_ERROR_MESSAGES = {
-  databaseUnreadable: 'Couldn’t read your plans. Close the app and open it again.',
-  exportFailed: 'Couldn’t save the backup. Check your free storage and try again.',
+export const EXPORT_ERRORS = {
+  databaseUnreadable: { title: 'Couldn’t read your plans', message: 'Close the app and open it again.' },
+  exportFailed: { title: 'Couldn’t save the backup', message: 'Check your free storage and try again.' },
 } as const;
 
 const REFUSALS = {

@@ -4,14 +4,19 @@ import { exportBackup } from '../../actions/backupActions';
 import { useApp } from '../hooks/useApp';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useToast } from '../overlays/useToast';
-import { EXPORT_ERROR_MESSAGES } from './backupMessages';
+import { EXPORT_ERRORS } from './backupMessages';
+
+interface ErrorText {
+  title: string;
+  message: string;
+}
 
 /** `exportFraction` is null unless an export is in progress. `exportError` remains until the next export. */
 export function useExport() {
   const app = useApp();
   const toast = useToast();
   const [exportFraction, setExportFraction] = useState<number | null>(null);
-  const [exportError, setExportError] = useState<string | null>(null);
+  const [exportError, setExportError] = useState<ErrorText | null>(null);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -21,6 +26,15 @@ export function useExport() {
     };
   }, []);
 
+  /** The export continues after the user leaves the screen, and its failure must still be shown. */
+  function showError(error: ErrorText) {
+    if (isMounted.current) {
+      setExportError(error);
+    } else {
+      toast.showError(`${error.title}. ${error.message}`);
+    }
+  }
+
   const startExport = useSingleFlight(async () => {
     setExportError(null);
     setExportFraction(0);
@@ -29,9 +43,7 @@ export function useExport() {
     if (result.ok) {
       toast.show('Backup saved');
     } else if (result.error !== 'cancelled') {
-      // The export continues after the user leaves the screen, and its failure must still be shown.
-      const showError = isMounted.current ? setExportError : toast.showError;
-      showError(EXPORT_ERROR_MESSAGES[result.error]);
+      showError(EXPORT_ERRORS[result.error]);
     }
   });
 

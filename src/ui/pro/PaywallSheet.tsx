@@ -1,23 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
+import { Notice } from '../components/Notice';
 import { Sheet, useSheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useSetting } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
 import { PRO_FEATURES } from './proFeatures';
 import { ProIllustration } from './ProIllustration';
-import type { PurchaseNotice } from './purchaseNotices';
 import { usePaywall, type Paywall } from './usePaywall';
 
 /** In a shorter window the illustration would push the Buy button out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 740;
 
+/** Omits `detail` with large text, which would push the Buy button out of view. */
 function FeatureRow({ icon, label, detail }: (typeof PRO_FEATURES)[number]) {
+  const { hasLargeText } = useLayout();
   return (
     <View className="flex-row items-center gap-3">
       <View className="h-11 w-11 items-center justify-center rounded-control bg-surface-muted">
@@ -25,27 +26,13 @@ function FeatureRow({ icon, label, detail }: (typeof PRO_FEATURES)[number]) {
       </View>
       <View className="flex-1">
         <Text weight="bold">{label}</Text>
-        <Text variant="label" weight="medium" tone="textMuted">
-          {detail}
-        </Text>
+        {!hasLargeText && (
+          <Text variant="label" weight="medium" tone="textMuted">
+            {detail}
+          </Text>
+        )}
       </View>
     </View>
-  );
-}
-
-function NoticeCard({ notice }: { notice: PurchaseNotice }) {
-  return (
-    <Card className="flex-row items-center gap-3 px-4 py-3">
-      <Icon icon={notice.icon} tone={notice.isError ? 'danger' : 'accent'} />
-      <View className="flex-1">
-        <Text role="alert" variant="label" tone={notice.isError ? 'danger' : 'text'}>
-          {notice.title}
-        </Text>
-        <Text variant="caption" tone="textMuted">
-          {notice.detail}
-        </Text>
-      </View>
-    </Card>
   );
 }
 
@@ -86,12 +73,6 @@ export function PaywallSheet({ onClose }: { onClose(): void }) {
     }
   }, [isUnlocked]);
 
-  useEffect(() => {
-    if (notice) {
-      AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.detail}`);
-    }
-  }, [notice]);
-
   return (
     <Sheet sheet={sheet} label="Color Blocks Pro" size="auto">
       <View className="gap-4 px-2 pb-2">
@@ -109,7 +90,7 @@ export function PaywallSheet({ onClose }: { onClose(): void }) {
         ))}
       </View>
       <View className="gap-2 px-2">
-        {notice && <NoticeCard notice={notice} />}
+        {notice && <Notice {...notice} />}
         <BuyButton paywall={paywall} isUnlocked={isUnlocked} />
         <View className="flex-row flex-wrap justify-evenly">
           <Button

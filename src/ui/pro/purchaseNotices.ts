@@ -1,17 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 
 import type { PurchaseResult, RestoreResult } from '../../services/PurchaseService';
-
-export interface PurchaseNotice {
-  icon: LucideIcon;
-  title: string;
-  detail: string;
-  isError: boolean;
-}
+import type { NoticeProps } from '../components/Notice';
 
 export const UNLOCKED_MESSAGE = 'Pro is unlocked. Thank you!';
 
@@ -22,25 +15,25 @@ export const PURCHASE_NOTICES = {
   pending: {
     icon: Hourglass,
     title: 'Purchase pending',
-    detail: 'Pro unlocks as soon as it’s approved.',
+    message: 'Pro unlocks as soon as it’s approved.',
     isError: false,
   },
   refused: {
     icon: CircleAlert,
     title: 'Purchase refused',
-    detail: 'Check your payment method and try again.',
+    message: 'Check your payment method and try again.',
     isError: true,
   },
   unavailable: {
     icon: CloudOff,
     title: 'Store unavailable, try later',
-    detail: 'Check your connection and your store account.',
+    message: 'Check your connection and your store account.',
     isError: true,
   },
   notOwned: {
     icon: Info,
     title: 'Nothing to restore',
-    detail: 'This store account hasn’t bought Pro.',
+    message: 'This store account hasn’t bought Pro.',
     isError: false,
   },
-} satisfies Record<PurchaseResult | RestoreResult, PurchaseNotice | null>;
+} satisfies Record<PurchaseResult | RestoreResult, NoticeProps | null>;

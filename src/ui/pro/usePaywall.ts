@@ -2,15 +2,16 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Product, PurchaseResult, RestoreResult } from '../../services/PurchaseService';
+import type { NoticeProps } from '../components/Notice';
 import { useApp } from '../hooks/useApp';
-import { PURCHASE_NOTICES, type PurchaseNotice } from './purchaseNotices';
+import { PURCHASE_NOTICES } from './purchaseNotices';
 
 export interface Paywall {
   /** Null until the store has answered, and if it is unavailable. */
   product: Product | null;
   /** The store request in flight. */
   request: 'load' | 'buy' | 'restore' | null;
-  notice: PurchaseNotice | null;
+  notice: NoticeProps | null;
   loadProduct(): Promise<void>;
   buyPro(): Promise<void>;
   restorePro(): Promise<void>;

@@ -7,16 +7,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { SyncStatus } from '../../background/sync/syncStatus';
-import { mixColors } from '../../domain/colors';
 import { Button } from '../components/Button';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
+import { Notice } from '../components/Notice';
 import { useApp } from '../hooks/useApp';
-import { useTheme } from '../theme/theme';
 import { getProblemText } from './syncMessages';
 import { requiresUserAction, type SyncProblem } from './syncProblems';
 
@@ -53,33 +49,10 @@ function AccountChangeButtons({ isSyncing }: { isSyncing: boolean }) {
 }
 
 export function SyncProblemNotice({ problem, status }: { problem: SyncProblem; status: SyncStatus }) {
-  const { colors } = useTheme();
-  const { title, message } = getProblemText(problem, status, useApp().services.syncStore.displayName);
-  const isActionRequired = requiresUserAction(problem);
-  const backgroundColor = isActionRequired
-    ? mixColors(colors.surface, colors.danger, 0.08)
-    : colors.surfaceMuted;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  const text = getProblemText(problem, status, useApp().services.syncStore.displayName);
   return (
     <View className="gap-2 px-2 pb-2">
-      <View
-        accessible
-        role="alert"
-        className="flex-row items-center gap-3 rounded-control px-2 py-3"
-        style={{ backgroundColor }}
-      >
-        <Icon icon={ICON_BY_PROBLEM[problem]} tone={isActionRequired ? 'danger' : 'textMuted'} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label" tone={isActionRequired ? 'danger' : 'text'}>
-            {title}
-          </Text>
-          <Text variant="caption">{message}</Text>
-        </View>
-      </View>
+      <Notice icon={ICON_BY_PROBLEM[problem]} {...text} isError={requiresUserAction(problem)} />
       {problem === 'accountChanged' && <AccountChangeButtons isSyncing={status.isSyncing} />}
     </View>
   );

@@ -9,7 +9,6 @@ import type { Activity } from '../../../domain/records';
 import { formatCompactDuration } from '../../../domain/timeLabels';
 import { listActivityTotals } from '../../../domain/totals';
 import { ActivityEditorSheet } from '../../activityEditor/ActivityEditorSheet';
-import { useSetArchived } from '../../activityEditor/useSetArchived';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +21,7 @@ import { useArchivedActivities } from '../../hooks/useArchivedActivities';
 import { useCurrentWeekPlans } from '../../hooks/usePlans';
 import { ActivityRow } from './ActivityRow';
 import { SortableActivityList } from './SortableActivityList';
+import { UnarchiveButton } from './UnarchiveButton';
 import { WeekSidePanel } from './WeekSidePanel';
 
 const EMPTY_TEXT = {
@@ -38,7 +38,6 @@ export function ActivitiesScreen() {
   const activeActivities = useMemo(() => listActiveActivities(activities), [activities]);
   const archivedActivities = useArchivedActivities();
   const weekPlans = useCurrentWeekPlans();
-  const setArchived = useSetArchived();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [editor, setEditor] = useState<{ activity: Activity | null } | null>(null);
 
@@ -88,15 +87,7 @@ export function ActivitiesScreen() {
                 <ActivityRow
                   key={activity.id}
                   activity={activity}
-                  accessory={
-                    <Button
-                      label="Unarchive"
-                      accessibilityLabel={`Unarchive ${activity.name}`}
-                      variant="link"
-                      size="pill"
-                      onPress={() => setArchived(activity, false)}
-                    />
-                  }
+                  accessory={<UnarchiveButton activity={activity} />}
                   onPress={() => setEditor({ activity })}
                 />
               ))}

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Upload from 'lucide-react-native/icons/upload';
@@ -9,7 +10,7 @@ import { formatCount } from '../../../domain/countLabels';
 import { useExport } from '../../backup/useExport';
 import { useRestoreFlow } from '../../backup/useRestoreFlow';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
@@ -58,8 +59,8 @@ export function BackupSection() {
               onPress={startExport}
             />
             {exportError && (
-              <View className="pb-3">
-                <FieldError message={exportError} />
+              <View className="px-2 pb-2">
+                <Notice icon={CircleAlert} {...exportError} isError />
               </View>
             )}
           </View>

@@ -47,7 +47,7 @@ export function SyncSection() {
   const problem = getSyncProblem(status, isSyncOn);
   const cloudName = services.syncStore.displayName;
   return (
-    <Section title="Sync" footer={`Turn it on for each device that uses your ${cloudName}.`}>
+    <Section title="Sync" footer={`Your devices sync through your own ${cloudName}.`}>
       <Card>
         <SwitchRow
           icon={Cloud}
