@@ -243,7 +243,7 @@ describe('Ends next day', () => {
 
   it.each([
     ['Move both parts', ['', '', '23:00', '0:00']],
-    ['Move only this part', ['', '0:00', '23:00', '']],
+    ['Move only the first part', ['', '0:00', '23:00', '']],
   ])('changes its date according to the choice "%s"', async (choice, expectedStarts) => {
     const app = await openPlanEditor();
     await saveOvernight();
@@ -258,8 +258,57 @@ describe('Ends next day', () => {
   });
 
   it.each([
+    ['Change both parts', ['23:00', '0:00 23:00', '0:00 23:00']],
+    ['Change only the first part', ['23:00', '0:00 23:00', '23:00']],
+  ])('repeats according to the choice "%s"', async (choice, expectedStarts) => {
+    const app = await openPlanEditor({ isPro: true });
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await pressButton(/^Repeat/);
+    await pressControl('radio', 'Daily');
+    await pressButton('Done');
+    await pressButton('Save');
+    await pressButton(choice);
+
+    expect(await getDailyStarts(app, 3)).toEqual(expectedStarts);
+  });
+
+  it('changes the activity of both parts', async () => {
+    const app = await createEditorApp();
+    const sleep = await insertActivity(app, { name: 'Sleep', sortIndex: 1 });
+    await insertPlan(app);
+    await openEditor(app);
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await pressControl('radio', 'Sleep');
+    await pressButton('Save');
+    await pressButton('Change both parts');
+
+    expect(await getDatePlans(app.database, getDate(1))).toMatchObject([{ activityId: sleep.id }]);
+  });
+
+  it('ends the repeat of both parts', async () => {
+    const app = await openPlanEditor({ isPro: true });
+    await pressButton(/^Repeat/);
+    await pressControl('radio', 'Daily');
+    await pressButton('Done');
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await pressButton(/^Repeat/);
+    await pressControl('radio', 'Never');
+    await pressButton('Done');
+    await pressButton('Save');
+    await pressButton('Change both parts');
+
+    expect(await getDailyStarts(app, 3)).toEqual(['23:00', '0:00', '']);
+  });
+
+  it.each([
     ['Delete both parts', ['', '']],
-    ['Delete only this part', ['', '0:00']],
+    ['Delete only the first part', ['', '0:00']],
   ])('is deleted according to the choice "%s"', async (choice, expectedStarts) => {
     const app = await openPlanEditor();
     await saveOvernight();

@@ -29,6 +29,17 @@ describe('the repeat form', () => {
     expect(screen.getAllByText(/^\w{3}, (April|May|June|July|August) 9$/)).toHaveLength(4);
   });
 
+  it('saves a preset rule', async () => {
+    const app = await openPlanEditor({ isPro: true });
+    await pressButton(/^Repeat/);
+
+    await pressButton('Every 2 weeks on Tue');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    expect(await getPlanDates(app, 29)).toEqual([0, 14, 28].map(getDate));
+  });
+
   it('counts the dates that are skipped for overlap', async () => {
     const app = await createEditorApp({ isPro: true });
     await Promise.all([0, 1, 30].map((dayIndex) => insertPlan(app, { date: getDate(dayIndex) })));

@@ -1,5 +1,4 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -18,6 +17,7 @@ import { useLayout } from '../hooks/useLayout';
 import type { PlanForm } from './planForm';
 import { RepeatFields } from './RepeatFields';
 import { createRepeatForm, toRepeat, type RepeatForm } from './repeatForm';
+import { RepeatPresets } from './RepeatPresets';
 import { RepeatSummary } from './RepeatSummary';
 import { useRevealError } from './useRevealError';
 
@@ -99,10 +99,9 @@ export function RepeatSheet({ form, opened, onChange, onClose }: RepeatSheetProp
           />
         )}
         {freq === null && !series && (
-          <StatusMessage
-            icon={RepeatIcon}
-            title="Just this once"
-            message="Choose Daily, Weekly or Monthly to repeat this plan."
+          <RepeatPresets
+            anchorDate={anchorDate}
+            onPick={(preset) => setRepeatForm(createRepeatForm(preset, anchorDate))}
           />
         )}
         {freq !== null && (

@@ -46,36 +46,20 @@ export function createDeleteScopeDialog(isPro: boolean): Dialog<SeriesScope> {
   };
 }
 
-function formatPlanTime(plan: Plan, today: DateString, uses24HourClock: boolean): string {
-  return `${formatDate(plan.date, today)} · ${formatTimeRange(plan, uses24HourClock)}`;
-}
-
-export function createMoveContinuationDialog(
+/** Asks whether the action named by `verb` extends to `continuation`, the part after midnight. */
+export function createContinuationDialog(
+  verb: 'Move' | 'Change' | 'Delete',
   continuation: Plan,
   today: DateString,
   uses24HourClock: boolean,
 ): Dialog<'both' | 'first'> {
+  const isDestructive = verb === 'Delete';
   return {
-    title: 'Move the part after midnight too?',
-    message: formatPlanTime(continuation, today, uses24HourClock),
+    title: `${verb} the part after midnight too?`,
+    message: `${formatDate(continuation.date, today)}\n${formatTimeRange(continuation, uses24HourClock)}`,
     options: [
-      { value: 'both', label: 'Move both parts' },
-      { value: 'first', label: 'Move only this part' },
-    ],
-  };
-}
-
-export function createDeleteContinuationDialog(
-  continuation: Plan,
-  today: DateString,
-  uses24HourClock: boolean,
-): Dialog<'both' | 'first'> {
-  return {
-    title: 'Delete the part after midnight too?',
-    message: formatPlanTime(continuation, today, uses24HourClock),
-    options: [
-      { value: 'both', label: 'Delete both parts', isDestructive: true },
-      { value: 'first', label: 'Delete only this part', isDestructive: true },
+      { value: 'both', label: `${verb} both parts`, isDestructive },
+      { value: 'first', label: `${verb} only the first part`, isDestructive },
     ],
   };
 }
@@ -88,7 +72,7 @@ export function createUnmatchedDialog(
   const pronoun = isSingular ? 'it' : 'them';
   return {
     title: `${formatCount(dates.length, 'edited plan')} no longer ${isSingular ? 'fits' : 'fit'} the repeat`,
-    message: formatDateList(dates, today),
+    message: `The repeat now leaves out ${formatDateList(dates, today)}.`,
     options: [
       { value: 'keep', label: `Keep ${pronoun}` },
       { value: 'delete', label: `Delete ${pronoun}`, isDestructive: true },

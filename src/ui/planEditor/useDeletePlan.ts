@@ -7,7 +7,7 @@ import { useDeletionTargets } from '../hooks/useOpenedPlan';
 import { useDialog } from '../overlays/useDialog';
 import { useToast } from '../overlays/useToast';
 import { useRequirePro } from '../pro/useRequirePro';
-import { createDeleteContinuationDialog, createDeleteScopeDialog } from './editorDialogs';
+import { createContinuationDialog, createDeleteScopeDialog } from './editorDialogs';
 import { EDITOR_MESSAGES } from './editorMessages';
 
 const DELETED_MESSAGES: Record<SeriesScope, string> = {
@@ -40,7 +40,7 @@ export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
     const isCoveredByScope = scope !== 'one' && continuation?.plan.seriesId === plan.seriesId;
     const parts =
       continuation && !isCoveredByScope
-        ? await showDialog(createDeleteContinuationDialog(continuation.plan, today, uses24HourClock))
+        ? await showDialog(createContinuationDialog('Delete', continuation.plan, today, uses24HourClock))
         : 'first';
     if (parts === null) {
       return null;

@@ -11,8 +11,8 @@ import { useDialog } from '../overlays/useDialog';
 import { useToast } from '../overlays/useToast';
 import { useRequirePro } from '../pro/useRequirePro';
 import {
+  createContinuationDialog,
   createEditScopeDialog,
-  createMoveContinuationDialog,
   createSkippedDialog,
   createUnmatchedDialog,
 } from './editorDialogs';
@@ -65,22 +65,8 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
     }
   }
 
-  /** Saves one plan or occurrence. If its date changes, offers to move its continuation too. */
-  async function saveSinglePlan(plan: Plan | null, input: PlanInput): Promise<SaveOutcome> {
-    const canMoveContinuation =
-      continuation !== null &&
-      input.date !== plan?.date &&
-      input.endMin === MINUTES_PER_DAY &&
-      continuation.endMin < input.startMin;
-    if (!canMoveContinuation) {
-      return saveWithRetry(() => savePlan(app, plan?.id ?? null, input));
-    }
-    const { today, uses24HourClock } = app.stores.time.getState();
-    const parts = await showDialog(createMoveContinuationDialog(continuation, today, uses24HourClock));
-    const overnightInput = { ...input, endMin: continuation.endMin, endsNextDay: true };
-    return (
-      parts && saveWithRetry(() => savePlan(app, plan?.id ?? null, parts === 'both' ? overnightInput : input))
-    );
+  function saveSinglePlan(planId: string | null, input: PlanInput) {
+    return saveWithRetry(() => savePlan(app, planId, input));
   }
 
   function saveNewRepeat(planId: string | null, input: PlanInput, repeat: Repeat) {
@@ -99,7 +85,9 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
   }
 
   async function saveOccurrence(plan: Plan, input: PlanInput, repeat: Repeat, previousRepeat: Repeat) {
-    const hasChangedFields = !hasEqualBlockFields(plan, { ...input, note: input.note.trim() });
+    const keepsContinuation = input.endsNextDay && input.endMin === continuation?.endMin;
+    const endMin = keepsContinuation ? MINUTES_PER_DAY : input.endMin;
+    const hasChangedFields = !hasEqualBlockFields(plan, { ...input, endMin, note: input.note.trim() });
     const hasChangedRepeat = !isEqualRepeat(repeat, previousRepeat);
     // Without a choice to make, a date belongs to the one occurrence and an end date to the series.
     const impliedScope = hasChangedRepeat ? 'following' : 'one';
@@ -114,16 +102,47 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
       return null;
     }
     return scope === 'one'
-      ? saveSinglePlan(plan, input)
+      ? saveSinglePlan(plan.id, input)
       : saveWithRetry((confirmations) =>
           editSeries(app, plan.id, { ...confirmations, scope, input, repeat }),
         );
   }
 
-  return (input: PlanInput, repeat: Repeat | null): Promise<SaveOutcome> => {
+  /**
+   * If the change would detach the plan from its continuation, asks whether it applies to both parts. Returns
+   * the input to save, or null if the user cancels.
+   */
+  async function confirmParts(input: PlanInput, repeat: Repeat | null): Promise<PlanInput | null> {
+    if (
+      !opened ||
+      !continuation ||
+      input.endMin !== MINUTES_PER_DAY ||
+      continuation.endMin >= input.startMin
+    ) {
+      return input;
+    }
+    const isMoved = input.date !== opened.plan.date;
+    const isChanged =
+      input.activityId !== opened.plan.activityId ||
+      !isEqualRepeat(repeat, opened.series && getRepeat(opened.series));
+    if (!isMoved && !isChanged) {
+      return input;
+    }
+    const { today, uses24HourClock } = app.stores.time.getState();
+    const parts = await showDialog(
+      createContinuationDialog(isChanged ? 'Change' : 'Move', continuation, today, uses24HourClock),
+    );
+    return parts && (parts === 'both' ? { ...input, endMin: continuation.endMin, endsNextDay: true } : input);
+  }
+
+  return async (formInput: PlanInput, repeat: Repeat | null): Promise<SaveOutcome> => {
+    const input = await confirmParts(formInput, repeat);
+    if (!input) {
+      return null;
+    }
     if (!opened?.series) {
-      const plan = opened?.plan ?? null;
-      return repeat ? saveNewRepeat(plan?.id ?? null, input, repeat) : saveSinglePlan(plan, input);
+      const planId = opened?.plan.id ?? null;
+      return repeat ? saveNewRepeat(planId, input, repeat) : saveSinglePlan(planId, input);
     }
     return repeat
       ? saveOccurrence(opened.plan, input, repeat, getRepeat(opened.series))

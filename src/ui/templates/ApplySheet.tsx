@@ -113,6 +113,7 @@ export function ApplySheet({ request, onClose }: { request: ApplyRequest; onClos
           <IntervalFields
             kind={kind}
             form={form}
+            targetDates={target.ok ? target.value.dates : []}
             error={targetError}
             onChange={changeForm}
             onPickDate={setPickedField}

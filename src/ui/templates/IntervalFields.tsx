@@ -1,9 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { View } from 'react-native';
 
 import type { TargetError } from '../../domain/applyTargets';
 import { formatCount } from '../../domain/countLabels';
 import { formatDate, formatDateRange } from '../../domain/dateLabels';
+import type { DateString } from '../../domain/dates';
 import { getPeriodRange } from '../../domain/periods';
 import type { TemplateKind } from '../../domain/templates';
 import { Card } from '../components/Card';
@@ -11,8 +13,10 @@ import { FieldError } from '../components/FieldError';
 import { IntervalRow } from '../components/IntervalRow';
 import { Row } from '../components/Row';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { Text } from '../components/Text';
 import { useSetting, useTime } from '../hooks/useApp';
 import { useLayout } from '../hooks/useLayout';
+import { formatDateList } from '../planEditor/editorMessages';
 import { getIntervalRange, PRESET_WEEK_COUNTS, type TargetForm } from './targetForm';
 import { TEMPLATE_ERROR_MESSAGES } from './templateMessages';
 
@@ -23,16 +27,27 @@ export type IntervalDateField = 'start' | 'end';
 interface IntervalFieldsProps {
   kind: TemplateKind;
   form: TargetForm;
+  /** The dates that receive blocks; empty while `form` is invalid. */
+  targetDates: readonly DateString[];
   error: TargetError | null;
   onChange(changes: Partial<TargetForm>): void;
   onPickDate(field: IntervalDateField): void;
 }
 
 /** The fields of "every Nth week until a date". */
-export function IntervalFields({ kind, form, error, onChange, onPickDate }: IntervalFieldsProps) {
+export function IntervalFields({
+  kind,
+  form,
+  targetDates,
+  error,
+  onChange,
+  onPickDate,
+}: IntervalFieldsProps) {
   const today = useTime('today');
   const { startDate, endDate } = getIntervalRange(form);
-  const firstPeriod = getPeriodRange(kind, startDate, useSetting('weekStart'));
+  const weekStart = useSetting('weekStart');
+  const firstPeriod = getPeriodRange(kind, startDate, weekStart);
+  const periodStarts = targetDates.filter((date) => date === getPeriodRange(kind, date, weekStart).startDate);
   const { isNarrow, hasLargeText } = useLayout();
   const errorMessage = error && TEMPLATE_ERROR_MESSAGES[error];
   return (
@@ -52,21 +67,31 @@ export function IntervalFields({ kind, form, error, onChange, onPickDate }: Inte
           value={kind === 'day' ? formatDate(startDate, today) : formatDateRange(firstPeriod, today)}
           onPress={() => onPickDate('start')}
         />
-        <Row
-          icon={CalendarCheck}
-          label="Until"
-          value={formatDate(endDate, today)}
-          onPress={() => onPickDate('end')}
-        />
+        <View className="pb-2">
+          <Row
+            icon={CalendarCheck}
+            label="Until"
+            value={formatDate(endDate, today)}
+            onPress={() => onPickDate('end')}
+          />
+          <SegmentedControl
+            label="Duration"
+            options={DURATION_OPTIONS}
+            value={form.end.type === 'weekCount' ? form.end.weekCount : null}
+            isDense={isNarrow || hasLargeText}
+            className="mx-2"
+            onChange={(weekCount) =>
+              weekCount !== null && onChange({ end: { type: 'weekCount', weekCount } })
+            }
+          />
+        </View>
       </Card>
       <FieldError message={error === 'intervalInvalid' ? null : errorMessage} />
-      <SegmentedControl
-        label="Duration"
-        options={DURATION_OPTIONS}
-        value={form.end.type === 'weekCount' ? form.end.weekCount : null}
-        isDense={isNarrow || hasLargeText}
-        onChange={(weekCount) => weekCount !== null && onChange({ end: { type: 'weekCount', weekCount } })}
-      />
+      {periodStarts.length > 0 && (
+        <Text variant="label" weight="medium" tone="textMuted" className="px-4">
+          {`${formatCount(periodStarts.length, kind === 'day' ? 'date' : 'week')}: ${formatDateList(periodStarts, today)}`}
+        </Text>
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { TemplateKind } from '../../domain/templates';
 import { Button } from '../components/Button';
 import { Calendar } from '../components/Calendar';
 import { FieldError } from '../components/FieldError';
-import { Text } from '../components/Text';
+import { COMPACT_TEXT_SCALE, Text } from '../components/Text';
 import { useSetting, useTime } from '../hooks/useApp';
 
 interface PickedDatesFieldProps {
@@ -59,8 +59,14 @@ export function PickedDatesField({
       <View className="min-h-11 flex-row items-center">
         <View className="flex-1">
           {errorMessage === null ? (
-            <Text variant="label" weight="medium" tone="textMuted" className="pl-4">
-              {formatSelection()}{' '}
+            <Text
+              variant="label"
+              weight="medium"
+              tone="textMuted"
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+              className="pl-4"
+            >
+              {formatSelection()}
             </Text>
           ) : (
             <FieldError message={errorMessage} />

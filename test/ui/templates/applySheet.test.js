@@ -139,6 +139,15 @@ describe('until a date', () => {
     expect(await screen.findByText('6 blocks added')).toBeOnTheScreen();
   });
 
+  it('lists the weeks that receive the template', async () => {
+    await openApplySheet({ kind: 'week' });
+    await pressControl('radio', 'Until a date');
+
+    await pressButton('Increase interval');
+
+    expect(screen.getByText('2 weeks: Mar 8 · Mar 22')).toBeOnTheScreen();
+  });
+
   it.each(['0', '100', 'two', ''])('refuses the interval %j', async (text) => {
     fireEvent.changeText(screen.getByLabelText('Interval'), text);
 

@@ -1,6 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { copyTemplateDay, type TemplateDay } from '../../../actions/templateBlockActions';
 import { getWeekdayName } from '../../../domain/dateLabels';
@@ -18,6 +18,16 @@ import {
   TEMPLATE_ERROR_MESSAGES,
   type TemplateError,
 } from '../../templates/templateMessages';
+
+function Checkmark({ isChecked }: { isChecked: boolean }) {
+  return (
+    <View
+      className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isChecked ? 'border-accent bg-accent' : 'border-text-muted'}`}
+    >
+      {isChecked && <Icon icon={Check} tone="onAccent" size={16} />}
+    </View>
+  );
+}
 
 /** Copies one day of a week template to other weekdays of the same template. */
 export function CopyWeekdaySheet({ day, onClose }: { day: TemplateDay; onClose(): void }) {
@@ -64,13 +74,7 @@ export function CopyWeekdaySheet({ day, onClose }: { day: TemplateDay; onClose()
               label={getWeekdayName(weekday)}
               isChecked={isChecked}
               checkedRole="checkbox"
-              accessory={
-                <Icon
-                  icon={isChecked ? CircleCheck : Circle}
-                  tone={isChecked ? 'accent' : 'textMuted'}
-                  size={22}
-                />
-              }
+              accessory={<Checkmark isChecked={isChecked} />}
               onPress={() =>
                 setWeekdays(
                   isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
