@@ -81,6 +81,12 @@ defineScene('editor-end-before-start', FREE, async (page) => {
   await saveTimes(page, '23:00', '07:00');
 });
 
+defineScene('editor-overlap', FREE, async (page) => {
+  await openPlan(page);
+  await saveTimes(page, '10:30', '12:30');
+  await page.getByText('Overlaps another plan').waitFor();
+});
+
 defineScene('editor-overnight-overlap', FREE, async (page) => {
   await openPlan(page);
   await saveTimes(page, '23:00', '11:00');

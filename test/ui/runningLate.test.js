@@ -53,20 +53,20 @@ describe('first plan', () => {
   it('defaults to the current plan', async () => {
     await renderSheet();
 
-    expect(screen.getByRole('button', { name: 'From, Writing, 10:00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'From Writing, 10:00' })).toBeOnTheScreen();
   });
 
   it('defaults to the earliest plan on another date', async () => {
     await renderSheet(MORNING, '2027-03-10');
 
-    expect(screen.getByRole('button', { name: 'From, Exercise, 8:00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'From Exercise, 8:00' })).toBeOnTheScreen();
   });
 
   it('can be changed', async () => {
     const { app } = await renderSheet();
 
     await pressButton(/^From/);
-    await pressControl('radio', '12:00 – 13:00 · Lunch');
+    await pressControl('radio', 'Lunch, 12:00 to 13:00');
     await pressButton('Apply');
 
     expect(await getPlanTimes(app)).toEqual(['8:00-9:00', '10:00-11:00', '11:00-11:30', '12:15-13:15']);
@@ -78,7 +78,7 @@ describe('first plan', () => {
     await pressButton(/^Call, 11:00 to 11:30/);
     await pressButton('Running late');
 
-    expect(await screen.findByRole('button', { name: 'From, Call, 11:00' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'From Call, 11:00' })).toBeOnTheScreen();
   });
 });
 

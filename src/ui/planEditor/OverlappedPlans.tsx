@@ -2,14 +2,13 @@ import { View } from 'react-native';
 
 import { resolveActivity } from '../../domain/activities';
 import { toSingleDateRange, type DateString } from '../../domain/dates';
-import { formatBlockLabel, formatTimeRange } from '../../domain/timeLabels';
+import { formatBlockLabel } from '../../domain/timeLabels';
 import { hasOverlap, type TimeRange } from '../../domain/timeRange';
-import { ActivitySwatch } from '../components/ActivitySwatch';
 import { Card } from '../components/Card';
-import { Text } from '../components/Text';
 import { useActivities } from '../hooks/useActivities';
 import { useTime } from '../hooks/useApp';
 import { usePlans } from '../hooks/usePlans';
+import { PlanSummary } from './PlanSummary';
 
 const MAX_LISTED_PLAN_COUNT = 3;
 
@@ -31,27 +30,16 @@ export function OverlappedPlans({ part, replacedPlanIds }: OverlappedPlansProps)
   }
   return (
     <Card hasDividers>
-      {plans.slice(0, MAX_LISTED_PLAN_COUNT).map((plan) => {
-        const activity = resolveActivity(activities, plan.activityId);
-        return (
-          <View
-            key={plan.id}
-            accessible
-            aria-label={`Overlaps ${formatBlockLabel(activity.name, plan, uses24HourClock)}`}
-            className="flex-row items-center gap-3 px-4 py-2"
-          >
-            <ActivitySwatch activity={activity} size={28} />
-            <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-              <Text variant="label" numberOfLines={1} className="shrink">
-                {activity.name}
-              </Text>
-              <Text variant="label" weight="medium" tone="textMuted" isNumeric className="shrink">
-                {formatTimeRange(plan, uses24HourClock)}
-              </Text>
-            </View>
-          </View>
-        );
-      })}
+      {plans.slice(0, MAX_LISTED_PLAN_COUNT).map((plan) => (
+        <View
+          key={plan.id}
+          accessible
+          aria-label={`Overlaps ${formatBlockLabel(resolveActivity(activities, plan.activityId).name, plan, uses24HourClock)}`}
+          className="flex-row items-center gap-3 px-4 py-2"
+        >
+          <PlanSummary plan={plan} />
+        </View>
+      ))}
     </Card>
   );
 }

@@ -65,15 +65,14 @@ export function OutcomeRow({ outcome, onToggleFixed }: OutcomeRowProps) {
           {activity.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text
-            variant="label"
-            weight="medium"
-            isNumeric
-            style={status ? { color: colors.textMuted } : { color, textDecorationLine: 'line-through' }}
-          >
+          <Text variant="label" weight="medium" isNumeric style={{ color: range ? color : colors.textMuted }}>
             {formatTimeRange(plan, uses24HourClock)}
-            {status && ` · ${status}`}
           </Text>
+          {status && (
+            <Text variant="caption" weight="semibold" tone={kind === 'fixed' ? 'accent' : 'textMuted'}>
+              {status}
+            </Text>
+          )}
           {range && (
             <View className="shrink flex-row items-center gap-1.5">
               <ArrowRight size={14} color={color} />

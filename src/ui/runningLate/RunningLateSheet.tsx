@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { delayPlans } from '../../actions/delayPlans';
 import { formatCount } from '../../domain/countLabels';
@@ -25,6 +26,7 @@ import { useToast } from '../overlays/useToast';
 import { DelayField, PRESET_DELAYS_MIN } from './DelayField';
 import { DELAY_ERROR_MESSAGES, formatRefusal } from './delayLabels';
 import { FirstPlanRow } from './FirstPlanRow';
+import { FirstPlanSheet } from './FirstPlanSheet';
 import { OccurrenceNotices } from './OccurrenceNotices';
 import { OutcomeList } from './OutcomeList';
 
@@ -50,6 +52,7 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
 
   const [openedAtMin] = useState(date === today ? app.stores.time.getState().nowMin : 0);
   const [chosenPlanId, setChosenPlanId] = useState(firstPlanId);
+  const [isPickingPlan, setIsPickingPlan] = useState(false);
   const [delayText, setDelayText] = useState(DEFAULT_DELAY_TEXT);
   const [fixedPlanIds, setFixedPlanIds] = useState<readonly string[]>([]);
   // Set from Apply until the sheet closes, so that the preview does not delay the saved plans again.
@@ -64,6 +67,11 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
   const errorMessage = delay.ok
     ? formatRefusal(outcomes, activities, uses24HourClock)
     : DELAY_ERROR_MESSAGES[delay.error];
+
+  function openPlanPicker() {
+    Keyboard.dismiss();
+    setIsPickingPlan(true);
+  }
 
   function toggleFixed(planId: string) {
     setFixedPlanIds((ids) => (ids.includes(planId) ? ids.filter((id) => id !== planId) : [...ids, planId]));
@@ -102,28 +110,38 @@ export function RunningLateSheet({ date, firstPlanId, onClose }: RunningLateShee
     );
   }
   return (
-    <Sheet
-      sheet={sheet}
-      label={TITLE}
-      isDirty={fixedPlanIds.length > 0 || !PRESET_DELAYS_MIN.includes(request.delayMin)}
-      isBusy={sourceBeforeApply !== null}
-      header={
-        <SheetHeader
-          title={TITLE}
-          confirmLabel="Apply"
-          isConfirmDisabled={errorMessage !== null}
-          onCancel={sheet.close}
-          onConfirm={applyDelay}
+    <>
+      <Sheet
+        sheet={sheet}
+        label={TITLE}
+        isDirty={fixedPlanIds.length > 0 || !PRESET_DELAYS_MIN.includes(request.delayMin)}
+        isBusy={sourceBeforeApply !== null}
+        header={
+          <SheetHeader
+            title={TITLE}
+            confirmLabel="Apply"
+            isConfirmDisabled={errorMessage !== null}
+            onCancel={sheet.close}
+            onConfirm={applyDelay}
+          />
+        }
+      >
+        <Card hasDividers>
+          <FirstPlanRow plan={firstPlan} onPress={openPlanPicker} />
+          <DelayField text={delayText} delayMin={delay.ok ? delay.value : null} onChangeText={setDelayText} />
+        </Card>
+        <FieldError message={errorMessage} />
+        {errorMessage === null && <OccurrenceNotices {...computeOccurrenceChanges(source, date, outcomes)} />}
+        <OutcomeList outcomes={outcomes} canApply={errorMessage === null} onToggleFixed={toggleFixed} />
+      </Sheet>
+      {isPickingPlan && (
+        <FirstPlanSheet
+          plans={plans}
+          firstPlanId={firstPlan.id}
+          onPick={setChosenPlanId}
+          onClose={() => setIsPickingPlan(false)}
         />
-      }
-    >
-      <Card hasDividers>
-        <FirstPlanRow plans={plans} firstPlan={firstPlan} onChange={setChosenPlanId} />
-        <DelayField text={delayText} delayMin={delay.ok ? delay.value : null} onChangeText={setDelayText} />
-      </Card>
-      <FieldError message={errorMessage} />
-      {errorMessage === null && <OccurrenceNotices {...computeOccurrenceChanges(source, date, outcomes)} />}
-      <OutcomeList outcomes={outcomes} canApply={errorMessage === null} onToggleFixed={toggleFixed} />
-    </Sheet>
+      )}
+    </>
   );
 }
