@@ -7,14 +7,8 @@ import { getTextColor } from '../../domain/colors';
 import { ActivityGlyph } from '../components/ActivityGlyph';
 import { Chip } from '../components/Chip';
 import { ColorDot } from '../components/ColorDot';
-import { EdgeFade } from '../components/EdgeFade';
 import { Icon } from '../components/Icon';
 import { useActivities } from '../hooks/useActivities';
-import { getRaisedBackground, useTheme } from '../theme/theme';
-
-/** Equal to the row's padding, so that no chip is faded at either end of the scroll range. */
-const START_FADE_WIDTH = 16;
-const END_FADE_WIDTH = 32;
 
 interface ActivityChipsProps {
   activityId: string;
@@ -25,42 +19,38 @@ interface ActivityChipsProps {
 /** A row of the active activities. The initial one comes first, also if it is archived, so it is in view. */
 export function ActivityChips({ activityId, onChange, onAdd }: ActivityChipsProps) {
   const activities = useActivities();
-  const backgroundColor = getRaisedBackground(useTheme());
   const [initialId] = useState(activityId);
   const options = [
     resolveActivity(activities, initialId),
     ...listActiveActivities(activities).filter(({ id }) => id !== initialId),
   ];
   return (
-    <View className="-mx-4">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 pl-4 pr-8"
-      >
-        <View role="radiogroup" aria-label="Activity" className="flex-row gap-2">
-          {options.map(({ id, name, color, icon }) => (
-            <Chip
-              key={id}
-              label={name}
-              leading={
-                id === activityId ? (
-                  <ActivityGlyph icon={icon} color={getTextColor(color)} size={16} />
-                ) : (
-                  <ColorDot color={color} />
-                )
-              }
-              isSelected={id === activityId}
-              selectedColor={color}
-              onPress={() => onChange(id)}
-            />
-          ))}
-        </View>
-        <Chip label="New activity" leading={<Icon icon={Plus} tone="accent" size={16} />} onPress={onAdd} />
-      </ScrollView>
-      <EdgeFade side="left" width={START_FADE_WIDTH} color={backgroundColor} />
-      <EdgeFade side="right" width={END_FADE_WIDTH} color={backgroundColor} />
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
+      <View role="radiogroup" aria-label="Activity" className="flex-row gap-2">
+        {options.map(({ id, name, color, icon }) => (
+          <Chip
+            key={id}
+            label={name}
+            leading={
+              id === activityId ? (
+                <ActivityGlyph icon={icon} color={getTextColor(color)} size={16} />
+              ) : (
+                <ColorDot color={color} />
+              )
+            }
+            isSelected={id === activityId}
+            selectedColor={color}
+            onPress={() => onChange(id)}
+          />
+        ))}
+      </View>
+      <Chip label="New activity" leading={<Icon icon={Plus} tone="accent" size={16} />} onPress={onAdd} />
+    </ScrollView>
   );
 }

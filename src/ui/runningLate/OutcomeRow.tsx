@@ -69,7 +69,7 @@ export function OutcomeRow({ outcome, onToggleFixed }: OutcomeRowProps) {
             {formatTimeRange(plan, uses24HourClock)}
           </Text>
           {status && (
-            <Text variant="caption" weight="semibold" tone={kind === 'fixed' ? 'accent' : 'textMuted'}>
+            <Text variant="label" tone={kind === 'fixed' ? 'accent' : 'textMuted'}>
               {status}
             </Text>
           )}

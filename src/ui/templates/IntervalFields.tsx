@@ -89,7 +89,7 @@ export function IntervalFields({
       <FieldError message={error === 'intervalInvalid' ? null : errorMessage} />
       {periodStarts.length > 0 && (
         <Text variant="label" weight="medium" tone="textMuted" className="px-4">
-          {`${formatCount(periodStarts.length, kind === 'day' ? 'date' : 'week')}: ${formatDateList(periodStarts, today)}`}
+          {`${formatCount(periodStarts.length, 'time')}: ${formatDateList(periodStarts, today)}`}
         </Text>
       )}
     </>

@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -157,7 +156,7 @@ export function BlockSheet({ target, continuation, onClose }: BlockSheetProps) {
             dateLabel="The next day"
             accessory={
               <IconButton
-                icon={X}
+                icon={Trash}
                 label="Remove the part after midnight"
                 onPress={() => deleteContinuation(blockId)}
               />

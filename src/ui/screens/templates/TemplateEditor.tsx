@@ -96,7 +96,7 @@ export function TemplateEditor({
       {isWeek ? (
         <WeekdaySwitcher blocks={template.blocks} weekday={weekday} onChange={setWeekday} />
       ) : (
-        <View className="px-5 pb-1">
+        <View className="pb-1 pl-5 pr-4">
           <TotalsBar totals={listActivityTotals(listBlockParts(dayBlocks), activities)} />
         </View>
       )}
