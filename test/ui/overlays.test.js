@@ -2,9 +2,9 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
-import { isEditorOpen, openPlanEditor } from '../support/planEditor';
+import { createEditorApp, isEditorOpen, openPlanEditor } from '../support/planEditor';
 import { getPlanTimes } from '../support/records';
-import { flushUpdates, openScreen, pressButton, selectMenuItem } from '../support/renderApp';
+import { flushUpdates, openScreen, pressButton, renderApp, selectMenuItem } from '../support/renderApp';
 import { renderDay } from '../support/renderDay';
 
 function getNativeSheet() {
@@ -45,6 +45,15 @@ describe('a sheet', () => {
     await pressButton('Cancel');
 
     expect(isEditorOpen()).toBe(false);
+  });
+
+  it('is shorter than an upright tablet', async () => {
+    await renderApp(await createEditorApp(), { width: 820, height: 1180 });
+
+    await selectMenuItem('Add plan');
+
+    const [fraction] = screen.UNSAFE_getByType(TrueSheet).props.detents;
+    expect(fraction * 1180).toBeCloseTo(880);
   });
 
   it('is dismissed when it is unmounted while open', async () => {

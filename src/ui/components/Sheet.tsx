@@ -1,8 +1,10 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, type ReactNode, type RefObject } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { useOverlayStore } from '../overlays/overlayStore';
 import { useDialog } from '../overlays/useDialog';
 import { getRaisedBackground, useTheme } from '../theme/theme';
@@ -70,7 +72,20 @@ function useSheetCounter(counter: 'openSheetCount' | 'dirtySheetCount', isCounte
   }, [store, counter, isCounted]);
 }
 
-const DETENTS = { auto: ['auto' as const], large: [0.92] };
+type SheetSize = 'auto' | 'large';
+
+const LARGE_HEIGHT_FRACTION = 0.92;
+/** Fits the tallest form. An upright tablet would otherwise show a sheet that is half empty. */
+const MAX_LARGE_HEIGHT = 880;
+
+function useDetents(size: SheetSize) {
+  const { height } = useSafeAreaFrame();
+  return useMemo(
+    () => [size === 'auto' ? size : Math.min(LARGE_HEIGHT_FRACTION, MAX_LARGE_HEIGHT / height)],
+    [size, height],
+  );
+}
+
 const MAX_WIDTH = 560;
 /** Without it, native content keeps the full height of the sheet below the header, and its end is unreachable. */
 const CONTENT_STYLE = { flexGrow: 1, flexShrink: 1 };
@@ -80,7 +95,7 @@ interface SheetProps {
   sheet: SheetHandle;
   /** Announced when the sheet opens. */
   label: string;
-  size?: keyof typeof DETENTS;
+  size?: SheetSize;
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /** A swipe or Android Back asks before it discards the input. */
@@ -102,6 +117,8 @@ export function Sheet({
 }: SheetProps) {
   const theme = useTheme();
   const backgroundColor = getRaisedBackground(theme);
+  const detents = useDetents(size);
+  const { headerClassName, scrollProps } = useScrollEdge();
   const showDialog = useDialog();
 
   useSheetCounter('openSheetCount', true);
@@ -122,7 +139,7 @@ export function Sheet({
     <TrueSheet
       ref={sheet.ref}
       scrollableRef={sheet.scrollRef}
-      detents={DETENTS[size]}
+      detents={detents}
       initialDetentIndex={0}
       style={CONTENT_STYLE}
       cornerRadius={28}
@@ -132,7 +149,7 @@ export function Sheet({
       grabberOptions={{ color: theme.colors.border, adaptive: false }}
       accessibilityOptions={{ paneTitle: label }}
       dismissible={!isDirty && !isBusy}
-      header={<ThemeScope className={header ? 'pt-4' : 'pt-6'}>{header}</ThemeScope>}
+      header={<ThemeScope className={header ? `pt-4 ${headerClassName}` : 'pt-6'}>{header}</ThemeScope>}
       onDismissAttempt={() => !isBusy && confirmDiscard()}
       onDidDismiss={sheet.handleDismiss}
     >
@@ -141,6 +158,7 @@ export function Sheet({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         nestedScrollEnabled
+        {...scrollProps}
       >
         {/* Android presents a sheet outside the app's gesture root. */}
         <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
