@@ -1,5 +1,6 @@
 import type { AppInstance } from '../createApp';
 import { LoadError } from './components/LoadError';
+import { ScrollableFill } from './components/ScrollableFill';
 import { ActivitiesContext, useActivitiesQuery } from './hooks/useActivities';
 import { AppInstanceContext } from './hooks/useApp';
 import { Navigator } from './navigation/Navigator';
@@ -9,7 +10,13 @@ import { LaunchScreen } from './screens/startup/LaunchScreen';
 function AppContent() {
   const { data: activities, hasFailed, retry } = useActivitiesQuery();
   if (!activities) {
-    return hasFailed ? <LoadError onRetry={retry} /> : <LaunchScreen />;
+    return hasFailed ? (
+      <ScrollableFill>
+        <LoadError onRetry={retry} />
+      </ScrollableFill>
+    ) : (
+      <LaunchScreen />
+    );
   }
   return (
     <ActivitiesContext value={activities}>

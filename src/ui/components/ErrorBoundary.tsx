@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { RetryMessage } from './RetryMessage';
+import { ScrollableFill } from './ScrollableFill';
 
 interface ErrorBoundaryProps {
   /** Wraps the error message, for example in a screen with a title. */
@@ -24,10 +25,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     const message = (
       <RetryMessage
         title="Couldn’t show this screen"
-        message="Your saved plans are safe. If it keeps happening, close and reopen the app."
+        message={'Your saved plans are safe.\nTry again, or reopen the app.'}
         onRetry={() => this.setState({ hasError: false })}
       />
     );
-    return renderFrame ? renderFrame(message) : message;
+    return renderFrame ? renderFrame(message) : <ScrollableFill>{message}</ScrollableFill>;
   }
 }

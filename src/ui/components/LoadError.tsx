@@ -9,7 +9,7 @@ export function LoadError({ subject = 'plans', onRetry }: LoadErrorProps) {
   return (
     <RetryMessage
       title={`Couldn’t load your ${subject}`}
-      message="Nothing was changed. If it keeps happening, close and reopen the app."
+      message={'Nothing was changed.\nTry again, or reopen the app.'}
       onRetry={onRetry}
     />
   );

@@ -10,6 +10,7 @@ import { listActivityTotals } from '../../../domain/totals';
 import { LoadError } from '../../components/LoadError';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Screen } from '../../components/Screen';
+import { ScrollableFill } from '../../components/ScrollableFill';
 import { TotalsBar } from '../../components/TotalsBar';
 import { useActivities } from '../../hooks/useActivities';
 import { useSetting, useViewState } from '../../hooks/useApp';
@@ -52,14 +53,18 @@ export function DayScreen() {
   ];
 
   return (
-    <Screen sidePanel={<DaySidePanel date={date} totals={data && totals} />}>
+    <Screen sidePanel={!hasFailed && <DaySidePanel date={date} totals={data && totals} />}>
       <PeriodHeader period="day" totalMin={data && sumDurationMin(plans)} menuItems={menuItems} />
       <View className="pb-2 pl-5 pr-4 pt-0.5">
         <TotalsBar totals={totals} />
       </View>
       <OverlapNotice plans={plans} />
       <View className="flex-1">
-        {!data && (hasFailed ? <LoadError onRetry={retry} /> : <LoadingIndicator label="Loading plans" />)}
+        {!data && (
+          <ScrollableFill>
+            {hasFailed ? <LoadError onRetry={retry} /> : <LoadingIndicator label="Loading plans" />}
+          </ScrollableFill>
+        )}
         {data && (
           <DateTransition date={data.range.startDate}>
             <DayGrid date={data.range.startDate} plans={data.plans} onOpenEditor={setEditorTarget} />

@@ -81,7 +81,7 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
   const isSummaryFirst = isNarrow && totals.length === 0;
 
   return (
-    <Screen sidePanel={summary}>
+    <Screen sidePanel={!query.hasFailed && summary}>
       <View className={headerClassName}>
         <PeriodHeader
           period={period}
