@@ -12,7 +12,10 @@ export interface EditedPlan {
   parts: PlanParts;
   /** Null for a new plan. */
   opened: OpenedPlan | null;
-  /** The current part after midnight of `opened`. Null unless `parts` has a second part. */
+  /**
+   * The current part after midnight of `opened`. The second part replaces it; without one, it is deleted.
+   * Null if the edit does not affect it.
+   */
   continuation: OpenedPlan | null;
 }
 
@@ -27,9 +30,10 @@ export async function getEditedPlan({ database }: AppContext, planId: string | n
     return fail('planNotFound');
   }
   const { first, second } = parts.value;
-  const continuation = opened && second && (await getContinuation(database, opened.plan));
+  const affectsContinuation = second !== null || input.deletesContinuation;
+  const continuation = opened && affectsContinuation ? await getContinuation(database, opened.plan) : null;
   if (!opened || !second || !continuation) {
-    return succeed<EditedPlan>({ parts: parts.value, opened, continuation: null });
+    return succeed<EditedPlan>({ parts: parts.value, opened, continuation });
   }
   const note = getContinuationNote(opened.plan, continuation.plan, second.note);
   return succeed<EditedPlan>({ parts: { first, second: { ...second, note } }, opened, continuation });
@@ -37,6 +41,11 @@ export async function getEditedPlan({ database }: AppContext, planId: string | n
 
 export function listReplacedPlans({ opened, continuation }: EditedPlan): Plan[] {
   return [opened, continuation].flatMap((replaced) => replaced?.plan ?? []);
+}
+
+/** Returns the tombstone of a continuation that no second part replaces. */
+export function listContinuationTombstones({ parts, continuation }: EditedPlan): Plan[] {
+  return continuation && !parts.second ? [revisePlan(continuation.plan, { deleted: true })] : [];
 }
 
 /** Returns one stored plan for each part: a revision of the plan that it replaces, or a new plan. */
@@ -52,10 +61,14 @@ export function createPartPlans(
   return parts.second ? [firstPlan, createPartPlan(parts.second, continuation)] : [firstPlan];
 }
 
-/** A continuation that belongs to an unrelated series is not replaced, so the second part overlaps it. */
+/**
+ * Leaves the unrelated series of a continuation unchanged: a second part does not replace the continuation
+ * and therefore overlaps it, and a deletion affects that one occurrence.
+ */
 export function omitUnrelatedContinuation(edited: EditedPlan): EditedPlan {
-  const firstSeries = edited.opened?.series;
-  const secondSeries = edited.continuation?.series;
-  const isRelated = !secondSeries || (firstSeries && isSecondSeries(secondSeries, firstSeries));
-  return isRelated ? edited : { ...edited, continuation: null };
+  const { parts, opened, continuation } = edited;
+  if (!continuation?.series || (opened?.series && isSecondSeries(continuation.series, opened.series))) {
+    return edited;
+  }
+  return { ...edited, continuation: parts.second ? null : { ...continuation, series: null } };
 }

@@ -1,4 +1,4 @@
-import { getDatePlans, getPlan, getSchedule } from '../database/planQueries';
+import { getContinuationAfter, getDatePlans, getPlan, getSchedule } from '../database/planQueries';
 import type { DateRange, DateString } from '../domain/dates';
 import {
   getMovedRange,
@@ -66,12 +66,18 @@ export function resizePlan(context: AppContext, planId: string, edge: RangeEdge,
 
 /**
  * Deletes every plan in `range` and returns their count. Skipped occurrences are deleted too;
- * otherwise they would appear once the plans that displaced them are deleted.
+ * otherwise they would appear once the plans that displaced them are deleted. `includesContinuation` also
+ * deletes the part after midnight of an overnight plan on the last date.
  */
-export function clearPlans(context: AppContext, range: DateRange) {
+export function clearPlans(context: AppContext, range: DateRange, { includesContinuation = false } = {}) {
   return runAction(context, async () => {
     const { plans, skippedOccurrences } = await getSchedule(context.database, range);
-    const tombstones = [...plans, ...skippedOccurrences].map((plan) => revisePlan(plan, { deleted: true }));
-    return createDraft(tombstones, plans.length);
+    const continuation =
+      includesContinuation && (await getContinuationAfter(context.database, range.endDate));
+    const clearedPlans = continuation ? [...plans, continuation] : plans;
+    const tombstones = [...clearedPlans, ...skippedOccurrences].map((plan) =>
+      revisePlan(plan, { deleted: true }),
+    );
+    return createDraft(tombstones, clearedPlans.length);
   });
 }

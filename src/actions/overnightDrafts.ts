@@ -5,7 +5,7 @@ import { revisePlan } from '../domain/plans';
 import type { Plan, RepeatSeries } from '../domain/records';
 import { succeed } from '../domain/result';
 import type { OpenedSeries } from '../domain/series';
-import { getScopeStartDate, type SeriesEdit } from '../domain/seriesEdits';
+import { createEndMarker, getScopeStartDate, type SeriesEdit } from '../domain/seriesEdits';
 import { getOriginalDate } from '../domain/seriesIds';
 import type { AppContext } from './AppContext';
 import type { EditedPlan } from './editedPlan';
@@ -32,7 +32,7 @@ export function getOvernightChanges(previous: Plan, part: PlanFields) {
   return { ...getChangedFields(previous, part), startMin: part.startMin, endMin: part.endMin };
 }
 
-/** Revises or creates the series after midnight. `revisedRecords` is the result of `edit` on `series`. */
+/** Revises, ends or creates the series after midnight. `revisedRecords` is the result of `edit` on `series`. */
 export function draftSecondPart(
   context: AppContext,
   { parts, continuation }: EditedPlan,
@@ -48,6 +48,15 @@ export function draftSecondPart(
     }
     const unmatched = listUnmatchedExceptions(continuation.series, revised.value);
     return succeed({ seriesRecords: revised.value, unmatched, tombstones: [] });
+  }
+  if (continuation?.series) {
+    const { series: secondSeries, plan } = continuation;
+    const marker = createEndMarker(secondSeries.segment, getScopeStartDate(secondSeries, edit.scope));
+    return succeed({
+      seriesRecords: [marker],
+      unmatched: [],
+      tombstones: [revisePlan(plan, { deleted: true })],
+    });
   }
   const options = {
     startDate: getScopeStartDate(series, edit.scope),

@@ -4,7 +4,7 @@ import { hasEqualBlockFields, type PlanInput } from '../domain/planInput';
 import { createStandalonePlan, revisePlan } from '../domain/plans';
 import { fail } from '../domain/result';
 import type { AppContext } from './AppContext';
-import { createPartPlans, getEditedPlan, listReplacedPlans } from './editedPlan';
+import { createPartPlans, getEditedPlan, listContinuationTombstones, listReplacedPlans } from './editedPlan';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
 
@@ -24,7 +24,8 @@ export function savePlan(context: AppContext, planId: string | null, input: Plan
     const isUnchanged =
       opened?.plan.date === parts.first.date && hasEqualBlockFields(opened.plan, parts.first);
     const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited.value));
-    return overlap ?? createDraft(isUnchanged ? plans.slice(1) : plans);
+    const changedPlans = isUnchanged ? plans.slice(1) : plans;
+    return overlap ?? createDraft([...changedPlans, ...listContinuationTombstones(edited.value)]);
   });
 }
 

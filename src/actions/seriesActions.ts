@@ -13,7 +13,13 @@ import {
   type SeriesEdit,
 } from '../domain/seriesEdits';
 import type { AppContext } from './AppContext';
-import { createPartPlans, getEditedPlan, listReplacedPlans, omitUnrelatedContinuation } from './editedPlan';
+import {
+  createPartPlans,
+  getEditedPlan,
+  listContinuationTombstones,
+  listReplacedPlans,
+  omitUnrelatedContinuation,
+} from './editedPlan';
 import { draftSecondPart, draftSecondSeries, getOvernightChanges } from './overnightDrafts';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
@@ -80,7 +86,7 @@ export function startRepeat(context: AppContext, planId: string | null, input: P
     }
     const tombstones = isFirstOccurrence
       ? replacedPlans.map((plan) => revisePlan(plan, { deleted: true }))
-      : [];
+      : listContinuationTombstones(edited);
     const records = [...segments, ...second.value, ...standalonePlans, ...tombstones];
     records.push(...(await draftOccurrenceRecords(database, occurrences, records, [])));
     return createDraft(records, await listNewlySkippedDates(context, records, input.date, input.date));
@@ -228,7 +234,10 @@ export function stopRepeat(
     if (!unmatched.ok) {
       return unmatched;
     }
-    const tombstones = seriesEnds.flatMap((end) => end.tombstones);
+    const tombstones = [
+      ...seriesEnds.flatMap((end) => end.tombstones),
+      ...listContinuationTombstones(edited),
+    ];
     return createDraft([...markers, ...plans, ...tombstones, ...unmatched.value]);
   });
 }

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
-import { isDateInRange, toSingleDateRange, type DateRange, type DateString } from '../domain/dates';
-import { isLiveStoredPlan } from '../domain/plans';
+import { addDays, isDateInRange, toSingleDateRange, type DateRange, type DateString } from '../domain/dates';
+import { isLiveStoredPlan, isOvernightPair } from '../domain/plans';
 import type { AnyRecord, Plan } from '../domain/records';
 import {
   computeSchedule,
@@ -77,4 +77,10 @@ export function affectsPlans(change: DatabaseChange, range: DateRange): boolean 
   return change.changes.some(
     ({ before, after }) => isRecordInRange(before, range) || isRecordInRange(after, range),
   );
+}
+
+/** Returns the plan on the date after `date` that is the second part of an overnight plan, or null. */
+export async function getContinuationAfter(database: Database, date: DateString): Promise<Plan | null> {
+  const plans = await getPlans(database, { startDate: date, endDate: addDays(date, 1) });
+  return plans.find((next) => plans.some((plan) => isOvernightPair(plan, next))) ?? null;
 }

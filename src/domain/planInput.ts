@@ -14,7 +14,10 @@ export interface BlockInput extends BlockFields {
   endsNextDay?: boolean;
 }
 
-export interface PlanInput extends BlockInput, PlanFields {}
+export interface PlanInput extends BlockInput, PlanFields {
+  /** Deletes the part after midnight of the edited plan. Ignored if the input ends on the next date. */
+  deletesContinuation?: boolean;
+}
 
 interface Parts<Fields> {
   first: Fields;

@@ -43,6 +43,11 @@ export function isContinuation(next: Plan, plan: Plan): boolean {
   );
 }
 
+/** Returns true if `second` continues `first` and neither is an all-day plan. */
+export function isOvernightPair(first: Plan, second: Plan): boolean {
+  return isContinuation(second, first) && first.startMin > 0 && second.endMin < MINUTES_PER_DAY;
+}
+
 export function comparePlans(first: Plan, second: Plan): number {
   return (
     compareStrings(first.date, second.date) ||

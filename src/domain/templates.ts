@@ -1,6 +1,15 @@
 import { groupBy } from './collections';
-import { addDays, getNextDate, getWeekday, type DateRange, type DateString, type Weekday } from './dates';
-import { isContinuation } from './plans';
+import {
+  addDays,
+  getNextDate,
+  getWeekday,
+  isDateInRange,
+  toWeekday,
+  type DateRange,
+  type DateString,
+  type Weekday,
+} from './dates';
+import { isOvernightPair } from './plans';
 import { pickBlockFields, type BlockFields, type Plan, type Template, type TemplateBlock } from './records';
 import { hasOverlap, type TimeRange } from './timeRange';
 
@@ -33,9 +42,13 @@ export interface TemplateWithBlocks extends Template {
   blocks: readonly JoinedBlock[];
 }
 
+interface DatedBlock {
+  date: DateString;
+  block: BlockFields;
+}
+
 export interface Placement {
-  /** The blocks that fit, each with its date. */
-  placedBlocks: { date: DateString; block: BlockFields }[];
+  placedBlocks: DatedBlock[];
   skippedCount: number;
 }
 
@@ -49,19 +62,18 @@ function toLayoutBlock(kind: TemplateKind, plan: Plan): LayoutBlock {
 }
 
 /**
- * Returns the layout of `range`. `plans` must include the dates before and after `range`. If a plan
- * continues after `range`, its continuation is included, and the continuation of the date before `range` is not.
+ * Returns the layout of `range`, with each overnight plan as one block. `plans` must include the dates before
+ * and after `range`. If a plan continues after `range`, the continuation of the date before `range` is omitted.
  */
 export function createPeriodLayout(kind: TemplateKind, range: DateRange, plans: readonly Plan[]): Layout {
-  const rangePlans = plans.filter(({ date }) => date >= range.startDate && date <= range.endDate);
-  const plansBefore = plans.filter(({ date }) => date < range.startDate);
-  const plansAfter = plans.filter(({ date }) => date > range.endDate);
-  const findContinuation = (plan: Plan) => plansAfter.find((next) => isContinuation(next, plan));
-  if (!rangePlans.some(findContinuation)) {
-    return { kind, blocks: rangePlans.map((plan) => toLayoutBlock(kind, plan)) };
-  }
+  const rangePlans = plans.filter(({ date }) => isDateInRange(date, range));
+  const findContinuation = (plan: Plan) => plans.find((next) => isOvernightPair(plan, next));
+  const continuesAfterRange = rangePlans.some(
+    (plan) => plan.date === range.endDate && findContinuation(plan),
+  );
+  const continuations = new Set((continuesAfterRange ? plans : rangePlans).map(findContinuation));
   const blocks = rangePlans
-    .filter((plan) => !plansBefore.some((previous) => isContinuation(plan, previous)))
+    .filter((plan) => !continuations.has(plan))
     .map((plan) => ({ ...toLayoutBlock(kind, plan), continuation: findContinuation(plan) }));
   return { kind, blocks };
 }
@@ -80,6 +92,16 @@ export function listBlockParts(blocks: readonly LayoutBlock[]): BlockFields[] {
   return blocks.flatMap((block) => (block.continuation ? [block, block.continuation] : [block]));
 }
 
+/** Returns a week's `blocks`, and each continuation that falls within the week as a block of the next weekday. */
+export function splitWeekBlocks(blocks: readonly LayoutBlock[], weekStart: Weekday): LayoutBlock[] {
+  return blocks.flatMap((block) => {
+    const dayOffset = toWeekday(block.dayOffset + 1);
+    return block.continuation && dayOffset !== weekStart
+      ? [block, { ...block.continuation, dayOffset }]
+      : [block];
+  });
+}
+
 /** Returns the `blocks` that overlap neither `occupied` nor an earlier returned block. */
 export function listFittingBlocks<Block extends TimeRange>(
   blocks: readonly Block[],
@@ -95,9 +117,24 @@ export function listFittingBlocks<Block extends TimeRange>(
   return fittingBlocks;
 }
 
+/** Returns `block` on `date`, and its continuation on the next date if both exist. */
+function listDatedParts(block: LayoutBlock, date: DateString): DatedBlock[] {
+  const nextDate = getNextDate(date);
+  const first = { date, block };
+  return block.continuation && nextDate ? [first, { date: nextDate, block: block.continuation }] : [first];
+}
+
+function isSameBlock(first: BlockFields, second: BlockFields): boolean {
+  return (
+    first.activityId === second.activityId &&
+    first.startMin === second.startMin &&
+    first.endMin === second.endMin
+  );
+}
+
 /**
- * Places `layout` on each of `dates`, which must be distinct and ascending. A block that overlaps a plan is
- * skipped whole, together with its continuation.
+ * Places `layout` on each of `dates`, which must be distinct and ascending. If either part of an overnight
+ * block overlaps a plan, both are skipped, unless that plan is the same as the part.
  */
 export function computePlacement(
   layout: Layout,
@@ -105,27 +142,23 @@ export function computePlacement(
   plans: readonly Plan[],
 ): Placement {
   const blocksByDay = groupBy(layout.blocks, (block) => block.dayOffset);
-  const occupiedByDate: Map<DateString, readonly TimeRange[]> = groupBy(plans, (plan) => plan.date);
+  const occupiedByDate: Map<DateString, readonly BlockFields[]> = groupBy(plans, (plan) => plan.date);
+  const getOccupied = (date: DateString) => occupiedByDate.get(date) ?? [];
+  const isMissing = ({ date, block }: DatedBlock) =>
+    !getOccupied(date).some((other) => isSameBlock(other, block));
+  const isFree = ({ date, block }: DatedBlock) =>
+    !getOccupied(date).some((other) => hasOverlap(other, block));
   const placement: Placement = { placedBlocks: [], skippedCount: 0 };
 
-  function insertFreeBlocks<Block extends BlockFields>(date: DateString, blocks: readonly Block[]): Block[] {
-    const occupied = occupiedByDate.get(date) ?? [];
-    const fittingBlocks = listFittingBlocks(blocks, occupied);
-    occupiedByDate.set(date, [...occupied, ...fittingBlocks]);
-    placement.placedBlocks.push(...fittingBlocks.map((block) => ({ date, block })));
-    placement.skippedCount += blocks.length - fittingBlocks.length;
-    return fittingBlocks;
-  }
-
   for (const date of dates) {
-    const blocks = blocksByDay.get(getDayOffset(layout.kind, date)) ?? [];
-    const nextDate = getNextDate(date);
-    for (const { continuation } of insertFreeBlocks(date, blocks)) {
-      if (continuation && nextDate) {
-        insertFreeBlocks(nextDate, [continuation]);
-      } else if (continuation) {
-        placement.skippedCount++;
+    for (const block of blocksByDay.get(getDayOffset(layout.kind, date)) ?? []) {
+      const missingParts = listDatedParts(block, date).filter(isMissing);
+      const placedParts = missingParts.every(isFree) ? missingParts : [];
+      for (const part of placedParts) {
+        occupiedByDate.set(part.date, [...getOccupied(part.date), part.block]);
       }
+      placement.placedBlocks.push(...placedParts);
+      placement.skippedCount += listBlockParts([block]).length - placedParts.length;
     }
   }
   return placement;

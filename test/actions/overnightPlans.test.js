@@ -1,6 +1,8 @@
+import { clearPlans } from '../../src/actions/gridActions';
 import { savePlan } from '../../src/actions/planActions';
 import { applyLayout } from '../../src/actions/templateActions';
 import { getDatePlans } from '../../src/database/planQueries';
+import { toSingleDateRange } from '../../src/domain/dates';
 import { createTestApp, TODAY } from '../support/createTestApp';
 import { getPlanTimes, insertPlan, toMinutes } from '../support/records';
 import { getDate } from '../support/series';
@@ -56,10 +58,18 @@ describe('copying a day that ends with an overnight plan', () => {
     expect(await listPlanTimes(6)).toEqual([[]]);
   });
 
-  it('skips a continuation that overlaps a plan after the last target', async () => {
+  it('skips both parts if the continuation overlaps a plan after the last target', async () => {
     await insertPlan(app, { date: getDate(6), start: '6:00', end: '8:00' });
 
-    expect((await copyToday(5)).value).toEqual({ addedCount: 1, skippedCount: 1 });
+    expect((await copyToday(5)).value).toEqual({ addedCount: 0, skippedCount: 2 });
+  });
+
+  it('adds the first part before a continuation that is already planned', async () => {
+    await insertPlan(app, { date: getDate(6), start: '0:00', end: '7:00' });
+
+    await copyToday(5);
+
+    expect(await listPlanTimes(5, 6)).toEqual([['19:00-24:00'], ['0:00-7:00']]);
   });
 
   it('skips a block that overlaps a copied continuation', async () => {
@@ -69,6 +79,16 @@ describe('copying a day that ends with an overnight plan', () => {
 
     expect(await listPlanTimes(6)).toEqual([['0:00-7:00', '19:00-24:00']]);
   });
+});
+
+it('copies one date from a run of all-day plans', async () => {
+  for (const dayOffset of [7, 8, 9]) {
+    await insertPlan(app, { date: getDate(dayOffset), start: '0:00', end: '24:00' });
+  }
+
+  await applyLayout(app, { ...THIS_DAY, date: getDate(8) }, { type: 'dates', dates: [getDate(20)] });
+
+  expect(await listPlanTimes(20, 21)).toEqual([['0:00-24:00'], []]);
 });
 
 describe('copying a week that ends with an overnight plan', () => {
@@ -99,6 +119,14 @@ describe('copying a week that ends with an overnight plan', () => {
     await copyThisWeek(2);
 
     expect(await listPlanTimes(14, 15)).toEqual([['19:00-24:00'], ['0:00-7:00']]);
+  });
+
+  it('skips the continuation of a skipped block within the week', async () => {
+    await insertPlan(app, { date: getDate(14), start: '20:00', end: '21:00' });
+
+    await copyThisWeek(2);
+
+    expect(await listPlanTimes(15)).toEqual([[]]);
   });
 
   it('skips nothing between consecutive weeks', async () => {
@@ -133,5 +161,43 @@ describe('saving a plan that has a continuation with endsNextDay', () => {
     });
 
     expect(await listPlanTimes(0, 1, 2)).toEqual([[], ['19:00-24:00'], ['0:00-7:00']]);
+  });
+});
+
+describe('saving an overnight plan with an end before midnight', () => {
+  const DAY_SHIFT = { startMin: toMinutes('6:00'), endMin: toMinutes('18:00') };
+
+  it('keeps the continuation by default', async () => {
+    await savePlan(app, shift.id, { ...shift, ...DAY_SHIFT });
+
+    expect(await listPlanTimes(0, 1)).toEqual([['6:00-18:00'], ['0:00-7:00']]);
+  });
+
+  it('deletes the continuation with deletesContinuation', async () => {
+    await savePlan(app, shift.id, { ...shift, ...DAY_SHIFT, deletesContinuation: true });
+
+    expect(await listPlanTimes(0, 1)).toEqual([['6:00-18:00'], []]);
+  });
+
+  it('can move into the time of the deleted continuation', async () => {
+    await savePlan(app, shift.id, { ...shift, ...DAY_SHIFT, date: getDate(1), deletesContinuation: true });
+
+    expect(await listPlanTimes(0, 1)).toEqual([[], ['6:00-18:00']]);
+  });
+});
+
+describe('clearing a date that ends with an overnight plan', () => {
+  it('keeps the continuation by default', async () => {
+    await clearPlans(app, toSingleDateRange(TODAY));
+
+    expect(await listPlanTimes(0, 1)).toEqual([[], ['0:00-7:00']]);
+  });
+
+  it('deletes only the continuation from the next date with includesContinuation', async () => {
+    await insertPlan(app, { date: getDate(1), start: '8:00', end: '15:00' });
+
+    await clearPlans(app, toSingleDateRange(TODAY), { includesContinuation: true });
+
+    expect(await listPlanTimes(0, 1)).toEqual([[], ['8:00-15:00']]);
   });
 });

@@ -180,3 +180,53 @@ it('replaces a standalone continuation when its series becomes overnight', async
 
   expect(await listEndHours(2)).toEqual([8, 8]);
 });
+
+describe('an end before midnight with deletesContinuation', () => {
+  const DAY_SHIFT = { ...toRange('7:00', '19:00'), deletesContinuation: true };
+
+  it.each([
+    ['all', [null, null, null]],
+    ['following', [7, null, null]],
+  ])('ends the second series for the scope %s', async (scope, expectedHours) => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+
+    await editFirstPart(1, scope, { changes: DAY_SHIFT });
+
+    expect(await listEndHours(3)).toEqual(expectedHours);
+  });
+
+  it('frees the time of the second series for the first', async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+
+    await editFirstPart(1, 'all', { changes: { ...DAY_SHIFT, startMin: toMinutes('6:00') } });
+
+    expect(await getPlanTimes(app, getDate(1))).toEqual(['6:00-19:00']);
+  });
+
+  it('deletes one continuation with an edit of one occurrence', async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+    const plan = await getFirstPart(1);
+
+    await savePlan(app, plan.id, { ...plan, ...DAY_SHIFT });
+
+    expect(await listEndHours(3)).toEqual([7, null, 7]);
+  });
+
+  it('ends the second series when the repeat is turned off', async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+    const plan = await getFirstPart(1);
+
+    await stopRepeat(app, plan.id, { ...plan, ...DAY_SHIFT });
+
+    expect(await listEndHours(3)).toEqual([7, null, null]);
+  });
+
+  it('deletes the continuation of a plan that starts to repeat', async () => {
+    await savePlan(app, null, buildInput(UNTIL_SEVEN));
+    const plan = await getFirstPart(0);
+
+    await startRepeat(app, plan.id, { ...plan, ...DAY_SHIFT }, buildRepeat());
+
+    expect(await listEndHours(1)).toEqual([null]);
+  });
+});

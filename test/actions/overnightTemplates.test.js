@@ -173,6 +173,16 @@ describe('a day template of a night shift', () => {
   });
 });
 
+it('moves both parts of a shift within a saved week', async () => {
+  await saveNightShift(0);
+  await saveTemplate('week');
+  const block = (await getFirstTemplate()).blocks.find(({ startMin }) => startMin > 0);
+
+  await moveTemplateBlock(app, block.id, toMinutes('21:00'));
+
+  expect(await applyFirstTemplate()).toEqual([['21:00-24:00'], ['0:00-5:00']]);
+});
+
 describe('a week template with a shift on Sunday night', () => {
   const SUNDAY_INDEX = 5;
 

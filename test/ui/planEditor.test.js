@@ -289,6 +289,21 @@ describe('Ends next day', () => {
     expect(await getDatePlans(app.database, getDate(1))).toMatchObject([{ activityId: sleep.id }]);
   });
 
+  it.each([
+    ['Delete it', ['23:00', '']],
+    ['Keep it', ['23:00', '0:00']],
+  ])('ends before midnight according to the choice "%s"', async (choice, expectedStarts) => {
+    const app = await openPlanEditor();
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await typeText('End', '23:30');
+    await pressButton('Save');
+    await pressButton(choice);
+
+    expect(await getDailyStarts(app, 2)).toEqual(expectedStarts);
+  });
+
   it('ends the repeat of both parts', async () => {
     const app = await openPlanEditor({ isPro: true });
     await pressButton(/^Repeat/);

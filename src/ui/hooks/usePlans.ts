@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { affectsPlans, getPlans } from '../../database/planQueries';
-import type { DateRange } from '../../domain/dates';
+import { affectsPlans, getContinuationAfter, getPlans } from '../../database/planQueries';
+import type { DateRange, DateString } from '../../domain/dates';
 import { getPeriodRange } from '../../domain/periods';
 import type { Plan } from '../../domain/records';
-import { useSetting, useTime } from './useApp';
+import { useApp, useSetting, useTime } from './useApp';
 import { useLiveQuery, type LiveQuery, type QueryState } from './useLiveQuery';
 
 export interface RangePlans {
@@ -28,4 +28,10 @@ export function usePlans({ startDate, endDate }: DateRange, isEnabled = true): Q
 export function useCurrentWeekPlans(isEnabled = true): readonly Plan[] | null {
   const range = getPeriodRange('week', useTime('today'), useSetting('weekStart'));
   return usePlans(range, isEnabled).data?.plans ?? null;
+}
+
+/** Returns the function that reads the part after midnight of the overnight plan that starts on `date`. */
+export function useGetContinuationAfter(): (date: DateString) => Promise<Plan | null> {
+  const { database } = useApp();
+  return (date) => getContinuationAfter(database, date);
 }

@@ -46,6 +46,10 @@ export function createDeleteScopeDialog(isPro: boolean): Dialog<SeriesScope> {
   };
 }
 
+export function formatContinuation(continuation: Plan, today: DateString, uses24HourClock: boolean): string {
+  return `${formatDate(continuation.date, today)}\n${formatTimeRange(continuation, uses24HourClock)}`;
+}
+
 /** Asks whether the action named by `verb` extends to `continuation`, the part after midnight. */
 export function createContinuationDialog(
   verb: 'Move' | 'Change' | 'Delete',
@@ -56,10 +60,26 @@ export function createContinuationDialog(
   const isDestructive = verb === 'Delete';
   return {
     title: `${verb} the part after midnight too?`,
-    message: `${formatDate(continuation.date, today)}\n${formatTimeRange(continuation, uses24HourClock)}`,
+    message: formatContinuation(continuation, today, uses24HourClock),
     options: [
       { value: 'both', label: `${verb} both parts`, isDestructive },
       { value: 'first', label: `${verb} only the first part`, isDestructive },
+    ],
+  };
+}
+
+/** Asks whether to delete `continuation` when its first part no longer ends at midnight. */
+export function createDetachedDialog(
+  continuation: Plan,
+  today: DateString,
+  uses24HourClock: boolean,
+): Dialog<'keep' | 'delete'> {
+  return {
+    title: 'Delete the part after midnight?',
+    message: formatContinuation(continuation, today, uses24HourClock),
+    options: [
+      { value: 'delete', label: 'Delete it', isDestructive: true },
+      { value: 'keep', label: 'Keep it' },
     ],
   };
 }

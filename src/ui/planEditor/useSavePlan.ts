@@ -3,6 +3,7 @@ import { editSeries, startRepeat, stopRepeat } from '../../actions/seriesActions
 import type { SeriesConfirmations } from '../../actions/seriesDrafts';
 import { formatCount } from '../../domain/countLabels';
 import { hasEqualBlockFields, type PlanInput } from '../../domain/planInput';
+import { isOvernightPair } from '../../domain/plans';
 import type { Plan } from '../../domain/records';
 import { getRepeat, hasEqualRule, isEqualRepeat, type OpenedPlan, type Repeat } from '../../domain/series';
 import { MINUTES_PER_DAY } from '../../domain/timeRange';
@@ -12,6 +13,7 @@ import { useToast } from '../overlays/useToast';
 import { useRequirePro } from '../pro/useRequirePro';
 import {
   createContinuationDialog,
+  createDetachedDialog,
   createEditScopeDialog,
   createSkippedDialog,
   createUnmatchedDialog,
@@ -109,16 +111,19 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
   }
 
   /**
-   * If the change would detach the plan from its continuation, asks whether it applies to both parts. Returns
+   * If the change would detach the plan from its continuation, asks what happens to that part. Returns
    * the input to save, or null if the user cancels.
    */
   async function confirmParts(input: PlanInput, repeat: Repeat | null): Promise<PlanInput | null> {
-    if (
-      !opened ||
-      !continuation ||
-      input.endMin !== MINUTES_PER_DAY ||
-      continuation.endMin >= input.startMin
-    ) {
+    if (!opened || !continuation || input.endsNextDay) {
+      return input;
+    }
+    const { today, uses24HourClock } = app.stores.time.getState();
+    if (input.endMin < MINUTES_PER_DAY && isOvernightPair(opened.plan, continuation)) {
+      const choice = await showDialog(createDetachedDialog(continuation, today, uses24HourClock));
+      return choice && { ...input, deletesContinuation: choice === 'delete' };
+    }
+    if (input.endMin < MINUTES_PER_DAY || continuation.endMin >= input.startMin) {
       return input;
     }
     const isMoved = input.date !== opened.plan.date;
@@ -128,7 +133,6 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
     if (!isMoved && !isChanged) {
       return input;
     }
-    const { today, uses24HourClock } = app.stores.time.getState();
     const parts = await showDialog(
       createContinuationDialog(isChanged ? 'Change' : 'Move', continuation, today, uses24HourClock),
     );

@@ -14,7 +14,7 @@ interface ContinuationCaptionProps {
   className?: string;
 }
 
-/** Names the first of `blocks` that continues after midnight, which no grid or track shows. Renders nothing without one. */
+/** Names the first of `blocks` that continues after midnight. Renders nothing without one. */
 export function ContinuationCaption({ blocks, className = '' }: ContinuationCaptionProps) {
   const activities = useActivities();
   const uses24HourClock = useTime('uses24HourClock');

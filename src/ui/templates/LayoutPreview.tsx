@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { resolveActivity } from '../../domain/activities';
 import { getWeekdayName } from '../../domain/dateLabels';
 import { listWeekdays } from '../../domain/dates';
-import { listDayBlocks, type Layout, type LayoutBlock, type TemplateKind } from '../../domain/templates';
+import type { BlockFields } from '../../domain/records';
+import { listDayBlocks, splitWeekBlocks, type Layout, type TemplateKind } from '../../domain/templates';
 import { formatHour } from '../../domain/timeLabels';
 import { getDurationMin, type TimeRange } from '../../domain/timeRange';
 import { Text } from '../components/Text';
@@ -35,7 +36,7 @@ function AxisLabel({ text, className }: { text: string; className?: string }) {
 
 interface DayTrackProps {
   kind: TemplateKind;
-  blocks: readonly LayoutBlock[];
+  blocks: readonly BlockFields[];
   /** The time that the width of the track represents. */
   range: TimeRange;
 }
@@ -66,8 +67,10 @@ function DayTrack({ kind, blocks, range }: DayTrackProps) {
 }
 
 /** Draws each day of `layout` as a horizontal track over the visible hours, widened to show every block. */
-export function LayoutPreview({ layout: { kind, blocks } }: { layout: Layout }) {
+export function LayoutPreview({ layout }: { layout: Layout }) {
+  const { kind } = layout;
   const weekStart = useSetting('weekStart');
+  const blocks = kind === 'week' ? splitWeekBlocks(layout.blocks, weekStart) : layout.blocks;
   const uses24HourClock = useTime('uses24HourClock');
   const startHour = Math.min(
     useSetting('visibleStartHour'),
