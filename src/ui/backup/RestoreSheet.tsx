@@ -47,7 +47,7 @@ function RefusalMessage({ failure, isDaily, onPickAnother }: RefusalMessageProps
   const { title, message } = getRefusalText(failure, isDaily);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <StatusMessage icon={FileX} title={title} message={`${message} Nothing was changed.`}>
+    <StatusMessage icon={FileX} title={title} message={`${message}\nNothing was changed.`}>
       <Button label={isDaily ? 'Pick another backup' : 'Pick another file'} onPress={onPickAnother} />
     </StatusMessage>
   );

@@ -22,7 +22,7 @@ export function NotificationsSection() {
   return (
     <Section
       title="Notifications"
-      footer={notificationsOn ? 'For a plan you already have, turn on Notify me in its editor.' : undefined}
+      footer={notificationsOn ? 'Existing plans keep their own Notify me switch.' : undefined}
     >
       <Card hasDividers>
         <NotifyRow
