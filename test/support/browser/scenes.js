@@ -21,6 +21,15 @@ function isRequested(variant) {
   return process.env.VARIANTS?.split(',').includes(variant.name) ?? true;
 }
 
+/** Keeps a toast on the screen for all themes. Timer ids are consecutive integers. */
+function cancelTimers(page) {
+  return page.evaluate(() => {
+    for (let timerId = setTimeout(() => {}); timerId > 0; timerId--) {
+      clearTimeout(timerId);
+    }
+  });
+}
+
 async function saveScreenshot(page, variant, sceneName) {
   await waitForAnimations(page);
   await page.screenshot({ path: `output/screenshots/${variant.name}/${sceneName}.png` });
@@ -36,6 +45,8 @@ export function defineScene(name, parameters, prepare = async () => {}) {
     test(`${name} themes`, async ({ page }) => {
       await openPreview(page, parameters);
       await prepare(page);
+      await waitForAnimations(page);
+      await cancelTimers(page);
       for (const variant of themeVariants) {
         await page.evaluate((settings) => window.previewSettings.setState(settings), variant.settings);
         await saveScreenshot(page, variant, name);
