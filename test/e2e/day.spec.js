@@ -5,6 +5,7 @@ import {
   getCenter,
   getGridPoint,
   LONG_PRESS_HOLD_MS,
+  scrollGridTo,
   swipeFinger,
 } from '../support/browser/touch';
 
@@ -103,6 +104,34 @@ test('today opens scrolled to the current time', async ({ page }) => {
   await openPreview(page, { fixture: 'sample', now: '2027-03-09T20:00' });
 
   await expect(page.getByTestId('now-line')).toBeInViewport();
+});
+
+function resumeAt(page, localTime) {
+  return page.evaluate((time) => {
+    const { clock, device } = window.previewServices;
+    clock.getNowMs = () => new Date(time).getTime();
+    device.emitForeground();
+  }, localTime);
+}
+
+test('a resume after hours scrolls to the current time', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample', now: '2027-03-09T07:00' });
+  await page.getByTestId('now-line').waitFor();
+
+  await resumeAt(page, '2027-03-09T22:00');
+
+  await expect(page.getByText('22:00', { exact: true })).toBeInViewport();
+});
+
+test('a resume after minutes keeps the scroll position', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample', now: '2027-03-09T07:00' });
+  await scrollGridTo(page, '15:00');
+  const scrollTop = await getScrollTop(page);
+
+  await resumeAt(page, '2027-03-09T07:20');
+
+  await page.getByText('7:20', { exact: true }).waitFor();
+  expect(await getScrollTop(page)).toBe(scrollTop);
 });
 
 test('20 swipes over blocks and the time axis scroll and change nothing', async ({ page }) => {

@@ -9,6 +9,7 @@ import { resolveActivity } from '../../domain/activities';
 import { indexById } from '../../domain/collections';
 import { clamp } from '../../domain/dragRanges';
 import { findFreeGap, suggestFreeRange } from '../../domain/freeRanges';
+import { containsMinute } from '../../domain/timeRange';
 import { useActivities } from '../hooks/useActivities';
 import { useSetting, useTime } from '../hooks/useApp';
 import { Block, type BlockCommand } from './Block';
@@ -59,7 +60,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
     uses24HourClock: useTime('uses24HourClock'),
     fontScale: useWindowDimensions().fontScale,
   };
-  const { hours, earlierCount, laterCount, showEarlier, showLater } = useDisplayedHours(blocks);
+  const { hours, earlierCount, laterCount, showEarlier, showLater } = useDisplayedHours(blocks, nowMin);
   const gridTop = earlierCount > 0 ? CHIP_HEIGHT + 4 : TOP_PADDING;
   const scroll = useGridScroll();
   const zoom = usePinchZoom(scroll, gridTop);
@@ -158,7 +159,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
               <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
                 {frames.map((frame) => {
                   const block = blockById.get(frame.id)!;
-                  const isCurrent = nowMin !== undefined && block.startMin <= nowMin && nowMin < block.endMin;
+                  const isCurrent = nowMin !== undefined && containsMinute(block, nowMin);
                   return (
                     <Block
                       key={frame.id}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { TimeRange } from '../../domain/timeRange';
+import { containsMinute, type TimeRange } from '../../domain/timeRange';
 import { useSetting } from '../hooks/useApp';
 
 export interface DisplayedHours {
@@ -12,18 +12,35 @@ export interface DisplayedHours {
   showLater(): void;
 }
 
-/** The visible hours from the settings, which the user can extend to reveal hidden blocks. */
-export function useDisplayedHours(blocks: readonly TimeRange[]): DisplayedHours {
-  const [revealedStartHour, setRevealedStartHour] = useState(24);
-  const [revealedEndHour, setRevealedEndHour] = useState(0);
-  const startMin = Math.min(useSetting('visibleStartHour'), revealedStartHour) * 60;
-  const endMin = Math.max(useSetting('visibleEndHour'), revealedEndHour) * 60;
+/** For no blocks, this and `getEndHour` return an hour that extends no range. */
+function getStartHour(blocks: readonly TimeRange[]): number {
+  return Math.min(24, ...blocks.map((block) => Math.floor(block.startMin / 60)));
+}
+
+function getEndHour(blocks: readonly TimeRange[]): number {
+  return Math.max(0, ...blocks.map((block) => Math.ceil(block.endMin / 60)));
+}
+
+/**
+ * The visible hours from the settings, which the user can extend to reveal hidden blocks. If `nowMin` is
+ * outside them at mount, they are extended to the block in progress.
+ */
+export function useDisplayedHours(blocks: readonly TimeRange[], nowMin?: number): DisplayedHours {
+  const visibleHours = {
+    startMin: useSetting('visibleStartHour') * 60,
+    endMin: useSetting('visibleEndHour') * 60,
+  };
+  const isNowHidden = nowMin !== undefined && !containsMinute(visibleHours, nowMin);
+  const hiddenCurrentBlocks = isNowHidden ? blocks.filter((block) => containsMinute(block, nowMin)) : [];
+  const [revealedStartHour, setRevealedStartHour] = useState(getStartHour(hiddenCurrentBlocks));
+  const [revealedEndHour, setRevealedEndHour] = useState(getEndHour(hiddenCurrentBlocks));
+  const startMin = Math.min(visibleHours.startMin, revealedStartHour * 60);
+  const endMin = Math.max(visibleHours.endMin, revealedEndHour * 60);
   return {
     hours: useMemo(() => ({ startMin, endMin }), [startMin, endMin]),
     earlierCount: blocks.filter((block) => block.startMin < startMin).length,
     laterCount: blocks.filter((block) => block.endMin > endMin).length,
-    showEarlier: () =>
-      setRevealedStartHour(Math.floor(Math.min(...blocks.map((block) => block.startMin)) / 60)),
-    showLater: () => setRevealedEndHour(Math.ceil(Math.max(...blocks.map((block) => block.endMin)) / 60)),
+    showEarlier: () => setRevealedStartHour(getStartHour(blocks)),
+    showLater: () => setRevealedEndHour(getEndHour(blocks)),
   };
 }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { getContrastRatio } from '../../../src/domain/colors';
 import { THEMES } from '../../../src/domain/themes';
 import { ThemeContext } from '../../../src/ui/theme/theme';
 import { NowLineSegment } from '../../../src/ui/timeGrid/NowLine';
+import { toMinutes } from '../../support/records';
 import { renderDay } from '../../support/renderDay';
 
 const fillArbitrary = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
@@ -19,10 +20,29 @@ it('continues the now line inside the current block', async () => {
   expect(screen.getByTestId('now-line')).toHaveStyle({ top: blockTop + top });
 });
 
-it('draws no now line in a block whose current part is outside the displayed hours', async () => {
-  await renderDay({ plans: [['9:00', '11:00']], settings: { visibleEndHour: 10 } });
+it('draws no now line in a block once the time has left the displayed hours', async () => {
+  const { app } = await renderDay({ plans: [['9:00', '12:00']], settings: { visibleEndHour: 11 } });
+
+  for (const time of ['10:50', '11:10']) {
+    act(() => app.stores.time.setState({ nowMin: toMinutes(time) }));
+  }
 
   expect(screen.queryByTestId('now-line-segment')).toBeNull();
+});
+
+it.each([
+  { settings: { visibleStartHour: 12 }, expectedHourCount: 15 },
+  { settings: { visibleEndHour: 8 }, expectedHourCount: 5 },
+])('extends $settings to the block in progress', async ({ settings, expectedHourCount }) => {
+  await renderDay({ plans: [['9:30', '10:45']], settings });
+
+  expect(screen.getByTestId('time-grid')).toHaveStyle({ height: expectedHourCount * 64 });
+});
+
+it('keeps the visible hours if they contain the current time', async () => {
+  await renderDay({ plans: [['9:30', '10:45']], settings: { visibleStartHour: 10 } });
+
+  expect(screen.getByText('+1 earlier')).toBeOnTheScreen();
 });
 
 it('contrasts with any fill in any theme', () => {

@@ -10,6 +10,7 @@ import { useReportResult } from '../../overlays/useReportResult';
 import type { PlanEditorTarget } from '../../planEditor/PlanEditorSheet';
 import { useDeletePlan } from '../../planEditor/useDeletePlan';
 import { TimeGrid } from '../../timeGrid/TimeGrid';
+import { useTimeJumpCount } from './useTimeJumpCount';
 
 interface DayGridProps {
   date: DateString;
@@ -23,6 +24,7 @@ export function DayGrid({ date, plans, onOpenEditor }: DayGridProps) {
   const reportResult = useReportResult(ERROR_MESSAGES);
   const deletePlan = useDeletePlan();
   const nowMin = useStore(app.stores.time, (time) => (time.today === date ? time.nowMin : undefined));
+  const timeJumpCount = useTimeJumpCount(nowMin);
 
   async function paintStroke(activityId: string, stroke: PaintStroke) {
     const isStored = reportResult(await paintPlan(app, date, activityId, stroke));
@@ -34,6 +36,8 @@ export function DayGrid({ date, plans, onOpenEditor }: DayGridProps) {
 
   return (
     <TimeGrid
+      // A new grid opens at the current time.
+      key={timeJumpCount}
       blocks={plans}
       nowMin={nowMin}
       onPaint={paintStroke}
