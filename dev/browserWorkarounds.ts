@@ -18,7 +18,21 @@ function repairSheetOffset() {
   }
 }
 
+/**
+ * The browser dispatches a click after a tap, to the element that is then under the finger. A tap that
+ * paints a block would thereby open that block. The listener is on the touched element, which painting can
+ * detach from the document before the touch ends.
+ */
+function preventClickAfterCellTap({ target }: TouchEvent) {
+  if (target instanceof Element && target.closest('[data-testid="time-grid"]') && !target.closest('button')) {
+    target.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), {
+      once: true,
+    });
+  }
+}
+
 export function installBrowserWorkarounds(): void {
+  document.addEventListener('touchstart', preventClickAfterCellTap);
   document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
   window.addEventListener('pointerup', repairSheetOffset);
   window.addEventListener('touchend', repairSheetOffset);

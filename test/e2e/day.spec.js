@@ -1,4 +1,4 @@
-import { expect, openPreview, tapButton, test } from '../support/browser/preview';
+import { expect, openPreview, tapButton, test, waitForAnimations } from '../support/browser/preview';
 import {
   createFinger,
   dragFinger,
@@ -98,6 +98,19 @@ test('check 5: a move onto another plan is refused', async ({ page }) => {
 
   await expect(page.getByText('Overlaps another plan')).toBeVisible();
   expect(await listBlockLabels(page)).toEqual(['Deep work, 9:00 to 10:00', 'Deep work, 10:30 to 11:00']);
+});
+
+test('a tap that paints one step does not open the editor', async ({ page }) => {
+  await openWithActivity(page);
+
+  for (const hour of [9, 10, 11, 12, 13]) {
+    const { x, y } = await getGridPoint(page, `${hour}:07`);
+    await page.touchscreen.tap(x, y);
+    await waitForAnimations(page);
+  }
+
+  expect(await listBlockLabels(page)).toHaveLength(5);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('today opens scrolled to the current time', async ({ page }) => {
