@@ -10,57 +10,76 @@ import {
 } from '../domain/dragRanges';
 import { parseBlockInput, type BlockInput } from '../domain/planInput';
 import type { TemplateBlock } from '../domain/records';
-import { fail } from '../domain/result';
+import { fail, succeed } from '../domain/result';
 import {
   createBlockRecords,
+  listRevisionRecords,
   reviseBlock,
   toBlockRevision,
   toMoveRevision,
   type BlockRevision,
 } from '../domain/templateBlocks';
-import { listDayBlocks, listFittingBlocks, type JoinedBlock } from '../domain/templates';
-import { addsOverlap } from '../domain/timeRange';
+import {
+  addsBlockOverlap,
+  listDayBlocks,
+  splitWeekBlocks,
+  type JoinedBlock,
+  type LayoutBlock,
+} from '../domain/templates';
+import type { TimeRange } from '../domain/timeRange';
 import type { AppContext } from './AppContext';
 import { createDraft } from './runAction';
 import { runProAction } from './runProAction';
 
 export type TemplateDay = Pick<TemplateBlock, 'templateId' | 'dayOffset'>;
 
-/** Returns null if the template has been deleted. */
-async function getDayBlocks({ database }: AppContext, day: TemplateDay): Promise<JoinedBlock[] | null> {
-  const stored = await getLiveTemplate(database, day.templateId);
-  return stored && listDayBlocks(stored.blocks, day.dayOffset);
+function getWeekStart({ stores }: AppContext): Weekday {
+  return stores.settings.getState().weekStart;
 }
 
-/** Returns the block with `blockId` and the other blocks of its day, or null if it or its template was deleted. */
-async function getOpenedBlock(context: AppContext, blockId: string) {
-  const record = await getRecord(context.database, 'templateBlock', blockId);
-  const dayBlocks = (record && (await getDayBlocks(context, record))) ?? [];
-  const block = dayBlocks.find(({ id }) => id === blockId);
-  return block ? { block, others: dayBlocks.filter((other) => other !== block) } : null;
+/** Returns the blocks of `dayOffset`, and the continuation of the previous weekday's overnight block. */
+function listOccupiedRanges(
+  context: AppContext,
+  blocks: readonly JoinedBlock[],
+  dayOffset: Weekday,
+): TimeRange[] {
+  return listDayBlocks(splitWeekBlocks(blocks, getWeekStart(context)), dayOffset);
 }
 
-/** `getInput` receives the day's blocks and returns null if they leave no free range. */
+/** Reads the block with `blockId` and the other blocks of its template. */
+async function getOpenedBlock({ database }: AppContext, blockId: string) {
+  const record = await getRecord(database, 'templateBlock', blockId);
+  const blocks = (record && (await getLiveTemplate(database, record.templateId)))?.blocks ?? [];
+  if (blocks.some(({ continuation }) => continuation?.id === blockId)) {
+    return fail('blockIsContinuation');
+  }
+  const block = blocks.find(({ id }) => id === blockId);
+  return block
+    ? succeed({ block, others: blocks.filter((other) => other !== block) })
+    : fail('blockNotFound');
+}
+
+/** `getInput` receives the occupied ranges of `day` and returns null if they leave no free range. */
 function insertBlock(
   context: AppContext,
   day: TemplateDay,
-  getInput: (dayBlocks: TemplateBlock[]) => BlockInput | null,
+  getInput: (occupied: TimeRange[]) => BlockInput | null,
 ) {
   return runProAction(context, async () => {
-    const dayBlocks = await getDayBlocks(context, day);
-    if (!dayBlocks) {
+    const stored = await getLiveTemplate(context.database, day.templateId);
+    if (!stored) {
       return fail('templateNotFound');
     }
-    const input = getInput(dayBlocks);
+    const input = getInput(listOccupiedRanges(context, stored.blocks, day.dayOffset));
     const parts = input ? parseBlockInput(input) : fail('overlap');
     if (!parts.ok) {
       return parts;
     }
     const { first, second } = parts.value;
-    if (addsOverlap(first, null, dayBlocks)) {
+    const block = { ...first, dayOffset: day.dayOffset, continuation: second ?? undefined };
+    if (addsBlockOverlap(block, null, stored.blocks, getWeekStart(context))) {
       return fail('overlap');
     }
-    const block = { ...first, dayOffset: day.dayOffset, continuation: second ?? undefined };
     const records = createBlockRecords(context.services.createId(), day.templateId, block);
     return createDraft(records, records[0]!);
   });
@@ -77,8 +96,8 @@ export function paintTemplateBlock(
   stroke: PaintStroke,
 ) {
   const { snap, notifyByDefault } = context.stores.settings.getState();
-  return insertBlock(context, day, (dayBlocks) => {
-    const range = getPaintRange(stroke, snap, dayBlocks);
+  return insertBlock(context, day, (occupied) => {
+    const range = getPaintRange(stroke, snap, occupied);
     return range && { ...range, activityId, note: '', notify: notifyByDefault };
   });
 }
@@ -86,19 +105,20 @@ export function paintTemplateBlock(
 function changeBlock(
   context: AppContext,
   blockId: string,
-  getRevision: (block: JoinedBlock, others: TemplateBlock[]) => BlockRevision,
+  getRevision: (block: JoinedBlock, occupied: TimeRange[]) => BlockRevision,
 ) {
   return runProAction(context, async () => {
     const opened = await getOpenedBlock(context, blockId);
-    if (!opened) {
-      return fail('blockNotFound');
+    if (!opened.ok) {
+      return opened;
     }
-    const { block, others } = opened;
-    const revision = getRevision(block, others);
-    if (addsOverlap(revision.fields, block, others)) {
+    const { block, others } = opened.value;
+    const revision = getRevision(block, listOccupiedRanges(context, others, block.dayOffset));
+    const revisedBlock = reviseBlock(block, revision);
+    if (addsBlockOverlap(revisedBlock, block, others, getWeekStart(context))) {
       return fail('overlap');
     }
-    const records = reviseBlock(block, revision);
+    const records = listRevisionRecords(block, revisedBlock);
     return createDraft(records, records[0]!);
   });
 }
@@ -123,8 +143,8 @@ export function moveTemplateBlock(context: AppContext, blockId: string, startMin
 
 export function resizeTemplateBlock(context: AppContext, blockId: string, edge: RangeEdge, edgeMin: number) {
   const { snap } = context.stores.settings.getState();
-  return changeBlock(context, blockId, (block, others) =>
-    toBlockRevision(block, { ...block, ...getResizedRange(block, edge, edgeMin, snap, others) }),
+  return changeBlock(context, blockId, (block, occupied) =>
+    toBlockRevision(block, { ...block, ...getResizedRange(block, edge, edgeMin, snap, occupied) }),
   );
 }
 
@@ -136,10 +156,10 @@ export function deleteBlockContinuation(context: AppContext, blockId: string) {
 export function deleteTemplateBlock(context: AppContext, blockId: string) {
   return runProAction(context, async () => {
     const opened = await getOpenedBlock(context, blockId);
-    if (!opened) {
-      return fail('blockNotFound');
+    if (!opened.ok) {
+      return opened;
     }
-    const { continuation, ...record } = opened.block;
+    const { continuation, ...record } = opened.value.block;
     const records = continuation ? [record, continuation] : [record];
     return createDraft(records.map((block) => ({ ...block, deleted: true })));
   });
@@ -153,12 +173,14 @@ export function copyTemplateDay(context: AppContext, day: TemplateDay, weekdays:
       return fail('templateNotFound');
     }
     const sourceBlocks = listDayBlocks(stored.blocks, day.dayOffset);
-    const copies = weekdays.flatMap((dayOffset) =>
-      listFittingBlocks(sourceBlocks, listDayBlocks(stored.blocks, dayOffset)).map((block) => ({
-        ...block,
-        dayOffset,
-      })),
-    );
+    const copies: LayoutBlock[] = [];
+    for (const copy of weekdays.flatMap((dayOffset) =>
+      sourceBlocks.map((block) => ({ ...block, dayOffset })),
+    )) {
+      if (!addsBlockOverlap(copy, null, [...stored.blocks, ...copies], getWeekStart(context))) {
+        copies.push(copy);
+      }
+    }
     const records = copies.flatMap((block) =>
       createBlockRecords(context.services.createId(), day.templateId, block),
     );

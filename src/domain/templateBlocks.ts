@@ -71,15 +71,10 @@ export function toMoveRevision(block: JoinedBlock, startMin: number): BlockRevis
   };
 }
 
-/** Returns the records that apply `revision` to `block`. */
-export function reviseBlock(
-  block: JoinedBlock,
-  { fields, continuationEndMin }: BlockRevision,
-): TemplateBlock[] {
-  const { id, templateId, dayOffset, continuation: previous } = block;
+export function reviseBlock(block: JoinedBlock, { fields, continuationEndMin }: BlockRevision): LayoutBlock {
+  const { dayOffset, continuation: previous } = block;
   if (continuationEndMin === null) {
-    const record = createTemplateBlock(id, templateId, { ...fields, dayOffset });
-    return previous ? [record, { ...previous, deleted: true }] : [record];
+    return { ...pickBlockFields(fields), dayOffset };
   }
   const continuation = {
     activityId: fields.activityId,
@@ -88,5 +83,13 @@ export function reviseBlock(
     note: previous ? getContinuationNote(block, previous, fields.note) : fields.note,
     notify: previous?.notify ?? false,
   };
-  return createBlockRecords(id, templateId, { ...fields, dayOffset, continuation });
+  return { ...pickBlockFields(fields), dayOffset, continuation };
+}
+
+/** Returns the records that replace `block` with `revisedBlock`. */
+export function listRevisionRecords(block: JoinedBlock, revisedBlock: LayoutBlock): TemplateBlock[] {
+  const records = createBlockRecords(block.id, block.templateId, revisedBlock);
+  return block.continuation && !revisedBlock.continuation
+    ? [...records, { ...block.continuation, deleted: true }]
+    : records;
 }

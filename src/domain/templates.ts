@@ -11,7 +11,7 @@ import {
 } from './dates';
 import { isOvernightPair } from './plans';
 import { pickBlockFields, type BlockFields, type Plan, type Template, type TemplateBlock } from './records';
-import { hasOverlap, type TimeRange } from './timeRange';
+import { addsOverlap, hasOverlap } from './timeRange';
 
 export type TemplateKind = Template['kind'];
 
@@ -93,28 +93,33 @@ export function listBlockParts(blocks: readonly LayoutBlock[]): BlockFields[] {
 }
 
 /** Returns a week's `blocks`, and each continuation that falls within the week as a block of the next weekday. */
-export function splitWeekBlocks(blocks: readonly LayoutBlock[], weekStart: Weekday): LayoutBlock[] {
+export function splitWeekBlocks<Block extends LayoutBlock>(
+  blocks: readonly Block[],
+  weekStart: Weekday,
+): Block[] {
   return blocks.flatMap((block) => {
     const dayOffset = toWeekday(block.dayOffset + 1);
     return block.continuation && dayOffset !== weekStart
-      ? [block, { ...block.continuation, dayOffset }]
+      ? [block, { ...block, ...block.continuation, dayOffset, continuation: undefined }]
       : [block];
   });
 }
 
-/** Returns the `blocks` that overlap neither `occupied` nor an earlier returned block. */
-export function listFittingBlocks<Block extends TimeRange>(
-  blocks: readonly Block[],
-  occupied: readonly TimeRange[],
-): Block[] {
-  const fittingBlocks: Block[] = [];
-  for (const block of blocks) {
-    const overlapsBlock = (range: TimeRange) => hasOverlap(range, block);
-    if (!occupied.some(overlapsBlock) && !fittingBlocks.some(overlapsBlock)) {
-      fittingBlocks.push(block);
-    }
-  }
-  return fittingBlocks;
+/**
+ * Returns true if either part of `next` adds an overlap with `others`, the other blocks of its layout.
+ * `previous` is the version that `next` replaces.
+ */
+export function addsBlockOverlap(
+  next: LayoutBlock,
+  previous: LayoutBlock | null,
+  others: readonly LayoutBlock[],
+  weekStart: Weekday,
+): boolean {
+  const otherParts = splitWeekBlocks(others, weekStart);
+  const previousParts = previous ? splitWeekBlocks([previous], weekStart) : [];
+  return splitWeekBlocks([next], weekStart).some((part, index) =>
+    addsOverlap(part, previousParts[index] ?? null, listDayBlocks(otherParts, part.dayOffset)),
+  );
 }
 
 /** Returns `block` on `date`, and its continuation on the next date if both exist. */

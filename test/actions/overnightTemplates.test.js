@@ -6,6 +6,7 @@ import {
   deleteBlockContinuation,
   deleteTemplateBlock,
   moveTemplateBlock,
+  paintTemplateBlock,
   resizeTemplateBlock,
   updateTemplateBlock,
 } from '../../src/actions/templateBlockActions';
@@ -16,7 +17,7 @@ import { exportText, getStoredRecords, restoreText } from '../support/backups';
 import { createTestApp, TODAY } from '../support/createTestApp';
 import { getPlanTimes, insertRecords, toMinutes } from '../support/records';
 import { buildInput, getDate } from '../support/series';
-import { createBlockFields, insertTemplate } from '../support/templates';
+import { createBlockFields, getBlockTimes, insertTemplate } from '../support/templates';
 
 const TARGET_DAY_INDEX = 14;
 const WHOLE_SHIFT = [['22:00-24:00'], ['0:00-6:00']];
@@ -173,14 +174,63 @@ describe('a day template of a night shift', () => {
   });
 });
 
-it('moves both parts of a shift within a saved week', async () => {
-  await saveNightShift(0);
-  await saveTemplate('week');
-  const block = (await getFirstTemplate()).blocks.find(({ startMin }) => startMin > 0);
+describe('a week template with a shift on Tuesday night', () => {
+  const [TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = [2, 3, 4, 5];
+  let block;
 
-  await moveTemplateBlock(app, block.id, toMinutes('21:00'));
+  function addBlock(dayOffset, fields) {
+    return addTemplateBlock(app, { templateId: block.templateId, dayOffset }, createBlockFields(fields));
+  }
 
-  expect(await applyFirstTemplate()).toEqual([['21:00-24:00'], ['0:00-5:00']]);
+  beforeEach(async () => {
+    await saveNightShift(0);
+    await saveTemplate('week');
+    block = (await getFirstTemplate()).blocks.find(({ dayOffset }) => dayOffset === TUESDAY);
+  });
+
+  it('moves both parts', async () => {
+    await moveTemplateBlock(app, block.id, toMinutes('21:00'));
+
+    expect(await applyFirstTemplate()).toEqual([['21:00-24:00'], ['0:00-5:00']]);
+  });
+
+  it('refuses a move of the continuation alone', async () => {
+    const result = await moveTemplateBlock(app, block.continuation.id, toMinutes('1:00'));
+
+    expect(result.error).toBe('blockIsContinuation');
+  });
+
+  it('refuses a block that overlaps the continuation', async () => {
+    expect((await addBlock(WEDNESDAY, { start: '5:00', end: '7:00' })).error).toBe('overlap');
+  });
+
+  it('stops a painted block at the continuation', async () => {
+    const stroke = { anchorMin: toMinutes('7:50'), pointerMin: toMinutes('4:00') };
+
+    await paintTemplateBlock(app, { templateId: block.templateId, dayOffset: WEDNESDAY }, 'sleep', stroke);
+
+    expect(await getBlockTimes(app, WEDNESDAY)).toEqual(['6:00-8:00']);
+  });
+
+  it('refuses an end that overlaps a block of the next weekday', async () => {
+    await addBlock(WEDNESDAY, { start: '7:00', end: '9:00' });
+
+    const result = await updateTemplateBlock(app, block.id, {
+      ...block,
+      endMin: toMinutes('8:00'),
+      endsNextDay: true,
+    });
+
+    expect(result.error).toBe('overlap');
+  });
+
+  it('skips a copy whose continuation overlaps a block', async () => {
+    await addBlock(FRIDAY, { start: '5:00', end: '7:00' });
+
+    const result = await copyTemplateDay(app, block, [THURSDAY]);
+
+    expect(result.value).toEqual({ addedCount: 0, skippedCount: 1 });
+  });
 });
 
 describe('a week template with a shift on Sunday night', () => {

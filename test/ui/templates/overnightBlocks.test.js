@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTemplates } from '../../../src/database/templateQueries';
+import { createBlockRecords } from '../../../src/domain/templateBlocks';
 import { createEditorApp, typeText } from '../../support/planEditor';
-import { insertPlan } from '../../support/records';
-import { openScreen, pressButton, renderApp, selectMenuItem } from '../../support/renderApp';
+import { insertPlan, insertRecords } from '../../support/records';
+import { openScreen, pressButton, pressControl, renderApp, selectMenuItem } from '../../support/renderApp';
 import { getDate } from '../../support/series';
-import { insertTemplate } from '../../support/templates';
+import { createBlockFields, insertTemplate } from '../../support/templates';
 
+const MONDAY = 1;
 const CAPTION = 'Deep work continues until 6:00 the next day';
 
 let app;
@@ -60,4 +62,19 @@ it('names the continuation before a day is saved as a template', async () => {
   await selectMenuItem('Save as template');
 
   expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
+});
+
+it("opens an overnight block from its continuation in the next weekday's grid", async () => {
+  const continuation = createBlockFields({ start: '0:00', end: '7:00' });
+  const { id: templateId } = await insertTemplate(app, { kind: 'week', blocks: [] });
+  const block = { ...createBlockFields({ start: '22:00', end: '24:00' }), dayOffset: MONDAY, continuation };
+  await insertRecords(app, createBlockRecords('night', templateId, block));
+  await renderApp(app);
+  await openScreen('Templates');
+  await pressButton(/^Focus day,/);
+  await pressControl('radio', /^Tuesday/);
+
+  await pressButton('Deep work, 0:00 to 7:00');
+
+  expect(screen.getByText('Continues until 7:00')).toBeOnTheScreen();
 });

@@ -7,8 +7,14 @@ import type { TemplateDay } from '../../../actions/templateBlockActions';
 import { listActiveActivities } from '../../../domain/activities';
 import { getWeekdayName } from '../../../domain/dateLabels';
 import { suggestFreeRange } from '../../../domain/freeRanges';
-import { listBlockParts, listDayBlocks, type TemplateWithBlocks } from '../../../domain/templates';
-import type { TimeRange } from '../../../domain/timeRange';
+import type { TemplateBlock } from '../../../domain/records';
+import {
+  listBlockParts,
+  listDayBlocks,
+  splitWeekBlocks,
+  type TemplateWithBlocks,
+} from '../../../domain/templates';
+import { compareByStart, type TimeRange } from '../../../domain/timeRange';
 import { listActivityTotals } from '../../../domain/totals';
 import type { MenuItem } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
@@ -54,12 +60,14 @@ export function TemplateEditor({
   const defaultActivity = usePaintActivity() ?? listActiveActivities(activities)[0];
   const snap = useSetting('snap');
   const notify = useSetting('notifyByDefault');
-  const [weekday, setWeekday] = useState(useSetting('weekStart'));
+  const weekStart = useSetting('weekStart');
+  const [weekday, setWeekday] = useState(weekStart);
   const isWeek = template.kind === 'week';
   const day: TemplateDay = { templateId: template.id, dayOffset: isWeek ? weekday : 0 };
-  const dayBlocks = useMemo(
-    () => listDayBlocks(template.blocks, day.dayOffset),
-    [template.blocks, day.dayOffset],
+  const dayBlocks = listDayBlocks(template.blocks, day.dayOffset);
+  const gridBlocks = useMemo(
+    () => listDayBlocks(splitWeekBlocks(template.blocks, weekStart), day.dayOffset).sort(compareByStart),
+    [template.blocks, weekStart, day.dayOffset],
   );
   useAndroidBack(onClose);
 
@@ -72,10 +80,16 @@ export function TemplateEditor({
     }
   }
 
+  /** A continuation is edited through its block on the previous weekday. */
+  function openBlock(gridBlock: TemplateBlock) {
+    const block = template.blocks.find(({ continuation }) => continuation?.id === gridBlock.id) ?? gridBlock;
+    onOpenSheet({ type: 'block', target: { day: block, blockId: block.id, fields: block } });
+  }
+
   const addBlockItem: MenuItem = {
     label: 'Add block',
     icon: Plus,
-    onSelect: () => openNewBlock(suggestFreeRange(DEFAULT_START_MIN, snap, dayBlocks)),
+    onSelect: () => openNewBlock(suggestFreeRange(DEFAULT_START_MIN, snap, gridBlocks)),
   };
   const copyWeekdayItem: MenuItem = {
     label: `Copy ${getWeekdayName(weekday)} to…`,
@@ -104,10 +118,8 @@ export function TemplateEditor({
       <TemplateGrid
         key={day.dayOffset}
         day={day}
-        blocks={dayBlocks}
-        onPressBlock={(block) =>
-          onOpenSheet({ type: 'block', target: { day, blockId: block.id, fields: block } })
-        }
+        blocks={gridBlocks}
+        onPressBlock={openBlock}
         onPressEmpty={openNewBlock}
       />
       <Palette />
