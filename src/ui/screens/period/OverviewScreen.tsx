@@ -42,7 +42,7 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
   const { period, date, query, totals, highlight } = overview;
   const { stores } = useApp();
   const { navigate } = useAppNavigation();
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet, isNarrow, hasLargeText } = useLayout();
   const sidePadding = isNarrow ? NARROW_SIDE_PADDING : SIDE_PADDING;
   const bottomPadding = useSafeAreaInsets().bottom + BOTTOM_PADDING;
   const { headerClassName, scrollProps } = useScrollEdge();
@@ -77,8 +77,10 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
     onSelect: () => setEditorTarget(getNewPlanTarget(date, data?.plans ?? [])),
   };
   const summary = <PeriodSummary overview={overview} />;
-  // On the smallest phones the grid fills the screen, which would hide the prompt of an empty period.
-  const isSummaryFirst = isNarrow && totals.length === 0;
+  // A grid that fills the screen would hide the prompt of an empty period.
+  const isGridTall = isNarrow || (period === 'year' && hasLargeText && !isTablet);
+  const isSummaryFirst = isGridTall && totals.length === 0;
+  const summaryPadding = isNarrow ? 'px-2' : 'px-4';
 
   return (
     <Screen sidePanel={!query.hasFailed && summary}>
@@ -96,7 +98,7 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
       >
         {data && (
           <PeriodPager startDate={data.range.startDate} onSwipe={changePeriod}>
-            {isSummaryFirst && <View className="px-2 pb-3">{summary}</View>}
+            {isSummaryFirst && <View className={`pb-3 ${summaryPadding}`}>{summary}</View>}
             <View style={{ paddingHorizontal: sidePadding }}>
               <Grid
                 range={data.range}
@@ -106,9 +108,7 @@ export function OverviewScreen({ overview, Grid, menuItems }: OverviewScreenProp
                 onOpen={openPeriod}
               />
             </View>
-            {!isTablet && !isSummaryFirst && (
-              <View className={`pt-3 ${isNarrow ? 'px-2' : 'px-4'}`}>{summary}</View>
-            )}
+            {!isTablet && !isSummaryFirst && <View className={`pt-3 ${summaryPadding}`}>{summary}</View>}
           </PeriodPager>
         )}
         {!data &&
