@@ -134,3 +134,15 @@ it('hides a toast with a button when a sheet opens', async () => {
 
   expect(screen.queryByTestId('toast')).toBeNull();
 });
+
+it('hides an error toast when a sheet opens', async () => {
+  const { app } = await renderDay({ plans: [['9:00', '10:00']] });
+  app.services.databaseFile.failWrites();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await selectMenuItem('Clear day');
+  await screen.findByText(/^Couldn’t save/);
+
+  await pressButton(/choose date/);
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});

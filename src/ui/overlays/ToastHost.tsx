@@ -1,6 +1,6 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -16,21 +16,26 @@ import { ThemeScope } from '../theme/ThemeScope';
 import { useOverlayStore, type Toast } from './overlayStore';
 
 const TOAST_DURATION_MS = 3000;
-/** For a toast with an error or a button. */
 const LONG_TOAST_DURATION_MS = 6000;
 const BOTTOM_GAP = 16;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 function hasButton(toast: Toast): boolean {
   return toast.undoEntry !== null || toast.action !== undefined;
 }
 
-function ToastContent({ toast }: { toast: Toast }) {
+function hasLongDuration(toast: Toast): boolean {
+  return toast.isError || hasButton(toast);
+}
+
+function ToastContent({ toast, onPressButton }: { toast: Toast; onPressButton(): void }) {
   const undoLatestAction = useUndo();
   const canUndo = useStore(useApp().stores.undo, ({ entries }) => entries.at(-1) === toast.undoEntry);
   const store = useOverlayStore();
   const action = canUndo ? { label: 'Undo', onPress: undoLatestAction } : toast.action;
 
   function runToastAction() {
+    onPressButton();
     store.setState({ toast: null });
     action?.onPress();
   }
@@ -62,47 +67,64 @@ export function ToastHost() {
   const paletteHeight = useStore(store, (state) => state.paletteHeight);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const [isBlockingTaps, setIsBlockingTaps] = useState(false);
+
+  useEffect(() => {
+    if (!isBlockingTaps) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsBlockingTaps(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isBlockingTaps]);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.isError || hasButton(toast) ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const durationMs = hasLongDuration(toast) ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, toast]);
 
-  // A toast with a button receives touches, so it would block the controls of a sheet that opens beneath it.
+  // A long toast would cover the controls of a sheet that opens beneath it.
   useEffect(
     () =>
       store.subscribe((state, previous) => {
-        if (state.openSheetCount > previous.openSheetCount && state.toast && hasButton(state.toast)) {
+        if (state.openSheetCount > previous.openSheetCount && state.toast && hasLongDuration(state.toast)) {
           store.setState({ toast: null });
         }
       }),
     [store],
   );
 
-  if (!toast) {
+  if (!toast && !isBlockingTaps) {
     return null;
   }
-  // A toast without a button must not block painting beneath it.
-  const pointerEvents = hasButton(toast) ? 'auto' : 'none';
+  const bottom = Math.max(paletteHeight, insets.bottom + keyboardHeight) + BOTTOM_GAP;
   return (
     <TrueSheetOverlay>
-      <ThemeScope
-        testID="toast"
-        className="absolute max-w-[92%] self-center"
-        style={{
-          bottom: Math.max(paletteHeight, insets.bottom + keyboardHeight) + BOTTOM_GAP,
-          pointerEvents,
-        }}
-      >
-        <FadeInView key={toast.message} offsetY={12}>
-          <ToastContent toast={toast} />
-        </FadeInView>
-      </ThemeScope>
+      {toast && (
+        <ThemeScope
+          testID="toast"
+          className="absolute max-w-[92%] self-center"
+          // A toast without a button must not block painting beneath it.
+          style={{ bottom, pointerEvents: hasButton(toast) ? 'auto' : 'none' }}
+        >
+          <FadeInView key={toast.message} offsetY={12}>
+            <ToastContent toast={toast} onPressButton={() => setIsBlockingTaps(true)} />
+          </FadeInView>
+        </ThemeScope>
+      )}
+      {/* Receives the second tap of a double tap on the button, which would otherwise paint a plan. */}
+      {isBlockingTaps && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          className="absolute inset-x-0 h-24"
+          style={{ bottom, pointerEvents: 'auto' }}
+        />
+      )}
     </TrueSheetOverlay>
   );
 }
