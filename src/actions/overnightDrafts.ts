@@ -5,11 +5,11 @@ import { revisePlan } from '../domain/plans';
 import type { Plan, RepeatSeries } from '../domain/records';
 import { succeed } from '../domain/result';
 import type { OpenedSeries } from '../domain/series';
-import { createEndMarker, getScopeStartDate, type SeriesEdit } from '../domain/seriesEdits';
+import { getScopeStartDate, type SeriesEdit } from '../domain/seriesEdits';
 import { getOriginalDate } from '../domain/seriesIds';
 import type { AppContext } from './AppContext';
 import type { EditedPlan } from './editedPlan';
-import { listUnmatchedExceptions } from './seriesDrafts';
+import { draftSeriesEnd, listUnmatchedExceptions } from './seriesDrafts';
 
 /** Returns the segments of the series after midnight, or none if `parts` has no second part. */
 export function draftSecondSeries(
@@ -27,21 +27,40 @@ export function draftSecondSeries(
     : succeed<RepeatSeries[]>([]);
 }
 
-/** The two series must meet at midnight in every segment in scope, so the times count as changed. */
-export function getOvernightChanges(previous: Plan, part: PlanFields) {
-  return { ...getChangedFields(previous, part), startMin: part.startMin, endMin: part.endMin };
+/** Returns true if `edited` creates the series after midnight, or changes the start or end of an overnight plan. */
+function hasNewOvernightTimes({ parts: { first, second }, opened, continuation }: EditedPlan): boolean {
+  if (!second) {
+    return false;
+  }
+  return (
+    !continuation?.series ||
+    first.startMin !== opened?.plan.startMin ||
+    second.endMin !== continuation.plan.endMin
+  );
+}
+
+/**
+ * Returns the fields of `part` that differ from `previous`. The times of both parts are one field, so that
+ * the two series meet at midnight in every segment in scope.
+ */
+export function getPartChanges(edited: EditedPlan, previous: Plan, part: PlanFields) {
+  const changes = getChangedFields(previous, part);
+  return hasNewOvernightTimes(edited)
+    ? { ...changes, startMin: part.startMin, endMin: part.endMin }
+    : changes;
 }
 
 /** Revises, ends or creates the series after midnight. `revisedRecords` is the result of `edit` on `series`. */
 export function draftSecondPart(
   context: AppContext,
-  { parts, continuation }: EditedPlan,
+  edited: EditedPlan,
   series: OpenedSeries,
   edit: SeriesEdit,
   revisedRecords: readonly RepeatSeries[],
 ) {
+  const { parts, continuation } = edited;
   if (parts.second && continuation?.series) {
-    const changes = getOvernightChanges(continuation.plan, parts.second);
+    const changes = getPartChanges(edited, continuation.plan, parts.second);
     const revised = reviseSecondSeries(continuation.series, series, { ...edit, changes });
     if (!revised.ok) {
       return revised;
@@ -50,13 +69,12 @@ export function draftSecondPart(
     return succeed({ seriesRecords: revised.value, unmatched, tombstones: [] });
   }
   if (continuation?.series) {
-    const { series: secondSeries, plan } = continuation;
-    const marker = createEndMarker(secondSeries.segment, getScopeStartDate(secondSeries, edit.scope));
-    return succeed({
-      seriesRecords: [marker],
-      unmatched: [],
-      tombstones: [revisePlan(plan, { deleted: true })],
-    });
+    const { marker, unmatched, tombstones } = draftSeriesEnd(
+      continuation.plan,
+      continuation.series,
+      edit.scope,
+    );
+    return succeed({ seriesRecords: [marker], unmatched, tombstones });
   }
   const options = {
     startDate: getScopeStartDate(series, edit.scope),

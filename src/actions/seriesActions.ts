@@ -1,17 +1,11 @@
 import { getNextScheduleTimestamp, getSeriesRecords } from '../database/seriesQueries';
-import { getChangedFields, type PlanInput } from '../domain/planInput';
+import type { PlanInput } from '../domain/planInput';
 import { revisePlan } from '../domain/plans';
 import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';
 import { listOccurrenceDates } from '../domain/recurrence';
-import { findRepeatError, type OpenedSeries, type Repeat } from '../domain/series';
-import {
-  createEndMarker,
-  createSegment,
-  getScopeStartDate,
-  reviseSeries,
-  type SeriesEdit,
-} from '../domain/seriesEdits';
+import { findRepeatError, type Repeat } from '../domain/series';
+import { createSegment, getScopeStartDate, reviseSeries, type SeriesEdit } from '../domain/seriesEdits';
 import type { AppContext } from './AppContext';
 import {
   createPartPlans,
@@ -20,13 +14,14 @@ import {
   listReplacedPlans,
   omitUnrelatedContinuation,
 } from './editedPlan';
-import { draftSecondPart, draftSecondSeries, getOvernightChanges } from './overnightDrafts';
+import { draftSecondPart, draftSecondSeries, getPartChanges } from './overnightDrafts';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
 import { runProAction } from './runProAction';
 import {
   createPartOccurrences,
   draftOccurrenceRecords,
+  draftSeriesEnd,
   listNewlySkippedDates,
   listUnmatchedExceptions,
   resolveUnmatchedExceptions,
@@ -129,9 +124,7 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
       return fail(repeatError);
     }
 
-    const changes = parts.second
-      ? getOvernightChanges(plan, parts.first)
-      : getChangedFields(plan, parts.first);
+    const changes = getPartChanges(edited, plan, parts.first);
     const scheduleUpdatedAt = await getNextScheduleTimestamp(database, services.clock.getNowMs());
     const edit = { scope, changes, repeat, scheduleUpdatedAt };
     const revisedRecords = reviseSeries(series, edit);
@@ -185,18 +178,6 @@ export function editSeries(context: AppContext, planId: string, request: SeriesE
   });
 }
 
-/** Returns the records that end `series` before its opened occurrence `plan`, and the exceptions after it. */
-function draftSeriesEnd(plan: Plan, series: OpenedSeries) {
-  const marker = createEndMarker(series.segment, series.originalDate);
-  return {
-    marker,
-    tombstones: plan.isException ? [revisePlan(plan, { deleted: true })] : [],
-    unmatched: listUnmatchedExceptions(series, [...series.records, marker]).filter(
-      ({ id }) => id !== plan.id,
-    ),
-  };
-}
-
 /**
  * Ends the series before the occurrence `planId` and stores `input` as a standalone plan. An input that
  * ends the next day ends the series after midnight too. Needs no Pro.
@@ -218,7 +199,7 @@ export function stopRepeat(
       return fail('notRepeating');
     }
     const seriesEnds = [opened, continuation].flatMap((part) =>
-      part?.series ? [draftSeriesEnd(part.plan, part.series)] : [],
+      part?.series ? [draftSeriesEnd(part.plan, part.series, 'following')] : [],
     );
     const markers = seriesEnds.map(({ marker }) => marker);
     const standaloneContinuation = continuation?.series ? null : continuation;

@@ -7,6 +7,7 @@ import type { Plan, RepeatSeries } from '../domain/records';
 import { fail, succeed } from '../domain/result';
 import { createOccurrence } from '../domain/schedule';
 import { findMatchingSegment, type OpenedSeries } from '../domain/series';
+import { createEndMarker, getScopeStartDate, type SeriesEdit } from '../domain/seriesEdits';
 import { getOriginalDate } from '../domain/seriesIds';
 import type { AppContext } from './AppContext';
 
@@ -74,6 +75,18 @@ export function listUnmatchedExceptions(series: OpenedSeries, nextRecords: reado
       !findMatchingSegment(nextRecords, date)
     );
   });
+}
+
+/** Returns the records that remove `scope` from `series`, opened at `plan`, and the other exceptions in it. */
+export function draftSeriesEnd(plan: Plan, series: OpenedSeries, scope: SeriesEdit['scope']) {
+  const marker = createEndMarker(series.segment, getScopeStartDate(series, scope));
+  return {
+    marker,
+    tombstones: plan.isException ? [revisePlan(plan, { deleted: true })] : [],
+    unmatched: listUnmatchedExceptions(series, [...series.records, marker]).filter(
+      ({ id }) => id !== plan.id,
+    ),
+  };
 }
 
 /** Returns the tombstones that the user chose for `exceptions`, or a failure that requests the choice. */

@@ -118,6 +118,29 @@ describe('a new end for a daily repeat from 23:00 to 7:00', () => {
   });
 });
 
+describe('an edit of both parts of a daily repeat from 23:00 to 7:00 that keeps their times', () => {
+  const OVERNIGHT_INPUT = { ...toRange('23:00', '7:00'), endsNextDay: true };
+
+  beforeEach(() => startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat()));
+
+  it('keeps the times of a later segment', async () => {
+    await editFirstPart(2, 'following', { changes: { ...toRange('22:00', '8:00'), endsNextDay: true } });
+
+    await editFirstPart(0, 'all', { changes: { ...OVERNIGHT_INPUT, activityId: 'other' } });
+
+    expect(await getPlanTimes(app, getDate(3))).toEqual(['0:00-8:00', '22:00-24:00']);
+  });
+
+  it('does not apply the times of the opened exception to the series', async () => {
+    await resizePlan(app, (await getFirstPart(0)).id, 'start', toMinutes('20:00'));
+    const changes = { ...OVERNIGHT_INPUT, startMin: toMinutes('20:00') };
+
+    await editFirstPart(0, 'following', { changes, repeat: { untilDate: getDate(5) } });
+
+    expect(await getPlanTimes(app, getDate(1))).toEqual(['0:00-7:00', '23:00-24:00']);
+  });
+});
+
 describe('turning off a daily repeat from 23:00 to 7:00', () => {
   async function stopFromTomorrow(confirmations) {
     const plan = await getFirstPart(1);
@@ -193,6 +216,24 @@ describe('an end before midnight with deletesContinuation', () => {
     await editFirstPart(1, scope, { changes: DAY_SHIFT });
 
     expect(await listEndHours(3)).toEqual(expectedHours);
+  });
+
+  it('requests a confirmation for a later exception of the second series', async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+    await resizePlan(app, (await getSecondPart(3)).id, 'end', toMinutes('6:00'));
+
+    const result = await editFirstPart(1, 'following', { changes: DAY_SHIFT });
+
+    expect(result).toEqual({ ok: false, error: 'unmatchedExceptions', dates: [getDate(3)] });
+  });
+
+  it('deletes an edited continuation of the opened plan without a confirmation', async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+    await resizePlan(app, (await getSecondPart(2)).id, 'end', toMinutes('6:00'));
+
+    await editFirstPart(1, 'following', { changes: DAY_SHIFT });
+
+    expect(await listEndHours(3)).toEqual([7, null, null]);
   });
 
   it('frees the time of the second series for the first', async () => {
