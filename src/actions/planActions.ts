@@ -2,11 +2,16 @@ import { getDatePlans, getPlan } from '../database/planQueries';
 import { findNextFreeRange } from '../domain/freeRanges';
 import { hasEqualBlockFields, type PlanInput } from '../domain/planInput';
 import { createStandalonePlan, revisePlan } from '../domain/plans';
+import type { Plan } from '../domain/records';
 import { fail } from '../domain/result';
 import type { AppContext } from './AppContext';
 import { createPartPlans, getEditedPlan, listContinuationTombstones, listReplacedPlans } from './editedPlan';
 import { findOverlap } from './planChecks';
 import { createDraft, runAction } from './runAction';
+
+function isSamePlan(first: Plan, second: Plan): boolean {
+  return first.id === second.id && first.date === second.date && hasEqualBlockFields(first, second);
+}
 
 /**
  * Creates a plan if `planId` is null; otherwise edits that one plan or occurrence. If `input` ends on the
@@ -18,13 +23,13 @@ export function savePlan(context: AppContext, planId: string | null, input: Plan
     if (!edited.ok) {
       return edited;
     }
-    const { parts, opened } = edited.value;
     const plans = createPartPlans(context, edited.value);
+    const replacedPlans = listReplacedPlans(edited.value);
+    const overlap = await findOverlap(context.database, plans, replacedPlans);
     // An unchanged occurrence is not stored, so that it keeps following its series.
-    const isUnchanged =
-      opened?.plan.date === parts.first.date && hasEqualBlockFields(opened.plan, parts.first);
-    const overlap = await findOverlap(context.database, plans, listReplacedPlans(edited.value));
-    const changedPlans = isUnchanged ? plans.slice(1) : plans;
+    const changedPlans = plans.filter(
+      (plan) => !replacedPlans.some((replaced) => isSamePlan(replaced, plan)),
+    );
     return overlap ?? createDraft([...changedPlans, ...listContinuationTombstones(edited.value)]);
   });
 }

@@ -195,6 +195,15 @@ it('changes the continuation of an overnight plan whose date the new repeat omit
   expect(await listEndHours(3)).toEqual([8, null, 8]);
 });
 
+it('stores no exception for a continuation that an edit of one occurrence leaves unchanged', async () => {
+  await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+  const plan = await getFirstPart(1);
+
+  await savePlan(app, plan.id, { ...plan, ...toRange('22:00', '7:00'), endsNextDay: true });
+
+  expect(await getSecondPart(2)).toMatchObject({ endMin: toMinutes('7:00'), isException: false });
+});
+
 it('replaces a standalone continuation when its series becomes overnight', async () => {
   await insertSeries(app, { start: '23:00', end: '24:00' });
   await insertPlan(app, { date: getDate(1), start: '0:00', end: '7:00' });
