@@ -12,7 +12,7 @@ import { getItemWidth } from './paletteLayout';
 
 /** Fits a label of nine characters at the default text size. */
 const MIN_ITEM_WIDTH = 62;
-const START_FADE_WIDTH = 8;
+const START_FADE_WIDTH = 4;
 const END_FADE_WIDTH = 16;
 
 interface ActivityStripProps {
@@ -47,7 +47,8 @@ export function ActivityStrip({ activities, onEdit }: ActivityStripProps) {
 
   return (
     <View
-      className="flex-1"
+      // The margin keeps the left fade inside the palette's rounded corners.
+      className="ml-2 flex-1"
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width - START_FADE_WIDTH)}
     >
       <ScrollView
