@@ -1,5 +1,12 @@
+import { indexById } from '../domain/collections';
 import type { DateString } from '../domain/dates';
-import { createSecondSeries, reviseSecondSeries, suppressDetachedParts } from '../domain/overnightSeries';
+import {
+  createSecondSeries,
+  isOutsideSeries,
+  replacesTimes,
+  reviseSecondSeries,
+  suppressDetachedParts,
+} from '../domain/overnightSeries';
 import { getChangedFields, type PlanFields, type PlanParts } from '../domain/planInput';
 import { revisePlan } from '../domain/plans';
 import type { Plan, RepeatSeries } from '../domain/records';
@@ -50,6 +57,42 @@ export function getPartChanges(edited: EditedPlan, previous: Plan, part: PlanFie
     : changes;
 }
 
+/**
+ * Applies `edit` to `second`. If it replaces the times of `first`, whose result is `revisedRecords`, it also
+ * continues the occurrences outside the dates of `second` until `endMin`.
+ */
+function draftRevision(
+  first: OpenedSeries,
+  second: OpenedSeries,
+  edit: SeriesEdit,
+  revisedRecords: readonly RepeatSeries[],
+  endMin: number,
+) {
+  const revised = reviseSecondSeries(second, first, edit);
+  if (!revised.ok) {
+    return revised;
+  }
+  const unmatched = listUnmatchedExceptions(second, revised.value);
+  if (!replacesTimes(first, edit)) {
+    return succeed({ seriesRecords: revised.value, unmatched, tombstones: [] });
+  }
+  const created = createSecondSeries(revisedRecords, {
+    seriesId: second.segment.seriesId,
+    startDate: getScopeStartDate(first, edit.scope),
+    endMin,
+    scheduleUpdatedAt: edit.scheduleUpdatedAt,
+  });
+  if (!created.ok) {
+    return created;
+  }
+  const addedSegments = created.value.filter(({ anchorDate }) => isOutsideSeries(anchorDate, second));
+  const seriesRecords = [...indexById([...revised.value, ...addedSegments]).values()];
+  const tombstones = suppressDetachedParts(first.exceptions, seriesRecords).filter(({ date }) =>
+    isOutsideSeries(date, second),
+  );
+  return succeed({ seriesRecords, unmatched, tombstones });
+}
+
 /** Revises, ends or creates the series after midnight. `revisedRecords` is the result of `edit` on `series`. */
 export function draftSecondPart(
   context: AppContext,
@@ -61,12 +104,13 @@ export function draftSecondPart(
   const { parts, continuation } = edited;
   if (parts.second && continuation?.series) {
     const changes = getPartChanges(edited, continuation.plan, parts.second);
-    const revised = reviseSecondSeries(continuation.series, series, { ...edit, changes });
-    if (!revised.ok) {
-      return revised;
-    }
-    const unmatched = listUnmatchedExceptions(continuation.series, revised.value);
-    return succeed({ seriesRecords: revised.value, unmatched, tombstones: [] });
+    return draftRevision(
+      series,
+      continuation.series,
+      { ...edit, changes },
+      revisedRecords,
+      parts.second.endMin,
+    );
   }
   if (continuation?.series) {
     const { marker, unmatched, tombstones } = draftSeriesEnd(

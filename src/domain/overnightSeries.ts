@@ -11,7 +11,7 @@ import {
   type OpenedSeries,
   type Repeat,
 } from './series';
-import { createSegment, reviseSeries, type SeriesEdit } from './seriesEdits';
+import { createSegment, getScopeStartDate, reviseSeries, type SeriesEdit } from './seriesEdits';
 import { getOriginalDate } from './seriesIds';
 import { MINUTES_PER_DAY } from './timeRange';
 
@@ -75,9 +75,35 @@ export function isSecondSeries(second: OpenedSeries, first: OpenedSeries): boole
   );
 }
 
+function getLastDate({ untilDate }: Repeat): DateString {
+  return untilDate ?? MAX_DATE;
+}
+
+/** Returns true if `date` is before the first segment of `series` or after its end date. */
+export function isOutsideSeries(date: DateString, series: OpenedSeries): boolean {
+  return date < getScopeStartDate(series, 'all') || date > getLastDate(getRepeat(series));
+}
+
+/** Returns true if `edit` gives the same times to every segment of `series` in its scope. */
+export function replacesTimes(series: OpenedSeries, edit: SeriesEdit): boolean {
+  return edit.changes.endMin !== undefined || !hasEqualRule(getRepeat(series), edit.repeat);
+}
+
+/** A second series that ends before `first` is extended only if `edit` makes the later plans overnight again. */
+function getSecondUntilDate(second: OpenedSeries, first: OpenedSeries, edit: SeriesEdit): DateString | null {
+  const current = getRepeat(second);
+  const previous = shiftRepeat(getRepeat(first));
+  const edited = shiftRepeat(edit.repeat);
+  const followsEdit =
+    getLastDate(current) < getLastDate(previous)
+      ? replacesTimes(first, edit) || getLastDate(edited) < getLastDate(current)
+      : edited.untilDate !== previous.untilDate;
+  return followsEdit ? edited.untilDate : current.untilDate;
+}
+
 /**
  * Returns every record of `second` after `edit`, whose `changes` are those of the part after midnight and
- * whose `repeat` is that of `first`. The rule and the end date of `second` change only if those of `first` do.
+ * whose `repeat` is that of `first`. The rule of `second` changes only if that of `first` does.
  */
 export function reviseSecondSeries(
   second: OpenedSeries,
@@ -87,11 +113,8 @@ export function reviseSecondSeries(
   if (!canRepeatOvernight(edit.repeat.freq, first.originalDate)) {
     return fail('monthlyOvernight');
   }
-  const firstRepeat = getRepeat(first);
-  const currentRepeat = getRepeat(second);
-  const shiftedRepeat = shiftRepeat(edit.repeat);
-  const rule = hasEqualRule(firstRepeat, edit.repeat) ? currentRepeat : shiftedRepeat;
-  const { untilDate } = firstRepeat.untilDate === edit.repeat.untilDate ? currentRepeat : shiftedRepeat;
+  const rule = hasEqualRule(getRepeat(first), edit.repeat) ? getRepeat(second) : shiftRepeat(edit.repeat);
+  const untilDate = getSecondUntilDate(second, first, edit);
   return succeed(reviseSeries(second, { ...edit, repeat: { ...rule, untilDate } }));
 }
 

@@ -9,6 +9,8 @@ import { buildInput, buildRepeat, changeSeries, getDate } from '../support/serie
 
 const UNTIL_SEVEN = { start: '23:00', end: '7:00', endsNextDay: true };
 const UNTIL_EIGHT = { ...toRange('23:00', '8:00'), endsNextDay: true };
+const UNCHANGED_TIMES = { ...toRange('23:00', '7:00'), endsNextDay: true };
+const DAY_SHIFT = { ...toRange('7:00', '19:00'), deletesContinuation: true };
 
 let app;
 
@@ -119,26 +121,63 @@ describe('a new end for a daily repeat from 23:00 to 7:00', () => {
 });
 
 describe('an edit of both parts of a daily repeat from 23:00 to 7:00 that keeps their times', () => {
-  const OVERNIGHT_INPUT = { ...toRange('23:00', '7:00'), endsNextDay: true };
-
   beforeEach(() => startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat()));
 
   it('keeps the times of a later segment', async () => {
     await editFirstPart(2, 'following', { changes: { ...toRange('22:00', '8:00'), endsNextDay: true } });
 
-    await editFirstPart(0, 'all', { changes: { ...OVERNIGHT_INPUT, activityId: 'other' } });
+    await editFirstPart(0, 'all', { changes: { ...UNCHANGED_TIMES, activityId: 'other' } });
 
     expect(await getPlanTimes(app, getDate(3))).toEqual(['0:00-8:00', '22:00-24:00']);
   });
 
   it('does not apply the times of the opened exception to the series', async () => {
     await resizePlan(app, (await getFirstPart(0)).id, 'start', toMinutes('20:00'));
-    const changes = { ...OVERNIGHT_INPUT, startMin: toMinutes('20:00') };
+    const changes = { ...UNCHANGED_TIMES, startMin: toMinutes('20:00') };
 
     await editFirstPart(0, 'following', { changes, repeat: { untilDate: getDate(5) } });
 
     expect(await getPlanTimes(app, getDate(1))).toEqual(['0:00-7:00', '23:00-24:00']);
   });
+});
+
+describe('an edit of a night in a repeat that later changes to day shifts', () => {
+  beforeEach(async () => {
+    await startRepeat(app, null, buildInput(UNTIL_SEVEN), buildRepeat());
+    await editFirstPart(2, 'following', { changes: DAY_SHIFT });
+  });
+
+  it('adds no part after midnight to the day shifts with a new end date', async () => {
+    await editFirstPart(0, 'following', { changes: UNCHANGED_TIMES, repeat: { untilDate: getDate(9) } });
+
+    expect(await listEndHours(4)).toEqual([7, 7, null, null]);
+  });
+
+  it('makes the day shifts whole nights with new times', async () => {
+    await editFirstPart(0, 'following', { changes: UNTIL_EIGHT });
+
+    expect(await listEndHours(4)).toEqual([8, 8, 8, 8]);
+  });
+
+  it('adds no part after midnight to a deleted day shift', async () => {
+    const [dayShift] = await getDatePlans(app.database, getDate(3));
+    await deletePlan(app, dayShift.id);
+
+    await editFirstPart(0, 'following', { changes: UNTIL_EIGHT });
+
+    expect(await listEndHours(5)).toEqual([8, 8, 8, null, 8]);
+  });
+});
+
+it('makes earlier day shifts whole nights when the times of all occurrences change', async () => {
+  await startRepeat(app, null, buildInput({ start: '9:00', end: '17:00' }), buildRepeat());
+  const [thirdShift] = await getDatePlans(app.database, getDate(2));
+  const changes = { ...toRange('23:00', '7:00'), endsNextDay: true };
+  await changeSeries(app, thirdShift.id, 'following', { changes });
+
+  await editFirstPart(2, 'all', { changes: UNTIL_EIGHT });
+
+  expect(await listEndHours(4)).toEqual([8, 8, 8, 8]);
 });
 
 describe('turning off a daily repeat from 23:00 to 7:00', () => {
@@ -214,8 +253,6 @@ it('replaces a standalone continuation when its series becomes overnight', async
 });
 
 describe('an end before midnight with deletesContinuation', () => {
-  const DAY_SHIFT = { ...toRange('7:00', '19:00'), deletesContinuation: true };
-
   it.each([
     ['all', [null, null, null]],
     ['following', [7, null, null]],
