@@ -1,7 +1,7 @@
 import type { RangeEdge } from './dragRanges';
 import { fail, succeed, type Result } from './result';
 import { parseTime } from './timeParsing';
-import { getDurationMin, MINUTES_PER_DAY, type TimeRange } from './timeRange';
+import { getDurationMin, MINUTES_PER_DAY, sumDurationMin, type TimeRange } from './timeRange';
 
 /** The state of a Start and an End field. `startMin` and `endMin` are the last values that parsed. */
 export interface TimeInput extends TimeRange {
@@ -9,20 +9,25 @@ export interface TimeInput extends TimeRange {
   startText: string | null;
   /** Typed text that replaces `endMin`, or null. */
   endText: string | null;
+  /** The stored duration of a range that has a continuation, including that continuation. */
+  overnightDurationMin?: number;
 }
 
 export type TimeInputError = 'startInvalid' | 'startAtEndOfDay' | 'endInvalid' | 'endNotAfterStart';
 
 export type StepDirection = -1 | 1;
 
-export function createTimeInput({ startMin, endMin }: TimeRange): TimeInput {
-  return { startMin, endMin, startText: null, endText: null };
+export function createTimeInput(range: TimeRange, continuation?: TimeRange): TimeInput {
+  const { startMin, endMin } = range;
+  const overnightDurationMin = continuation && sumDurationMin([range, continuation]);
+  return { startMin, endMin, startText: null, endText: null, overnightDurationMin };
 }
 
 /** Replaces each text that parses with its value. Any other text stays, so that the user can correct it. */
 export function applyTypedTimes(input: TimeInput, uses24HourClock: boolean): TimeInput {
+  const { overnightDurationMin } = input;
   const parseEdge = (text: string | null, edge: RangeEdge, startMin: number) =>
-    text === null ? null : parseTime(text, { edge, uses24HourClock, startMin });
+    text === null ? null : parseTime(text, { edge, uses24HourClock, startMin, overnightDurationMin });
   const startMin = parseEdge(input.startText, 'start', input.startMin);
   const endMin = parseEdge(input.endText, 'end', startMin ?? input.startMin);
   return {

@@ -17,6 +17,8 @@ export interface TimeParsingContext {
   uses24HourClock: boolean;
   /** The start before the edit when `edge` is 'start'; the current start when it is 'end'. */
   startMin: number;
+  /** The duration before the edit, if the range ended on the next date. */
+  overnightDurationMin?: number;
 }
 
 /** Converts the full-width, Arabic and Persian digits of other keyboards to ASCII. */
@@ -33,11 +35,19 @@ function normalizeTimeText(text: string): string {
     .replace(/^(12 )?midnight$/, '12 am');
 }
 
-/** A start takes the half of the day nearer to its previous value; an end takes the first after the start. */
-function inferHalfDay(amMin: number, { edge, startMin }: TimeParsingContext): number {
+/**
+ * A start takes the half of the day nearer to its previous value. An end takes the first after the start, or,
+ * for an overnight range, the one that changes its duration less.
+ */
+function inferHalfDay(amMin: number, { edge, startMin, overnightDurationMin }: TimeParsingContext): number {
   const pmMin = amMin + NOON_MIN;
   if (edge === 'start') {
     return Math.abs(pmMin - startMin) < Math.abs(amMin - startMin) ? pmMin : amMin;
+  }
+  if (overnightDurationMin !== undefined) {
+    const getDurationChange = (endMin: number) =>
+      Math.abs(((endMin - startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY) - overnightDurationMin);
+    return getDurationChange(pmMin) < getDurationChange(amMin) ? pmMin : amMin;
   }
   const isPmFirstAfterStart = amMin <= startMin && startMin < pmMin;
   const isPmPlausible = pmMin === NOON_MIN || pmMin - startMin <= MAX_INFERRED_DURATION_MIN;

@@ -20,6 +20,17 @@ describe('parseTimeInput', () => {
     expect(result.value).toEqual(toRange('19:00', '22:00'));
   });
 
+  it.each([
+    [{ endText: '8' }, ['19:00', '8:00']],
+    [{ endText: '630' }, ['19:00', '6:30']],
+    [{ endText: '8pm' }, ['19:00', '20:00']],
+    [{ startText: '7am', endText: '7' }, ['7:00', '19:00']],
+  ])('reads %j for a range from 7 PM to 7 AM as %j', (texts, expectedTimes) => {
+    const input = createTimeInput(toRange('19:00', '24:00'), toRange('0:00', '7:00'));
+
+    expect(parseTimeInput({ ...input, ...texts }, false, true).value).toEqual(toRange(...expectedTimes));
+  });
+
   it('accepts an end before the start with canEndNextDay', () => {
     expect(parseTimeInput({ ...NINE_TO_TEN, endText: '8' }, true, true).value).toEqual(
       toRange('9:00', '8:00'),

@@ -180,7 +180,6 @@ test('a nurse plans night shifts on irregular dates', async ({ page }) => {
     await tapButton(page, SHIFT_START);
     await getField(page, 'End').fill('9');
     await tapButton(page, 'Save');
-    await tapButton(page, 'Ends next day');
     await tapButton(page, 'Show');
     await waitUntilSheetsClose(page);
     await expectBlocks(page, ['Night shift, 0:00 to 9:00']);
@@ -189,6 +188,27 @@ test('a nurse plans night shifts on irregular dates', async ({ page }) => {
   await test.step('the month totals seven shifts', async () => {
     await selectView(page, 'Month');
     await expect(page.getByText('89 h planned')).toBeVisible();
+  });
+
+  await test.step('swap a night shift for a day shift', async () => {
+    await selectView(page, 'Day');
+    await openDate(page, 20);
+    await tapButton(page, SHIFT_START);
+    await getField(page, 'Start').fill('7');
+    await getField(page, 'End').fill('19');
+    await tapButton(page, 'Save');
+    await closeSheet(page, 'Delete it');
+    await tapButton(page, 'Next day');
+    await expectBlocks(page, []);
+  });
+
+  await test.step('clear the day of a cancelled shift', async () => {
+    await openDate(page, 24);
+    await expectBlocks(page, [SHIFT_START]);
+    await selectMenuItem(page, 'Clear day');
+    await closeSheet(page, 'Clear it too');
+    await tapButton(page, 'Next day');
+    await expectBlocks(page, [SHIFT_START]);
   });
 });
 

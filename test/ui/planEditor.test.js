@@ -289,6 +289,17 @@ describe('Ends next day', () => {
     expect(await getDatePlans(app.database, getDate(1))).toMatchObject([{ activityId: sleep.id }]);
   });
 
+  it('saves a new end of an overnight plan without the error', async () => {
+    const app = await openPlanEditor();
+    await saveOvernight();
+
+    await pressButton('Deep work, 23:00 to 24:00');
+    await typeText('End', '8');
+    await pressButton('Save');
+
+    expect(await getPlanTimes(app, getDate(1))).toEqual(['0:00-8:00']);
+  });
+
   it.each([
     ['Delete it', ['23:00', '']],
     ['Keep it', ['23:00', '0:00']],

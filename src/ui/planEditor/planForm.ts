@@ -3,17 +3,27 @@ import { pickPlanFields, type PlanFields, type PlanInput } from '../../domain/pl
 import { succeed, type Result } from '../../domain/result';
 import { isEqualRepeat, type Repeat } from '../../domain/series';
 import { createTimeInput, parseTimeInput, type TimeInput, type TimeInputError } from '../../domain/timeInput';
+import type { TimeRange } from '../../domain/timeRange';
 
 export interface PlanForm extends Omit<PlanFields, 'startMin' | 'endMin'> {
   times: TimeInput;
   repeat: Repeat | null;
-  /** The user has chosen "Ends next day". */
+  /** The plan is stored as an overnight plan, or the user has chosen "Ends next day". */
   canEndNextDay: boolean;
 }
 
-export function createPlanForm(fields: PlanFields, repeat: Repeat | null): PlanForm {
+export function createPlanForm(
+  fields: PlanFields,
+  repeat: Repeat | null,
+  continuation?: TimeRange,
+): PlanForm {
   const { startMin, endMin, ...otherFields } = pickPlanFields(fields);
-  return { ...otherFields, times: createTimeInput({ startMin, endMin }), repeat, canEndNextDay: false };
+  return {
+    ...otherFields,
+    times: createTimeInput({ startMin, endMin }, continuation),
+    repeat,
+    canEndNextDay: continuation !== undefined,
+  };
 }
 
 export function parsePlanForm(form: PlanForm, uses24HourClock: boolean): Result<PlanInput, TimeInputError> {

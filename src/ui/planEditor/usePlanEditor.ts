@@ -5,6 +5,7 @@ import { listActiveActivities } from '../../domain/activities';
 import { formatDate } from '../../domain/dateLabels';
 import { addDays, type DateString } from '../../domain/dates';
 import type { PlanFields, PlanInput } from '../../domain/planInput';
+import { isOvernightPair } from '../../domain/plans';
 import type { Plan } from '../../domain/records';
 import { getRepeat } from '../../domain/series';
 import { parseNote } from '../../domain/text';
@@ -63,9 +64,11 @@ export function usePlanEditor(target: PlanEditorTarget, sheet: SheetHandle) {
   const opened = remoteChange === 'deleted' ? null : latest;
   const continuation = useContinuation(opened?.plan ?? null);
   const savePlan = useSavePlan(opened, continuation);
+  const isOvernight = opened && continuation && isOvernightPair(opened.plan, continuation);
   const baseForm = createPlanForm(
     latest?.plan ?? initialFields,
     latest?.series ? getRepeat(latest.series) : null,
+    isOvernight ? continuation : undefined,
   );
   const form = { ...baseForm, ...edits };
 

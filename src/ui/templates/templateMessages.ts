@@ -10,7 +10,7 @@ export const TEMPLATE_ERROR_MESSAGES = {
   ...EDITOR_MESSAGES,
   templateNotFound: 'This template was deleted',
   blockNotFound: 'This block was deleted',
-  blockIsContinuation: 'This is the end of the night before. Tap it to edit.',
+  blockIsContinuation: 'Tap it to edit the whole night',
   layoutEmpty: 'There are no blocks to apply. Add some first.',
   noDates: 'Pick at least one date',
   untilBeforeStart: 'The end date can’t be before the start',

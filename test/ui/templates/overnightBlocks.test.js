@@ -45,6 +45,16 @@ it('names the continuation above the grid', async () => {
   expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
 });
 
+it('saves a new end of an overnight block without the error', async () => {
+  await saveOvernightBlock();
+  await pressButton('Deep work, 22:00 to 24:00');
+
+  await typeText('End', '7');
+  await pressButton('Save');
+
+  expect((await getStoredBlock()).continuation.endMin).toBe(420);
+});
+
 it('removes the continuation from the sheet of its block', async () => {
   await saveOvernightBlock();
   await pressButton('Deep work, 22:00 to 24:00');

@@ -65,8 +65,8 @@ export function BlockSheet({ target, continuation, onClose }: BlockSheetProps) {
   const activities = useActivities();
   const reportResult = useReportResult(TEMPLATE_ERROR_MESSAGES);
   const [activityId, setActivityId] = useState(initialFields.activityId);
-  const [times, setTimes] = useState(() => createTimeInput(initialFields));
-  const [canEndNextDay, setCanEndNextDay] = useState(false);
+  const [times, setTimes] = useState(() => createTimeInput(initialFields, continuation));
+  const [canEndNextDay, setCanEndNextDay] = useState(continuation !== undefined);
   const [note, setNote] = useState(initialFields.note);
   const [notify, setNotify] = useState(initialFields.notify);
   const [timeError, setTimeError] = useState<TimeInputError | null>(null);
