@@ -94,6 +94,19 @@ defineScene('editor-overnight-overlap', FREE, async (page) => {
   await page.getByText(/^Overlaps another plan on/).waitFor();
 });
 
+defineScene('editor-overnight-shortened', FREE, async (page) => {
+  await openOvernightPlan(page);
+  await saveTimes(page, '23:00', '23:30');
+  await waitForButton(page, 'Keep it');
+});
+
+defineScene('day-clear-overnight', FREE, async (page) => {
+  await openOvernightPlan(page);
+  await tapButton(page, 'Cancel');
+  await selectMenuItem(page, 'Clear day');
+  await waitForButton(page, 'Clear it too');
+});
+
 defineScene('editor-note-too-long', FREE, async (page) => {
   await openPlan(page);
   await fillField(page, 'Note', 'Bring the signed forms. '.repeat(22));
