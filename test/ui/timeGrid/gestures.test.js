@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { THEMES } from '../../../src/domain/themes';
@@ -162,8 +161,9 @@ it('marks a move target that overlaps another plan', async () => {
 
   await startDrag('move-gesture', '9:30', '11:00');
 
-  const { boxShadow } = StyleSheet.flatten(screen.getByTestId('dragged-block', HIDDEN).props.style);
-  expect(boxShadow).toContain(THEMES.paper.light.danger);
+  expect(screen.getByTestId('dragged-block', HIDDEN)).toHaveStyle({
+    outlineColor: THEMES.paper.light.danger,
+  });
 });
 
 it('keeps a moved plan inside the visible hours', async () => {
