@@ -132,6 +132,16 @@ it('allows the consent UI on Sync now while signed out', async () => {
   expect(getAccountId).toHaveBeenCalledWith({ isInteractive: true });
 });
 
+it('does not recreate erased cloud data on Sync now after a sign-in', async () => {
+  const { syncStore } = (await openSignedOutSettings()).services;
+  syncStore.cloud.removeStorage('erasedByUser');
+  syncStore.status = 'available';
+
+  await pressButton(/^Sync now/);
+
+  expect(await screen.findByText('Your iCloud data was erased')).toBeOnTheScreen();
+});
+
 it.each([
   ['{"version":2}', 'Update needed'],
   ['not JSON', '1 item couldn’t be read'],

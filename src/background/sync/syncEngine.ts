@@ -18,6 +18,8 @@ export interface SyncEngine extends BackgroundTask {
   /** Turning sync on may show the store's consent UI, and compares every record with the server's. */
   setEnabled(isEnabled: boolean): Promise<void>;
   syncNow(): Promise<void>;
+  /** Like `syncNow`, and may show the store's consent UI. */
+  signInAndSync(): Promise<void>;
   /** Resumes after an account change, and merges this device's records with those of the new account. */
   confirmAccountChange(): Promise<void>;
 }
@@ -35,6 +37,7 @@ export function createSyncEngine({ database, services, stores }: AppContext): Sy
   let isStopped = false;
   // The next cycle stores these choices of the user, so that a cycle in progress cannot overwrite them.
   let isEnableRequested = false;
+  let isSignInRequested = false;
   let confirmedAccountId: string | null = null;
 
   const session: SyncSession = {
@@ -52,7 +55,8 @@ export function createSyncEngine({ database, services, stores }: AppContext): Sy
   }
 
   async function applyChoicesAndSync(): Promise<CycleResult> {
-    const isInteractive = isEnableRequested;
+    const isInteractive = isEnableRequested || isSignInRequested;
+    isSignInRequested = false;
     if (isEnableRequested) {
       await updateSyncMetadata(database, { setupStep: 'prepare', isErased: false });
       isEnableRequested = false;
@@ -147,6 +151,10 @@ export function createSyncEngine({ database, services, stores }: AppContext): Sy
   return {
     status,
     syncNow,
+    signInAndSync() {
+      isSignInRequested = true;
+      return syncNow();
+    },
     setEnabled(isEnabled) {
       isEnableRequested = isEnabled;
       status.setState({ failure: null });

@@ -17,9 +17,8 @@ function SyncNowRow({ status: { isSyncing, progress, failure } }: { status: Sync
   const lastSyncAt = useSetting('lastSyncAt');
   // The subscription renders the elapsed time again each minute.
   useTime('nowMin');
-  // Only `setEnabled` may show the store's consent UI, which a signed-out Google account needs.
   const startSync = () =>
-    failure?.error === 'signedOut' ? tasks.syncEngine.setEnabled(true) : tasks.syncEngine.syncNow();
+    failure?.error === 'signedOut' ? tasks.syncEngine.signInAndSync() : tasks.syncEngine.syncNow();
   return (
     <TaskRow
       icon={RefreshCw}
