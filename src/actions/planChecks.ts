@@ -12,7 +12,7 @@ export interface OverlapFailure extends Failure<'overlap'> {
 
 /**
  * Returns a failure for the first of `plans` that adds an overlap on its date, or null. `plans` replace
- * `replacedPlans`. The occurrences of the series in `draftSeries` are taken as those records define them.
+ * `replacedPlans`. The occurrences of the series in `draftSeries` are computed from those records.
  */
 export async function findOverlap(
   database: Database,

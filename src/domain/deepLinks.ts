@@ -9,7 +9,7 @@ export interface LinkTarget {
 /** Captures the period and the date; ignores trailing slashes, a query and a fragment. */
 const LINK_PATTERN = /^colorblocks:\/*([a-z]+)\/+(\d{4}-\d{2}-\d{2})\/*(?:[?#]|$)/;
 
-/** A date outside this range is taken as a typing error. */
+/** A date outside this range is treated as invalid input. */
 const LINKABLE_DATES: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
 
 export function formatDeepLink({ period, date }: LinkTarget): string {

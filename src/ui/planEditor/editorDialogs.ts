@@ -50,7 +50,7 @@ export function formatContinuation(continuation: Plan, today: DateString, uses24
   return `${formatDate(continuation.date, today)}\n${formatTimeRange(continuation, uses24HourClock)}`;
 }
 
-/** Asks whether the action named by `verb` extends to `continuation`, the part after midnight. */
+/** Prompts whether the action named by `verb` extends to `continuation`, the part after midnight. */
 export function createContinuationDialog(
   verb: 'Move' | 'Change' | 'Delete',
   continuation: Plan,
@@ -68,7 +68,7 @@ export function createContinuationDialog(
   };
 }
 
-/** Asks whether to delete `continuation` when its first part no longer ends at midnight. */
+/** Prompts whether to delete `continuation` when its first part no longer ends at midnight. */
 export function createDetachedDialog(
   continuation: Plan,
   today: DateString,

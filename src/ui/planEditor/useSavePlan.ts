@@ -111,7 +111,7 @@ export function useSavePlan(opened: OpenedPlan | null, continuation: Plan | null
   }
 
   /**
-   * If the change would detach the plan from its continuation, asks what happens to that part. Returns
+   * If the change would detach the plan from its continuation, prompts for that part's outcome. Returns
    * the input to save, or null if the user cancels.
    */
   async function confirmParts(input: PlanInput, repeat: Repeat | null): Promise<PlanInput | null> {
