@@ -1,7 +1,7 @@
 import { Database, Model, Q, type AppSchema } from '@nozbe/watermelondb';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
+import { fromPromise, toPromise, type ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 
 import type { OpenOptions } from '../services/DatabaseFile';
 
@@ -12,8 +12,17 @@ const PROBE_ROW_COUNT = 100;
 interface AdapterOptions extends OpenOptions {
   /** The file's `user_version` before the open; 0 for a new database. */
   storedVersion: number;
-  onCommit?: (operations: BatchOperation[]) => void;
+  writeHooks?: WriteHooks;
 }
+
+export interface WriteHooks {
+  /** Each batch starts after this has resolved. It must not reject. */
+  waitUntilWritable(): Promise<void>;
+  onCommit(operations: BatchOperation[]): void;
+}
+
+/** The open found no usable database and created an empty one in its place. */
+export class DatabaseResetError extends Error {}
 
 /** Returns a query that reads the first rows of each table and yields `ok`. */
 function createProbeSql(schema: AppSchema): string {
@@ -37,47 +46,48 @@ async function verifyDatabase(adapter: SQLiteAdapter, shouldCheckIntegrity: bool
   }
 }
 
-/** Reports each committed batch. The app writes through `batch` only. */
-class ReportingAdapter extends SQLiteAdapter {
-  onCommit: AdapterOptions['onCommit'];
+/** Runs `writeHooks` around each batch. The app writes through `batch` only. */
+class HookedAdapter extends SQLiteAdapter {
+  writeHooks: WriteHooks | undefined;
 
   override batch(operations: BatchOperation[], callback: ResultCallback<void>): void {
-    super.batch(operations, (result) => {
-      if (!('error' in result)) {
-        this.onCommit?.(operations);
-      }
-      callback(result);
-    });
+    fromPromise(this.executeBatch(operations), callback);
+  }
+
+  private async executeBatch(operations: BatchOperation[]): Promise<void> {
+    await this.writeHooks?.waitUntilWritable();
+    await toPromise<void>((callback) => super.batch(operations, callback));
+    this.writeHooks?.onCommit(operations);
   }
 }
 
 /** Rejects if the database is corrupt, or if the open erased it. */
 export async function openAdapter(options: AdapterOptions): Promise<SQLiteAdapter> {
-  const { schema, migrations, shouldCheckIntegrity, storedVersion, onCommit } = options;
+  const { schema, migrations, shouldCheckIntegrity, storedVersion, writeHooks } = options;
   let hasRunSetup = false;
   const unsafeSql: AppSchema['unsafeSql'] = (sql, kind) => {
     hasRunSetup ||= kind === 'setup';
     return schema.unsafeSql?.(sql, kind) ?? sql;
   };
-  const adapter = new ReportingAdapter({
+  const adapter = new HookedAdapter({
     schema: { ...schema, unsafeSql },
     migrations,
     dbName: DATABASE_NAME,
     jsi: false,
   });
-  adapter.onCommit = onCommit;
+  adapter.writeHooks = writeHooks;
   await adapter.initializingPromise;
   if (hasRunSetup && storedVersion > 0) {
-    throw new Error(`WatermelonDB reset ${DATABASE_NAME}.db, whose user_version was ${storedVersion}`);
+    throw new DatabaseResetError(
+      `WatermelonDB reset ${DATABASE_NAME}.db, whose user_version was ${storedVersion}`,
+    );
   }
   await verifyDatabase(adapter, shouldCheckIntegrity);
   return adapter;
 }
 
 function runBatch(adapter: SQLiteAdapter, operations: BatchOperation[]): Promise<void> {
-  return new Promise((resolve, reject) => {
-    adapter.batch(operations, (result) => ('error' in result ? reject(result.error) : resolve()));
-  });
+  return toPromise<void>((callback) => adapter.batch(operations, callback));
 }
 
 /** Applies `operations`, also to a database that already contains their rows. */

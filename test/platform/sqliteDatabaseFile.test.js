@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import { NativeModules, Platform } from 'react-native';
@@ -77,7 +78,9 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
-afterEach(() => {
+afterEach(async () => {
+  // This waits for a copy that runs in the background.
+  await sqliteDatabaseFile.readVersion().catch(() => {});
   jest.restoreAllMocks();
   closeConnections();
   deleteDirectories();
@@ -299,6 +302,82 @@ describe('a database that Android deletes during a session', () => {
     expect(await openTestDatabase()).toEqual(OPEN_FAILED);
     const sql = 'select id from plans where id = ?';
     expect(runSql((connection) => connection.prepare(sql).pluck().get(plan.id))).toBe(plan.id);
+  });
+
+  describe('with the safety copy of an earlier session', () => {
+    /** Holds each copy until `finishCopies` is called. */
+    function holdCopies() {
+      const { cp } = FileSystem;
+      let finishCopies;
+      const release = new Promise((resolve) => (finishCopies = resolve));
+      jest.spyOn(FileSystem, 'cp').mockImplementation((...args) => release.then(() => cp(...args)));
+      return finishCopies;
+    }
+
+    beforeEach(async () => {
+      await insertPlan(await launchApp(), MORNING);
+      closeConnections();
+    });
+
+    it('is readable before the new copy is complete', async () => {
+      const finishCopies = holdCopies();
+
+      expect(await getPlanTimes(await launchApp(), DATE)).toEqual(['9:00-10:00']);
+      finishCopies();
+    });
+
+    it('is not written before the new copy is complete', async () => {
+      const finishCopies = holdCopies();
+      const app = await launchApp();
+
+      const insertion = insertPlan(app, EVENING);
+      await setTimeout(50);
+      const timesDuringCopy = await getPlanTimes(app, DATE);
+      finishCopies();
+      await insertion;
+
+      expect(timesDuringCopy).toEqual(['9:00-10:00']);
+    });
+
+    it('is recovered when it is deleted before the new copy is complete', async () => {
+      const finishCopies = holdCopies();
+      await launchApp();
+
+      deleteDatabaseFiles();
+      finishCopies();
+
+      expect(await openAndCountRecords()).toBe(1);
+    });
+
+    it('is recovered with both sessions when the new copy failed', async () => {
+      jest.spyOn(FileSystem, 'cp').mockRejectedValueOnce(new Error('ENOSPC'));
+      await insertPlan(await launchApp(), EVENING);
+
+      deleteDatabaseFiles();
+
+      expect(await openAndCountRecords()).toBe(2);
+    });
+
+    it('is recovered by a retry after an open that deletes and recreates it', async () => {
+      const { initialize } = NativeModules.WMDatabaseBridge;
+      jest.spyOn(NativeModules.WMDatabaseBridge, 'initialize').mockImplementationOnce((...args) => {
+        fs.rmSync(DATABASE_PATH);
+        return initialize(...args);
+      });
+      expect(await openTestDatabase()).toEqual(OPEN_FAILED);
+      closeConnections();
+
+      expect(await openAndCountRecords()).toBe(1);
+    });
+
+    it('is recovered from a new copy whose rows are in the write-ahead log', async () => {
+      writeToWalOnly('update plans set end_min = 660');
+      await insertPlan(await launchApp(), EVENING);
+
+      deleteDatabaseFiles();
+
+      expect(await getPlanTimes(await launchApp(), DATE)).toEqual(['9:00-11:00', '18:00-19:00']);
+    });
   });
 
   it('is not recovered after it was archived', async () => {

@@ -29,8 +29,8 @@ export const FileSystem = {
   exists: async (filePath) => fs.existsSync(filePath),
   stat: async (filePath) => ({ size: fs.statSync(toPath(filePath)).size }),
   ls: async (directory) => fs.readdirSync(directory),
-  unlink: async (filePath) => fs.unlinkSync(filePath),
-  cp: async (source, target) => fs.copyFileSync(source, target, fs.constants.COPYFILE_EXCL),
+  unlink: (filePath) => fs.promises.unlink(filePath),
+  cp: (source, target) => fs.promises.copyFile(source, target, fs.constants.COPYFILE_EXCL),
   mv: async (source, target) => fs.renameSync(source, target),
   writeFile: async (filePath, text) => fs.writeFileSync(filePath, text),
   appendFile: async (filePath, text) => fs.appendFileSync(filePath, text),
@@ -51,7 +51,9 @@ export const FileSystem = {
   /** Android pads a short read with zero bytes. */
   async readFileChunk(filePath, offset, length, encoding) {
     const chunk = Buffer.alloc(length);
-    fs.readFileSync(filePath).copy(chunk, 0, offset, offset + length);
+    const descriptor = fs.openSync(filePath);
+    fs.readSync(descriptor, chunk, 0, length, offset);
+    fs.closeSync(descriptor);
     return chunk.toString(encoding);
   },
 };

@@ -40,6 +40,15 @@ export async function deleteDatabase(path: string): Promise<void> {
   }
 }
 
+/** `targetPath` must not exist. Its main file appears last, so it exists only if the move is complete. */
+export async function moveDatabase(sourcePath: string, targetPath: string): Promise<void> {
+  for (const suffix of [...LOG_SUFFIXES, '']) {
+    if (await FileSystem.exists(sourcePath + suffix)) {
+      await FileSystem.mv(sourcePath + suffix, targetPath + suffix);
+    }
+  }
+}
+
 /** Replaces the database at `targetPath`. Its main file appears last, so it exists only if the copy is complete. */
 export async function copyDatabase(sourcePath: string, targetPath: string): Promise<void> {
   const partialPath = `${targetPath}.partial`;
