@@ -11,6 +11,8 @@ export interface Layout {
   isTablet: boolean;
   /** The permanent drawer has room for full rows; otherwise it is a rail. */
   isWideTablet: boolean;
+  /** A phone in landscape that has room for a header of one row. */
+  isWidePhone: boolean;
   /** The smallest phones and split views. */
   isNarrow: boolean;
   /** The system text size is large enough that rows must stack. */
@@ -22,10 +24,12 @@ export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
+  const hasLargeText = fontScale >= 1.4;
   return {
     isTablet,
     isWideTablet: isTablet && width >= MIN_WIDE_TABLET_WIDTH,
+    isWidePhone: !isTablet && width >= MIN_TABLET_WIDTH && !hasLargeText,
     isNarrow: width < MAX_NARROW_WIDTH,
-    hasLargeText: fontScale >= 1.4,
+    hasLargeText,
   };
 }

@@ -30,7 +30,7 @@ interface PeriodHeaderProps {
 export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps) {
   const { stores } = useApp();
   const navigation = useAppNavigation();
-  const { isTablet, isWideTablet, isNarrow, hasLargeText } = useLayout();
+  const { isTablet, isWideTablet, isWidePhone, isNarrow, hasLargeText } = useLayout();
   const today = useTime('today');
   const date = useViewState('selectedDate');
   const range = getPeriodRange(period, date, useSetting('weekStart'));
@@ -38,6 +38,17 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
 
   const selectDate = (selectedDate: DateString) => stores.view.setState({ selectedDate });
   const title = formatPeriodTitle(period, range, today);
+  const isSingleRow = isWideTablet || isWidePhone;
+  const viewSwitch = (
+    <SegmentedControl
+      label="View"
+      options={PERIOD_OPTIONS}
+      value={period}
+      isDense={isNarrow || hasLargeText}
+      className={isWidePhone ? 'mx-2 w-64' : 'flex-1'}
+      onChange={(nextPeriod) => navigation.navigate(nextPeriod)}
+    />
+  );
   const actions = (
     <>
       <UndoButton />
@@ -47,23 +58,23 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
 
   return (
     <View>
-      {!isWideTablet && (
+      {!isSingleRow && (
         <View
           className={`flex-row items-center ${isTablet ? 'pt-4' : 'pt-1'} ${isNarrow ? 'px-1' : 'gap-1 px-2'}`}
         >
           {isTablet ? <View className="w-2" /> : <DrawerButton />}
-          <SegmentedControl
-            label="View"
-            options={PERIOD_OPTIONS}
-            value={period}
-            isDense={isNarrow || hasLargeText}
-            className="flex-1"
-            onChange={(nextPeriod) => navigation.navigate(nextPeriod)}
-          />
+          {viewSwitch}
           {actions}
         </View>
       )}
-      <View className={`flex-row items-center pb-2 pl-5 pr-3.5 ${isWideTablet ? 'pt-3' : 'pt-1'}`}>
+      <View
+        className={`flex-row items-center pb-2 pr-3.5 ${isWideTablet ? 'pt-3' : 'pt-1'} ${isWidePhone ? 'pl-2' : 'pl-5'}`}
+      >
+        {isWidePhone && (
+          <View className="pr-1">
+            <DrawerButton />
+          </View>
+        )}
         <PeriodTitle
           title={title}
           currentLabel={isDateInRange(today, range) ? CURRENT_PERIOD_LABELS[period] : null}
@@ -72,6 +83,7 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
           onPressTitle={() => setIsPickingDate(true)}
           onPressToday={() => selectDate(today)}
         />
+        {isWidePhone && viewSwitch}
         <View className="flex-row gap-1">
           <IconButton
             icon={ChevronLeft}
@@ -85,7 +97,7 @@ export function PeriodHeader({ period, totalMin, menuItems }: PeriodHeaderProps)
             variant="secondary"
             onPress={() => selectDate(addPeriods(period, date, 1))}
           />
-          {isWideTablet && actions}
+          {isSingleRow && actions}
         </View>
       </View>
       {isPickingDate && (
