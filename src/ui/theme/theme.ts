@@ -20,7 +20,7 @@ export const SHADOWS = {
 
 /** The background of a sheet or drawer. In dark mode it is lighter than the screen, so that its edge shows. */
 export function getRaisedBackground({ colors, colorScheme }: Theme): string {
-  return colorScheme === 'dark' ? mixColors(colors.background, colors.surface, 0.5) : colors.background;
+  return colorScheme === 'dark' ? mixColors(colors.background, colors.surface, 0.8) : colors.background;
 }
 
 export const ThemeContext = createContext<Theme>({ colors: THEMES.paper.light, colorScheme: 'light' });
