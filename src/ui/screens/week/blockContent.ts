@@ -3,7 +3,7 @@ import type { Frame } from '../period/canvas/shapes';
 export const ICON_SIZE = 14;
 export const LINE_HEIGHT = 15;
 
-const MIN_ICON_SIDE = ICON_SIZE + 4;
+const MIN_ICON_SIDE = ICON_SIZE + 2;
 /** The columns of a phone are narrower than this. */
 const MIN_CENTERED_NAME_WIDTH = 52;
 const MIN_STACKED_NAME_WIDTH = 68;
