@@ -18,21 +18,33 @@ function repairSheetOffset() {
   }
 }
 
+function isInTimeGrid(target: EventTarget | null): target is Element {
+  return target instanceof Element && target.closest('[data-testid="time-grid"]') !== null;
+}
+
 /**
- * The browser dispatches a click after a tap, to the element that is then under the finger. A tap that
- * paints a block would thereby open that block. The listener is on the touched element, which painting can
+ * The browser dispatches a click after a tap, to the element that is then under the finger: the block that
+ * the tap painted, or the sheet that it opened. The listener is on the touched element, which painting can
  * detach from the document before the touch ends.
  */
-function preventClickAfterCellTap({ target }: TouchEvent) {
-  if (target instanceof Element && target.closest('[data-testid="time-grid"]') && !target.closest('button')) {
+function preventClickAfterGridTap({ target }: TouchEvent) {
+  if (isInTimeGrid(target)) {
     target.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), {
       once: true,
     });
   }
 }
 
+/** On a phone, a block's `onClick` receives no pointer input. A click by a keyboard has a `detail` of 0. */
+function stopMouseClickOnGrid(event: MouseEvent) {
+  if (event.detail > 0 && isInTimeGrid(event.target)) {
+    event.stopPropagation();
+  }
+}
+
 export function installBrowserWorkarounds(): void {
-  document.addEventListener('touchstart', preventClickAfterCellTap);
+  document.addEventListener('touchstart', preventClickAfterGridTap);
+  document.addEventListener('click', stopMouseClickOnGrid, { capture: true });
   document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
   window.addEventListener('pointerup', repairSheetOffset);
   window.addEventListener('touchend', repairSheetOffset);

@@ -113,6 +113,50 @@ test('a tap that paints one step does not open the editor', async ({ page }) => 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+for (const [inputName, pressBlock] of [
+  ['a tap', (block) => block.tap()],
+  ['a mouse click', (block) => block.click()],
+  ['the Enter key', (block) => block.press('Enter')],
+]) {
+  test(`${inputName} on a block opens its editor`, async ({ page }) => {
+    await openPreview(page, { fixture: 'sample' });
+
+    await pressBlock(getBlock(page, 'Meetings, 11:00 to 11:45'));
+
+    await waitForAnimations(page);
+    await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue('11:00');
+  });
+}
+
+test('a tap on the time axis creates nothing', async ({ page }) => {
+  await openWithActivity(page);
+  const { y } = await getGridPoint(page, '10:07');
+
+  await page.touchscreen.tap(25, y);
+
+  await page.waitForTimeout(LONG_PRESS_HOLD_MS);
+  expect(await listBlockLabels(page)).toEqual([]);
+});
+
+test('a swipe over a block leaves no highlight', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+
+  await swipeFinger(page, await getCenter(getBlock(page, 'Deep work, 9:00 to 11:00')), -80);
+
+  await expect(page.getByTestId('press-highlight')).toBeHidden();
+});
+
+test('an activity that is deselected and selected again still paints', async ({ page }) => {
+  await openWithActivity(page);
+  const chip = page.getByRole('button', { name: 'Deep work', exact: true });
+  await chip.tap();
+  await chip.tap();
+
+  await paintRange(page, '9:05', '10:00');
+
+  await expect.poll(() => listBlockLabels(page)).toEqual(['Deep work, 9:00 to 10:00']);
+});
+
 test('today opens scrolled to the current time', async ({ page }) => {
   await openPreview(page, { fixture: 'sample', now: '2027-03-09T20:00' });
 

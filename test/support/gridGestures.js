@@ -45,9 +45,9 @@ export async function performDrag(testId, from, to) {
   await gesture.end(to);
 }
 
-export async function tapCell(time) {
-  const gesture = getGesture('cell-tap-gesture');
-  await gesture.begin(time);
-  await gesture.activate(time);
-  await gesture.end(time);
+export async function tapCell(time, fields) {
+  const gesture = getGesture('tap-gesture');
+  await gesture.begin(time, fields);
+  await gesture.activate(time, fields);
+  await gesture.end(time, fields);
 }

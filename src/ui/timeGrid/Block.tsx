@@ -1,7 +1,6 @@
 /** @jsxImportSource react */
-// The pragma skips nativewind's per-element wrapper, which would also drop the style function below.
-import { memo } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+// The pragma skips nativewind's per-element wrapper; this file renders once per block and uses no class.
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Activity } from '../../domain/records';
 import { formatBlockLabel } from '../../domain/timeLabels';
@@ -17,7 +16,6 @@ import {
   type GridBlock,
 } from './geometry';
 import { NowLineSegment } from './NowLine';
-import { LONG_PRESS_MS } from './useGridGestures';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
@@ -25,10 +23,8 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'delete', label: 'Delete' },
 ] as const;
 
-export type BlockCommand = 'open' | (typeof ACCESSIBILITY_ACTIONS)[number]['name'];
-
-/** The move gesture handles a long press. Defining a handler keeps its release from counting as a press. */
-function ignoreLongPress() {}
+type BlockAction = (typeof ACCESSIBILITY_ACTIONS)[number]['name'];
+export type BlockCommand = 'open' | BlockAction;
 
 interface BlockProps extends TextPreferences {
   block: GridBlock;
@@ -37,15 +33,19 @@ interface BlockProps extends TextPreferences {
   remainingMin: number | undefined;
   /** The position of the now line in the grid, if it crosses this block. */
   nowY: number | undefined;
-  onCommand(command: BlockCommand, blockId: string): void;
+  /** A press by VoiceOver, TalkBack or a keyboard. The grid's gestures handle touches. */
+  onPress(): void;
+  onAction(action: BlockAction): void;
 }
 
-export const Block = memo(function BlockButton({
+/** A view instead of a `Pressable`, which would add a fifth to the grid's mount time. */
+export function Block({
   block,
   frame,
   activity,
   nowY,
-  onCommand,
+  onPress,
+  onAction,
   remainingMin,
   uses24HourClock,
   fontScale,
@@ -62,19 +62,18 @@ export const Block = memo(function BlockButton({
     isOverlapping && getInnerOutlineStyle(colors.danger, 2),
   ];
   return (
-    <Pressable
-      // Pressable forwards this to its inner View, which the pragma does not cover.
-      cssInterop={false}
+    <View
+      accessible
+      focusable
       role="button"
       aria-label={isOverlapping ? `${label}, overlaps another plan` : label}
       accessibilityHint={block.note || undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       hitSlop={isShort ? SHORT_BLOCK_HIT_SLOP : undefined}
-      delayLongPress={LONG_PRESS_MS}
-      style={({ pressed }) => [style, pressed && { opacity: 0.8 }]}
-      onAccessibilityAction={(event) => onCommand(event.nativeEvent.actionName as BlockCommand, block.id)}
-      onLongPress={ignoreLongPress}
-      onPress={() => onCommand('open', block.id)}
+      style={style}
+      onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName as BlockAction)}
+      onAccessibilityTap={onPress}
+      onClick={onPress}
     >
       {nowY !== undefined && <NowLineSegment y={nowY - frame.top} fill={activity.color} />}
       {renderBlockContent({
@@ -88,6 +87,6 @@ export const Block = memo(function BlockButton({
         uses24HourClock,
         fontScale,
       })}
-    </Pressable>
+    </View>
   );
-});
+}

@@ -9,12 +9,11 @@ import { BLOCK_CONTAINER_STYLE, renderBlockContent, type TextPreferences } from 
 import type { Drag } from './drag';
 import { getRingStyle } from './DropRing';
 import {
-  AXIS_WIDTH,
   BLOCK_RADIUS,
   getColumnStyle,
   getRangeExtent,
+  LAYER_STYLE,
   toY,
-  TRAILING_PADDING,
   type BlockFrame,
   type GridScale,
 } from './geometry';
@@ -69,7 +68,7 @@ export function DragPreview({ drag, sharedDrag, activity, scale, ...textPreferen
 
   return (
     <View testID="drag-preview" aria-hidden className="pointer-events-none absolute inset-0">
-      <View className="absolute inset-y-0" style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}>
+      <View style={LAYER_STYLE}>
         {target.kind !== 'paint' && <OriginOutline frame={target.origin} color={visibleColor} />}
         <Animated.View
           testID="dragged-block"

@@ -8,6 +8,7 @@ import type { DragTarget } from './drag';
 import { DragPreview } from './DragPreview';
 import { DropRing } from './DropRing';
 import type { BlockFrame, GridScale } from './geometry';
+import { PressHighlight } from './PressHighlight';
 import { ResizeHandles } from './ResizeHandles';
 import { useAutoScroll, type ContentLayout } from './useAutoScroll';
 import type { DragController } from './useDragController';
@@ -30,17 +31,19 @@ function AutoScroll({ controller, scroll, scale, layout }: GridOverlayProps) {
   return null;
 }
 
-/** The only part of the grid that re-renders during a drag. */
+/** The only part of the grid that re-renders during a press or a drag. */
 export function GridOverlay(props: GridOverlayProps) {
   const { controller, pinch, scale, frames, textPreferences, getTargetActivity } = props;
-  const { drag, storedDrag, resizableId } = useStore(controller.overlay);
+  const { drag, storedDrag, pressedId, resizableId } = useStore(controller.overlay);
   const activity = drag && getTargetActivity(drag.target);
   const storedActivity = storedDrag && getTargetActivity(storedDrag.target);
   const { overlay } = controller;
   const clearStoredDrag = useCallback(() => overlay.setState({ storedDrag: null }), [overlay]);
+  const pressedFrame = frames.find((frame) => frame.id === pressedId);
   const resizableFrame = frames.find((frame) => frame.id === resizableId);
   return (
     <>
+      {pressedFrame && <PressHighlight frame={pressedFrame} />}
       {storedDrag && storedActivity && (
         <DropRing drag={storedDrag} color={storedActivity.color} scale={scale} onFaded={clearStoredDrag} />
       )}

@@ -3,7 +3,7 @@ import { GestureDetector, usePanGesture, type PinchGesture } from 'react-native-
 
 import type { RangeEdge } from '../../domain/dragRanges';
 import { SHADOWS } from '../theme/theme';
-import { AXIS_WIDTH, getColumnStyle, TRAILING_PADDING, type BlockFrame } from './geometry';
+import { getColumnStyle, LAYER_STYLE, type BlockFrame } from './geometry';
 import type { DragController } from './useDragController';
 
 const HANDLE_SIZE = 44;
@@ -60,12 +60,7 @@ function ResizeHandle({
 export function ResizeHandles(props: ResizeHandlesProps) {
   const { frame, isDragging } = props;
   return (
-    <View
-      aria-hidden
-      pointerEvents="box-none"
-      className="absolute inset-y-0"
-      style={{ left: AXIS_WIDTH, right: TRAILING_PADDING }}
-    >
+    <View aria-hidden pointerEvents="box-none" style={LAYER_STYLE}>
       <View pointerEvents="box-none" className="absolute inset-y-0" style={getColumnStyle(frame)}>
         {!isDragging && (
           <View

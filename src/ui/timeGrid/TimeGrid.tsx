@@ -1,9 +1,8 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper; this file uses no class.
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import { resolveActivity } from '../../domain/activities';
 import { indexById } from '../../domain/collections';
@@ -14,7 +13,7 @@ import { useActivities } from '../hooks/useActivities';
 import { useSetting, useTime } from '../hooks/useApp';
 import { Block, type BlockCommand } from './Block';
 import type { DragTarget } from './drag';
-import { AXIS_WIDTH, listBlockFrames, toMinute, toY, TRAILING_PADDING, type GridBlock } from './geometry';
+import { LAYER_STYLE, listBlockFrames, toMinute, toY, type GridBlock } from './geometry';
 import { applyBlockCommand, applyDrag, type GridHandlers } from './gridHandlers';
 import { GridLines } from './GridLines';
 import { GridOverlay } from './GridOverlay';
@@ -36,13 +35,6 @@ const NOW_POSITION = 0.35;
 const FILL_STYLE = { flex: 1 };
 /** The first and last hour labels extend half an hour beyond the grid. */
 const CONTENT_STYLE = { flexGrow: 1, overflow: 'hidden' } as const;
-const LAYER_STYLE = {
-  position: 'absolute',
-  top: 0,
-  bottom: 0,
-  left: AXIS_WIDTH,
-  right: TRAILING_PADDING,
-} as const;
 
 interface TimeGridProps<Item extends GridBlock> extends GridHandlers<Item> {
   /** Must be referentially stable until the blocks change. */
@@ -81,24 +73,17 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
   const contentHeight = gridTop + gridHeight + BOTTOM_PADDING + (laterCount > 0 ? CHIP_HEIGHT : 0);
 
   const grid = { handlers, blocks, snapMin, paintActivityId: paintActivity?.id };
-  const gridRef = useRef(grid);
-  useEffect(() => {
-    gridRef.current = grid;
-  });
   const controller = useDragController(rules, scroll, (drag) => applyDrag(grid, drag));
   const { overlay } = controller;
 
-  const handleBlockCommand = useCallback(
-    (command: BlockCommand, blockId: string) => {
-      overlay.setState({ resizableId: null });
-      applyBlockCommand(gridRef.current, command, blockId);
-    },
-    [overlay],
-  );
-
   const canPaint = paintActivity !== undefined;
 
-  function handleCellTap(y: number, blockId: string | undefined) {
+  function handleBlockCommand(command: BlockCommand, blockId: string) {
+    overlay.setState({ resizableId: null });
+    applyBlockCommand(grid, command, blockId);
+  }
+
+  function handleTap(y: number, blockId: string | undefined) {
     const minute = clamp(toMinute(scale, y), hours.startMin, hours.endMin - 1);
     const isInBlockMargin = findFreeGap(minute, blocks) === null;
     if (blockId !== undefined) {
@@ -112,7 +97,7 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
     }
   }
 
-  const gestures = useGridGestures({ controller, scroll, zoom, frames, canPaint, onTapCell: handleCellTap });
+  const gestures = useGridGestures({ controller, scroll, zoom, frames, canPaint, onTap: handleTap });
 
   const hasScrolledInitially = useRef(false);
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -137,23 +122,25 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
 
   return (
     <GestureDetector gesture={gestures.pinch} touchAction="pan-y">
-      <View collapsable={false} style={FILL_STYLE} onLayout={handleLayout}>
-        <Animated.ScrollView
-          ref={scroll.ref}
-          testID="time-grid-scroll"
-          scrollEnabled={!zoom.hasTwoFingers}
-          scrollEventThrottle={16}
-          contentContainerStyle={[CONTENT_STYLE, { minHeight: contentHeight, paddingTop: gridTop }]}
-          onScroll={scroll.handler}
-        >
-          {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
-          <View testID="time-grid" style={{ height: gridHeight }}>
+      <ScrollView
+        ref={scroll.ref}
+        testID="time-grid-scroll"
+        scrollEnabled={!zoom.hasTwoFingers}
+        scrollEventThrottle={16}
+        style={FILL_STYLE}
+        contentContainerStyle={[CONTENT_STYLE, { minHeight: contentHeight, paddingTop: gridTop }]}
+        onLayout={handleLayout}
+      >
+        {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
+        <GestureDetector gesture={gestures.tap} touchAction="pan-y">
+          <View testID="time-grid" collapsable={false} style={{ height: gridHeight }}>
             <HourLabels {...textPreferences} scale={scale} />
-            <GestureDetector gesture={gestures.cells} touchAction={canPaint ? 'none' : 'pan-y'}>
-              <View collapsable={false} style={LAYER_STYLE}>
-                <GridLines scale={scale} frames={frames} snapMin={snapMin} />
-              </View>
-            </GestureDetector>
+            <GridLines scale={scale} frames={frames} snapMin={snapMin} />
+            {canPaint && (
+              <GestureDetector gesture={gestures.paint}>
+                <View collapsable={false} style={LAYER_STYLE} />
+              </GestureDetector>
+            )}
             {isNowDisplayed && <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />}
             <GestureDetector gesture={gestures.move} touchAction="pan-y">
               <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
@@ -169,7 +156,8 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
                       activity={resolveActivity(activities, block.activityId)}
                       remainingMin={isCurrent ? block.endMin - nowMin : undefined}
                       nowY={isCurrent && isNowDisplayed ? toY(scale, nowMin) : undefined}
-                      onCommand={handleBlockCommand}
+                      onPress={() => handleBlockCommand('open', block.id)}
+                      onAction={(action) => handleBlockCommand(action, block.id)}
                     />
                   );
                 })}
@@ -186,9 +174,9 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
               getTargetActivity={getTargetActivity}
             />
           </View>
-          {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
-        </Animated.ScrollView>
-      </View>
+        </GestureDetector>
+        {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
+      </ScrollView>
     </GestureDetector>
   );
 }

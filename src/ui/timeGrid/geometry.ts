@@ -31,6 +31,15 @@ export const BLOCK_RADIUS = 10;
 export const MIN_LABELED_HEIGHT = 13;
 export const SHORT_BLOCK_HIT_SLOP = 6;
 
+/** Covers the grid beside the time axis. */
+export const LAYER_STYLE = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  left: AXIS_WIDTH,
+  right: TRAILING_PADDING,
+} as const;
+
 const MIN_BLOCK_HEIGHT = 3;
 
 export function toY(scale: GridScale, minute: number): number {

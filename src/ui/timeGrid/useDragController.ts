@@ -13,6 +13,8 @@ export interface OverlayState {
   drag: Drag | null;
   /** The latest drag whose block has been stored. */
   storedDrag: Drag | null;
+  /** The block under a finger that may still tap it. */
+  pressedId: string | null;
   /** The block that shows resize handles. */
   resizableId: string | null;
 }
@@ -20,6 +22,7 @@ export interface OverlayState {
 export interface DragController {
   drag: SharedValue<Drag | null>;
   overlay: StoreApi<OverlayState>;
+  setPressedId(blockId: string | null): void;
   /** Paints the single cell at `y`, as a drag that is released without moving. */
   paintCell(y: number): void;
   /** The remaining members are worklets. `y` is the touch position from the top of the grid. */
@@ -42,7 +45,7 @@ export function useDragController(
   const { device } = useApp().services;
   const drag = useSharedValue<Drag | null>(null);
   const [overlay] = useState(() =>
-    createStore<OverlayState>(() => ({ drag: null, storedDrag: null, resizableId: null })),
+    createStore<OverlayState>(() => ({ drag: null, storedDrag: null, pressedId: null, resizableId: null })),
   );
   const applyDragRef = useRef(applyDrag);
   const scrollState = scroll.state;
@@ -84,6 +87,10 @@ export function useDragController(
       if (!isStored && overlay.getState().drag === released) {
         overlay.setState({ drag: null });
       }
+    }
+
+    function setPressedId(pressedId: string | null) {
+      overlay.setState({ pressedId });
     }
 
     function paintCell(y: number) {
@@ -151,6 +158,16 @@ export function useDragController(
       scheduleOnRN(completeDrag, released);
     }
 
-    return { drag, overlay, paintCell, beginDrag, moveTo, cancelDrag, trackPointer, releaseDrag };
+    return {
+      drag,
+      overlay,
+      setPressedId,
+      paintCell,
+      beginDrag,
+      moveTo,
+      cancelDrag,
+      trackPointer,
+      releaseDrag,
+    };
   }, [device, drag, overlay, rules, scrollState]);
 }

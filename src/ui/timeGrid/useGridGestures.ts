@@ -1,6 +1,5 @@
 import {
   GestureStateManager,
-  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useTapGesture,
@@ -13,11 +12,13 @@ import type { DragController } from './useDragController';
 import { isScrolling, type GridScroll } from './useGridScroll';
 import type { PinchZoom } from './usePinchZoom';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 
 /** Less than the scroll view's threshold on both platforms, so that painting is recognized first. */
 const PAINT_MIN_DISTANCE = 4;
 const TAP_MAX_DISTANCE = 10;
+/** The tap gesture is attached to the whole grid, and ignores the margins beside the cells. */
+const TAP_HIT_SLOP = { left: -AXIS_WIDTH, right: -TRAILING_PADDING };
 
 interface GridGestureOptions {
   controller: DragController;
@@ -25,25 +26,19 @@ interface GridGestureOptions {
   zoom: PinchZoom;
   frames: readonly BlockFrame[];
   canPaint: boolean;
-  /** `blockId` is defined if the tap is in the slop area of a short block. */
-  onTapCell(y: number, blockId: string | undefined): void;
+  /** `blockId` is undefined for a tap on an empty cell. */
+  onTap(y: number, blockId: string | undefined): void;
 }
 
-/** One gesture serves all blocks and finds its target by position, so a block costs no gesture handler. */
-export function useGridGestures({
-  controller,
-  scroll,
-  zoom,
-  frames,
-  canPaint,
-  onTapCell,
-}: GridGestureOptions) {
-  const { beginDrag, cancelDrag, trackPointer, releaseDrag } = controller;
+/** The tap and move gestures serve all blocks and find their target by position, so a block needs no handler. */
+export function useGridGestures({ controller, scroll, zoom, frames, canPaint, onTap }: GridGestureOptions) {
+  const { setPressedId, beginDrag, cancelDrag, trackPointer, releaseDrag } = controller;
   const { state: scrollState, viewport } = scroll;
   const { start: startZoom, update: updateZoom, end: endZoom, setHasTwoFingers } = zoom;
   const tapStoppedScroll = useSharedValue(false);
 
-  function findTouchedFrame({ x, y }: { x: number; y: number }) {
+  /** `x` is measured from the left edge of the blocks. */
+  function findTouchedFrame(x: number, y: number) {
     'worklet';
     return findFrameAt(frames, x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING), y);
   }
@@ -74,14 +69,21 @@ export function useGridGestures({
   });
 
   const tap = useTapGesture({
-    testID: 'cell-tap-gesture',
+    testID: 'tap-gesture',
     maxDistance: TAP_MAX_DISTANCE,
-    onBegin: () => tapStoppedScroll.set(isScrolling(scrollState.get())),
-    onActivate: (event) => {
+    hitSlop: TAP_HIT_SLOP,
+    onBegin: (event) => {
+      tapStoppedScroll.set(isScrolling(scrollState.get()));
       if (!tapStoppedScroll.get()) {
-        scheduleOnRN(onTapCell, event.y, findTouchedFrame(event)?.id);
+        scheduleOnRN(setPressedId, findTouchedFrame(event.x - AXIS_WIDTH, event.y)?.id ?? null);
       }
     },
+    onActivate: (event) => {
+      if (!tapStoppedScroll.get()) {
+        scheduleOnRN(onTap, event.y, findTouchedFrame(event.x - AXIS_WIDTH, event.y)?.id);
+      }
+    },
+    onFinalize: () => scheduleOnRN(setPressedId, null),
   });
 
   const move = usePanGesture({
@@ -89,7 +91,7 @@ export function useGridGestures({
     activateAfterLongPress: LONG_PRESS_MS,
     simultaneousWith: pinch,
     onBegin: (event) => {
-      const origin = findTouchedFrame(event);
+      const origin = findTouchedFrame(event.x, event.y);
       if (origin) {
         beginDrag({ kind: 'move', origin }, event.y, event.absoluteY);
       } else {
@@ -102,5 +104,5 @@ export function useGridGestures({
     onDeactivate: releaseDrag,
   });
 
-  return { pinch, move, cells: useCompetingGestures(paint, tap) };
+  return { pinch, paint, tap, move };
 }

@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import type { ScrollView } from 'react-native';
+import {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useScrollOffset,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 /** Scroll events closer together than this belong to one continuous scroll. */
 const SCROLL_EVENT_INTERVAL_MS = 100;
@@ -19,19 +24,23 @@ export function isScrolling(state: ScrollState): boolean {
 
 /** The scroll position and the size of the grid's scroll view, readable on the UI thread. */
 export function useGridScroll() {
-  const ref = useAnimatedRef<Animated.ScrollView>();
+  const ref = useAnimatedRef<ScrollView>();
   const state = useSharedValue<ScrollState>({ offsetY: 0, changedAtMs: 0, isContinuous: false });
   const viewport = useSharedValue({ width: 0, height: 0 });
-  const handler = useAnimatedScrollHandler(({ contentOffset }) => {
-    const previous = state.get();
-    // Auto-scroll stores its offset first, so its events do not count as a scroll by the user.
-    if (Math.abs(contentOffset.y - previous.offsetY) >= 1) {
-      const nowMs = Date.now();
-      const isContinuous = nowMs - previous.changedAtMs < SCROLL_EVENT_INTERVAL_MS;
-      state.set({ offsetY: contentOffset.y, changedAtMs: nowMs, isContinuous });
-    }
-  });
-  return useMemo(() => ({ ref, state, viewport, handler }), [ref, state, viewport, handler]);
+  const offset = useScrollOffset(ref);
+  useAnimatedReaction(
+    () => offset.get(),
+    (offsetY) => {
+      const previous = state.get();
+      // Auto-scroll stores its offset first, so its events do not count as a scroll by the user.
+      if (Math.abs(offsetY - previous.offsetY) >= 1) {
+        const nowMs = Date.now();
+        const isContinuous = nowMs - previous.changedAtMs < SCROLL_EVENT_INTERVAL_MS;
+        state.set({ offsetY, changedAtMs: nowMs, isContinuous });
+      }
+    },
+  );
+  return useMemo(() => ({ ref, state, viewport }), [ref, state, viewport]);
 }
 
 export type GridScroll = ReturnType<typeof useGridScroll>;

@@ -182,6 +182,64 @@ it('opens a 1-minute plan on a tap just beside it', async () => {
   expect(screen.getByLabelText('End')).toHaveDisplayValue('9:01');
 });
 
+describe('a press on a block', () => {
+  it.each([false, true])('opens its editor when isActivitySelected is %s', async (isActivitySelected) => {
+    await renderDay({ ...ONE_PLAN, isActivitySelected });
+
+    await tapCell('9:30');
+
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('9:00');
+  });
+
+  // The two columns span 58 to 374 and meet at 216.
+  it.each([
+    { x: 210, expectedStart: '9:00' },
+    { x: 222, expectedStart: '9:15' },
+  ])('opens the overlapping plan at x = $x', async ({ x, expectedStart }) => {
+    await renderDay({ plans: [...ONE_PLAN.plans, ['9:15', '10:15']] });
+
+    await tapCell('9:30', { x });
+
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue(expectedStart);
+  });
+
+  it.each(['onAccessibilityTap', 'onClick'])('opens its editor through %s', async (propName) => {
+    await renderDay(ONE_PLAN);
+
+    act(() => screen.getByRole('button', { name: 'Deep work, 9:00 to 10:00' }).props[propName]());
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('9:00');
+  });
+
+  it('highlights the block', async () => {
+    await renderDay(ONE_PLAN);
+
+    await getGesture('tap-gesture').begin('9:30');
+
+    expect(screen.getByTestId('press-highlight')).toHaveStyle({ top: 3 * 64 + 1, height: 62 });
+  });
+
+  it('does not re-render the grid', async () => {
+    await renderDay(ONE_PLAN);
+    const initialProps = listGridProps();
+
+    await getGesture('tap-gesture').begin('9:30');
+
+    expect(listGridProps().filter((props, index) => props !== initialProps[index])).toHaveLength(0);
+  });
+
+  it('removes the highlight when the tap fails', async () => {
+    await renderDay(ONE_PLAN);
+    const tap = getGesture('tap-gesture');
+    await tap.begin('9:30');
+
+    await tap.fail('9:45');
+
+    expect(screen.queryByTestId('press-highlight')).toBeNull();
+  });
+});
+
 describe('resize handles', () => {
   it('does not ignore a tap after their block is gone', async () => {
     const { app } = await renderDay({ isActivitySelected: true });
