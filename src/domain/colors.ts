@@ -15,9 +15,18 @@ function toLinearChannel(channel: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
+/** Every block compares its fill with the same few colors. */
+const luminanceByColor = new Map<string, number>();
+
 function getLuminance(color: string): number {
-  const [red, green, blue] = toChannels(color);
-  return 0.2126 * toLinearChannel(red) + 0.7152 * toLinearChannel(green) + 0.0722 * toLinearChannel(blue);
+  let luminance = luminanceByColor.get(color);
+  if (luminance === undefined) {
+    const [red, green, blue] = toChannels(color);
+    luminance =
+      0.2126 * toLinearChannel(red) + 0.7152 * toLinearChannel(green) + 0.0722 * toLinearChannel(blue);
+    luminanceByColor.set(color, luminance);
+  }
+  return luminance;
 }
 
 /** Returns the WCAG contrast ratio, 1 to 21, of two `#RRGGBB` colors. */

@@ -31,6 +31,13 @@ defineScene('day-move-refused', { fixture: 'sample' }, (page) =>
   holdFinger(page, '11:20', '13:05', LONG_PRESS_HOLD_MS),
 );
 
+defineScene('day-block-pressed', { fixture: 'sample' }, async (page) => {
+  // A stopped clock keeps the press from becoming a long press.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await (await createFinger(page)).press(await getGridPoint(page, '11:20'));
+});
+
 defineScene('day-resize-handles', { fixture: 'sample' }, async (page) => {
   const finger = await holdFinger(page, '11:20', null, LONG_PRESS_HOLD_MS);
   await finger.release();

@@ -7,14 +7,7 @@ import { formatBlockLabel } from '../../domain/timeLabels';
 import { getFillStyle, getInnerOutlineStyle } from '../theme/fillStyle';
 import { useTheme } from '../theme/theme';
 import { BLOCK_CONTAINER_STYLE, renderBlockContent, type TextPreferences } from './blockContent';
-import {
-  BLOCK_RADIUS,
-  getColumnStyle,
-  MIN_LABELED_HEIGHT,
-  SHORT_BLOCK_HIT_SLOP,
-  type BlockFrame,
-  type GridBlock,
-} from './geometry';
+import { BLOCK_RADIUS, getColumnStyle, type BlockFrame, type GridBlock } from './geometry';
 import { NowLineSegment } from './NowLine';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -52,7 +45,6 @@ export function Block({
 }: BlockProps) {
   const { colors } = useTheme();
   const isOverlapping = frame.columnCount > 1;
-  const isShort = frame.height < MIN_LABELED_HEIGHT;
   const label = formatBlockLabel(activity.name, block, uses24HourClock);
   const style: StyleProp<ViewStyle> = [
     BLOCK_CONTAINER_STYLE,
@@ -69,13 +61,11 @@ export function Block({
       aria-label={isOverlapping ? `${label}, overlaps another plan` : label}
       accessibilityHint={block.note || undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      hitSlop={isShort ? SHORT_BLOCK_HIT_SLOP : undefined}
       style={style}
       onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName as BlockAction)}
       onAccessibilityTap={onPress}
       onClick={onPress}
     >
-      {nowY !== undefined && <NowLineSegment y={nowY - frame.top} fill={activity.color} />}
       {renderBlockContent({
         activity,
         range: block,
@@ -86,6 +76,7 @@ export function Block({
         remainingMin,
         uses24HourClock,
         fontScale,
+        underlay: nowY !== undefined && <NowLineSegment y={nowY - frame.top} fill={activity.color} />,
       })}
     </View>
   );

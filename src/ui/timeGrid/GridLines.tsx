@@ -6,14 +6,7 @@ import { View } from 'react-native';
 import { splitIntoChunks } from '../../domain/collections';
 import { mixColors } from '../../domain/colors';
 import { useTheme } from '../theme/theme';
-import {
-  AXIS_WIDTH,
-  listLineMinutes,
-  toY,
-  TRAILING_PADDING,
-  type BlockFrame,
-  type GridScale,
-} from './geometry';
+import { listLineMinutes, toY, type BlockFrame, type GridScale } from './geometry';
 
 interface GridLinesProps {
   scale: GridScale;
@@ -32,8 +25,8 @@ export const GridLines = memo(function GridLineViews({ scale, frames, snapMin }:
     const bottomMin = pair.at(-1)!;
     const style = {
       position: 'absolute',
-      left: AXIS_WIDTH,
-      right: TRAILING_PADDING,
+      left: 0,
+      right: 0,
       top: toY(scale, topMin) - 0.5,
       height: toY(scale, bottomMin) - toY(scale, topMin) + 1,
       borderTopWidth: 1,

@@ -1,19 +1,16 @@
+/** @jsxImportSource react */
+// The pragma skips nativewind's per-element wrapper; this file uses no class.
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getContrastRatio, getTextColor, mixColors } from '../../domain/colors';
 import { useTheme } from '../theme/theme';
-import { AXIS_WIDTH, toY, TRAILING_PADDING, type GridScale } from './geometry';
+import { toY, type GridScale } from './geometry';
 import { BADGE_HEIGHT, HourLabelMask, TimeBadge } from './TimeBadge';
 import type { DragController } from './useDragController';
 
 const MIN_ACCENT_CONTRAST = 2.5;
-
-interface NowLineProps {
-  scale: GridScale;
-  nowMin: number;
-  overlay: DragController['overlay'];
-}
+const LINE_STYLE = { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' } as const;
 
 /** The part of the now line inside a block. It is drawn beneath the block's text, which stays legible. */
 export function NowLineSegment({ y, fill }: { y: number; fill: string }) {
@@ -22,8 +19,8 @@ export function NowLineSegment({ y, fill }: { y: number; fill: string }) {
   return (
     <View
       testID="now-line-segment"
-      className="pointer-events-none absolute inset-x-0 h-0.5"
       style={{
+        ...LINE_STYLE,
         top: y - 1,
         backgroundColor: isAccentVisible ? accent : mixColors(fill, getTextColor(fill), 0.6),
       }}
@@ -31,23 +28,34 @@ export function NowLineSegment({ y, fill }: { y: number; fill: string }) {
   );
 }
 
-/** The now line and its badge. The blocks cover the line, and the current one draws a `NowLineSegment`. */
-export function NowLine({ scale, nowMin, overlay }: NowLineProps) {
-  const y = toY(scale, nowMin);
-  const isNear = (minute: number) => Math.abs(toY(scale, minute) - y) < BADGE_HEIGHT;
-  const isBadgeCovered = useStore(
+/** Extends to the badge. The blocks cover it, and the current one draws a `NowLineSegment`. */
+export function NowLine({ y }: { y: number }) {
+  const { accent } = useTheme().colors;
+  return (
+    <View
+      testID="now-line"
+      style={{ ...LINE_STYLE, top: y - 1, left: -8, borderRadius: 1, backgroundColor: accent }}
+    />
+  );
+}
+
+interface NowBadgeProps {
+  scale: GridScale;
+  nowMin: number;
+  overlay: DragController['overlay'];
+}
+
+/** The current time on the axis. It is hidden while a badge of the drag preview would overlap it. */
+export function NowBadge({ scale, nowMin, overlay }: NowBadgeProps) {
+  const isNear = (minute: number) => Math.abs(toY(scale, minute) - toY(scale, nowMin)) < BADGE_HEIGHT;
+  const isCovered = useStore(
     overlay,
     ({ drag }) => drag !== null && (isNear(drag.range.startMin) || isNear(drag.range.endMin)),
   );
   return (
     <>
       <HourLabelMask scale={scale} minute={nowMin} />
-      <View
-        testID="now-line"
-        className="pointer-events-none absolute h-0.5 rounded-full bg-accent"
-        style={{ top: y - 1, left: AXIS_WIDTH - 8, right: TRAILING_PADDING }}
-      />
-      {!isBadgeCovered && <TimeBadge scale={scale} minute={nowMin} variant="now" />}
+      {!isCovered && <TimeBadge scale={scale} minute={nowMin} variant="now" />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper; this file uses no class.
 import { useMemo, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { resolveActivity } from '../../domain/activities';
@@ -19,7 +19,7 @@ import { GridLines } from './GridLines';
 import { GridOverlay } from './GridOverlay';
 import { CHIP_HEIGHT, HiddenBlocksChip } from './HiddenBlocksChip';
 import { HourLabels } from './HourLabels';
-import { NowLine } from './NowLine';
+import { NowBadge, NowLine } from './NowLine';
 import { useDisplayedHours } from './useDisplayedHours';
 import { useDragController } from './useDragController';
 import { useGridGestures } from './useGridGestures';
@@ -132,49 +132,48 @@ export function TimeGrid<Item extends GridBlock>({ blocks, nowMin, ...handlers }
         onLayout={handleLayout}
       >
         {earlierCount > 0 && <HiddenBlocksChip side="earlier" count={earlierCount} onPress={showEarlier} />}
-        <GestureDetector gesture={gestures.tap} touchAction="pan-y">
-          <View testID="time-grid" collapsable={false} style={{ height: gridHeight }}>
-            <HourLabels {...textPreferences} scale={scale} />
-            <GridLines scale={scale} frames={frames} snapMin={snapMin} />
-            {canPaint && (
-              <GestureDetector gesture={gestures.paint}>
-                <View collapsable={false} style={LAYER_STYLE} />
-              </GestureDetector>
-            )}
-            {isNowDisplayed && <NowLine scale={scale} nowMin={nowMin} overlay={overlay} />}
-            <GestureDetector gesture={gestures.move} touchAction="pan-y">
-              <View collapsable={false} pointerEvents="box-none" style={LAYER_STYLE}>
-                {frames.map((frame) => {
-                  const block = blockById.get(frame.id)!;
-                  const isCurrent = nowMin !== undefined && containsMinute(block, nowMin);
-                  return (
-                    <Block
-                      key={frame.id}
-                      {...textPreferences}
-                      block={block}
-                      frame={frame}
-                      activity={resolveActivity(activities, block.activityId)}
-                      remainingMin={isCurrent ? block.endMin - nowMin : undefined}
-                      nowY={isCurrent && isNowDisplayed ? toY(scale, nowMin) : undefined}
-                      onPress={() => handleBlockCommand('open', block.id)}
-                      onAction={(action) => handleBlockCommand(action, block.id)}
-                    />
-                  );
-                })}
-              </View>
-            </GestureDetector>
-            <GridOverlay
-              controller={controller}
-              scroll={scroll}
-              pinch={gestures.pinch}
-              scale={scale}
-              layout={{ gridTop, contentHeight }}
-              frames={frames}
-              textPreferences={textPreferences}
-              getTargetActivity={getTargetActivity}
-            />
-          </View>
-        </GestureDetector>
+        <View testID="time-grid" style={{ height: gridHeight }}>
+          <HourLabels {...textPreferences} scale={scale} />
+          <GestureDetector gesture={gestures.tapOrMove} touchAction="pan-y">
+            <View collapsable={false} style={LAYER_STYLE}>
+              <GridLines scale={scale} frames={frames} snapMin={snapMin} />
+              {canPaint && (
+                <GestureDetector gesture={gestures.paint}>
+                  <View collapsable={false} style={StyleSheet.absoluteFill} />
+                </GestureDetector>
+              )}
+              {isNowDisplayed && <NowLine y={toY(scale, nowMin)} />}
+              {frames.map((frame) => {
+                const block = blockById.get(frame.id)!;
+                const isCurrent = nowMin !== undefined && containsMinute(block, nowMin);
+                return (
+                  <Block
+                    key={frame.id}
+                    {...textPreferences}
+                    block={block}
+                    frame={frame}
+                    activity={resolveActivity(activities, block.activityId)}
+                    remainingMin={isCurrent ? block.endMin - nowMin : undefined}
+                    nowY={isCurrent && isNowDisplayed ? toY(scale, nowMin) : undefined}
+                    onPress={() => handleBlockCommand('open', block.id)}
+                    onAction={(action) => handleBlockCommand(action, block.id)}
+                  />
+                );
+              })}
+            </View>
+          </GestureDetector>
+          {isNowDisplayed && <NowBadge scale={scale} nowMin={nowMin} overlay={overlay} />}
+          <GridOverlay
+            controller={controller}
+            scroll={scroll}
+            pinch={gestures.pinch}
+            scale={scale}
+            layout={{ gridTop, contentHeight }}
+            frames={frames}
+            textPreferences={textPreferences}
+            getTargetActivity={getTargetActivity}
+          />
+        </View>
         {laterCount > 0 && <HiddenBlocksChip side="later" count={laterCount} onPress={showLater} />}
       </ScrollView>
     </GestureDetector>

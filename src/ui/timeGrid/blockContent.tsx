@@ -1,5 +1,6 @@
 /** @jsxImportSource react */
 // The pragma skips nativewind's per-element wrapper; this file renders once per block and uses no class.
+import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { getTextColor } from '../../domain/colors';
@@ -50,6 +51,8 @@ interface BlockContentOptions extends TextPreferences {
   isOverlapping?: boolean;
   /** Replaces the duration while the block is in progress. */
   remainingMin?: number;
+  /** Drawn beneath the text. */
+  underlay?: ReactNode;
 }
 
 /**
@@ -60,7 +63,7 @@ export function renderBlockContent(options: BlockContentOptions) {
   const { activity, range, height, note, isRepeating, isOverlapping, remainingMin, uses24HourClock } =
     options;
   if (height < MIN_LABELED_HEIGHT) {
-    return null;
+    return options.underlay;
   }
   const color = getTextColor(activity.color);
   const textScale = clamp(Math.min(options.fontScale, height / MIN_SINGLE_LINE_HEIGHT), 1, MAX_TEXT_SCALE);
@@ -112,6 +115,7 @@ export function renderBlockContent(options: BlockContentOptions) {
 
   return (
     <>
+      {options.underlay}
       {activityGlyph && renderGlyph(activityGlyph, iconSize)}
       <Text allowFontScaling={false} numberOfLines={1} style={nameStyle}>
         {activity.name}

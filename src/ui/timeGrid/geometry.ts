@@ -29,7 +29,7 @@ export const BLOCK_GAP = 2;
 export const BLOCK_RADIUS = 10;
 /** A block below this height has no text, and its touch area extends by `SHORT_BLOCK_HIT_SLOP`. */
 export const MIN_LABELED_HEIGHT = 13;
-export const SHORT_BLOCK_HIT_SLOP = 6;
+const SHORT_BLOCK_HIT_SLOP = 6;
 
 /** Covers the grid beside the time axis. */
 export const LAYER_STYLE = {

@@ -1,5 +1,6 @@
 import {
   GestureStateManager,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useTapGesture,
@@ -17,8 +18,6 @@ const LONG_PRESS_MS = 300;
 /** Less than the scroll view's threshold on both platforms, so that painting is recognized first. */
 const PAINT_MIN_DISTANCE = 4;
 const TAP_MAX_DISTANCE = 10;
-/** The tap gesture is attached to the whole grid, and ignores the margins beside the cells. */
-const TAP_HIT_SLOP = { left: -AXIS_WIDTH, right: -TRAILING_PADDING };
 
 interface GridGestureOptions {
   controller: DragController;
@@ -37,8 +36,7 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
   const { start: startZoom, update: updateZoom, end: endZoom, setHasTwoFingers } = zoom;
   const tapStoppedScroll = useSharedValue(false);
 
-  /** `x` is measured from the left edge of the blocks. */
-  function findTouchedFrame(x: number, y: number) {
+  function findTouchedFrame({ x, y }: { x: number; y: number }) {
     'worklet';
     return findFrameAt(frames, x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING), y);
   }
@@ -62,7 +60,14 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     enabled: canPaint,
     minDistance: PAINT_MIN_DISTANCE,
     simultaneousWith: pinch,
-    onBegin: (event) => beginDrag({ kind: 'paint' }, event.y, event.absoluteY),
+    onBegin: (event) => {
+      if (findTouchedFrame(event)) {
+        // The slop area of a short block belongs to the move gesture.
+        GestureStateManager.fail(event.handlerTag);
+      } else {
+        beginDrag({ kind: 'paint' }, event.y, event.absoluteY);
+      }
+    },
     onActivate: trackPointer,
     onUpdate: trackPointer,
     onDeactivate: releaseDrag,
@@ -71,16 +76,15 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
   const tap = useTapGesture({
     testID: 'tap-gesture',
     maxDistance: TAP_MAX_DISTANCE,
-    hitSlop: TAP_HIT_SLOP,
     onBegin: (event) => {
       tapStoppedScroll.set(isScrolling(scrollState.get()));
       if (!tapStoppedScroll.get()) {
-        scheduleOnRN(setPressedId, findTouchedFrame(event.x - AXIS_WIDTH, event.y)?.id ?? null);
+        scheduleOnRN(setPressedId, findTouchedFrame(event)?.id ?? null);
       }
     },
     onActivate: (event) => {
       if (!tapStoppedScroll.get()) {
-        scheduleOnRN(onTap, event.y, findTouchedFrame(event.x - AXIS_WIDTH, event.y)?.id);
+        scheduleOnRN(onTap, event.y, findTouchedFrame(event)?.id);
       }
     },
     onFinalize: () => scheduleOnRN(setPressedId, null),
@@ -91,11 +95,10 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     activateAfterLongPress: LONG_PRESS_MS,
     simultaneousWith: pinch,
     onBegin: (event) => {
-      const origin = findTouchedFrame(event.x, event.y);
+      const origin = findTouchedFrame(event);
       if (origin) {
         beginDrag({ kind: 'move', origin }, event.y, event.absoluteY);
       } else {
-        // Android begins this gesture on empty cells too, where it must yield to painting and scrolling.
         GestureStateManager.fail(event.handlerTag);
       }
     },
@@ -104,5 +107,5 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     onDeactivate: releaseDrag,
   });
 
-  return { pinch, paint, tap, move };
+  return { pinch, paint, tapOrMove: useCompetingGestures(tap, move) };
 }

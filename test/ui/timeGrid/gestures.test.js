@@ -191,10 +191,10 @@ describe('a press on a block', () => {
     expect(screen.getByLabelText('Start')).toHaveDisplayValue('9:00');
   });
 
-  // The two columns span 58 to 374 and meet at 216.
+  // The cells are 316 wide, so the two columns meet at 158.
   it.each([
-    { x: 210, expectedStart: '9:00' },
-    { x: 222, expectedStart: '9:15' },
+    { x: 152, expectedStart: '9:00' },
+    { x: 164, expectedStart: '9:15' },
   ])('opens the overlapping plan at x = $x', async ({ x, expectedStart }) => {
     await renderDay({ plans: [...ONE_PLAN.plans, ['9:15', '10:15']] });
 
