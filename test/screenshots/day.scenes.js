@@ -32,10 +32,14 @@ defineScene('day-move-refused', { fixture: 'sample' }, (page) =>
 );
 
 defineScene('day-block-pressed', { fixture: 'sample' }, async (page) => {
-  // A stopped clock keeps the press from becoming a long press.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
+  await scrollGridTo(page, '11:20');
+  // Without timers of 300 ms or more, the press neither times out nor becomes a long press.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) => (delayMs >= 300 ? 0 : setTimeout(callback, delayMs));
+  });
   await (await createFinger(page)).press(await getGridPoint(page, '11:20'));
+  await page.getByTestId('press-highlight').waitFor();
 });
 
 defineScene('day-resize-handles', { fixture: 'sample' }, async (page) => {
