@@ -31,7 +31,7 @@ interface BlockProps extends TextPreferences {
   onAction(action: BlockAction): void;
 }
 
-/** A view instead of a `Pressable`, which would add a fifth to the grid's mount time. */
+/** A view instead of a `Pressable`, which would add about a fifth to the grid's mount time. */
 export function Block({
   block,
   frame,

@@ -31,7 +31,7 @@ function AutoScroll({ controller, scroll, scale, layout }: GridOverlayProps) {
   return null;
 }
 
-/** The only part of the grid that re-renders during a press or a drag. */
+/** Re-renders during a press or a drag, in place of the blocks. */
 export function GridOverlay(props: GridOverlayProps) {
   const { controller, pinch, scale, frames, textPreferences, getTargetActivity } = props;
   const { drag, storedDrag, pressedId, resizableId } = useStore(controller.overlay);

@@ -7,7 +7,7 @@ import { useApp } from '../hooks/useApp';
 import { advanceDrag, createDrag, isSameRange, type Drag, type DragRules, type DragTarget } from './drag';
 import { isScrolling, type GridScroll } from './useGridScroll';
 
-/** The JS thread's view of the interaction. Only the overlay subscribes, so the grid does not re-render. */
+/** The JS thread's view of the interaction. The grid does not subscribe, so it does not re-render. */
 export interface OverlayState {
   /** A copy of the drag, updated on each snap step. */
   drag: Drag | null;

@@ -19,6 +19,13 @@ const LONG_PRESS_MS = 300;
 const PAINT_MIN_DISTANCE = 4;
 const TAP_MAX_DISTANCE = 10;
 
+interface TouchStart {
+  y: number;
+  absoluteY: number;
+  /** Undefined on an empty cell. */
+  frame: BlockFrame | undefined;
+}
+
 interface GridGestureOptions {
   controller: DragController;
   scroll: GridScroll;
@@ -29,16 +36,19 @@ interface GridGestureOptions {
   onTap(y: number, blockId: string | undefined): void;
 }
 
-/** The tap and move gestures serve all blocks and find their target by position, so a block needs no handler. */
+/** The tap and move gestures find their block by position, so a block needs no gesture handler. */
 export function useGridGestures({ controller, scroll, zoom, frames, canPaint, onTap }: GridGestureOptions) {
   const { setPressedId, beginDrag, cancelDrag, trackPointer, releaseDrag } = controller;
   const { state: scrollState, viewport } = scroll;
   const { start: startZoom, update: updateZoom, end: endZoom, setHasTwoFingers } = zoom;
-  const tapStoppedScroll = useSharedValue(false);
+  /** Null for a touch that stops a scroll. */
+  const tapStart = useSharedValue<TouchStart | null>(null);
+  const moveStart = useSharedValue<TouchStart | null>(null);
 
-  function findTouchedFrame({ x, y }: { x: number; y: number }) {
+  function getTouchStart({ x, y, absoluteY }: { x: number; y: number; absoluteY: number }): TouchStart {
     'worklet';
-    return findFrameAt(frames, x / (viewport.get().width - AXIS_WIDTH - TRAILING_PADDING), y);
+    const cellWidth = viewport.get().width - AXIS_WIDTH - TRAILING_PADDING;
+    return { y, absoluteY, frame: findFrameAt(frames, x / cellWidth, y) };
   }
 
   const pinch = usePinchGesture({
@@ -60,14 +70,7 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     enabled: canPaint,
     minDistance: PAINT_MIN_DISTANCE,
     simultaneousWith: pinch,
-    onBegin: (event) => {
-      if (findTouchedFrame(event)) {
-        // The slop area of a short block belongs to the move gesture.
-        GestureStateManager.fail(event.handlerTag);
-      } else {
-        beginDrag({ kind: 'paint' }, event.y, event.absoluteY);
-      }
-    },
+    onBegin: (event) => beginDrag({ kind: 'paint' }, event.y, event.absoluteY),
     onActivate: trackPointer,
     onUpdate: trackPointer,
     onDeactivate: releaseDrag,
@@ -77,34 +80,49 @@ export function useGridGestures({ controller, scroll, zoom, frames, canPaint, on
     testID: 'tap-gesture',
     maxDistance: TAP_MAX_DISTANCE,
     onBegin: (event) => {
-      tapStoppedScroll.set(isScrolling(scrollState.get()));
-      if (!tapStoppedScroll.get()) {
-        scheduleOnRN(setPressedId, findTouchedFrame(event)?.id ?? null);
-      }
+      const start = isScrolling(scrollState.get()) ? null : getTouchStart(event);
+      tapStart.set(start);
+      scheduleOnRN(setPressedId, start?.frame?.id ?? null);
     },
-    onActivate: (event) => {
-      if (!tapStoppedScroll.get()) {
-        scheduleOnRN(onTap, event.y, findTouchedFrame(event)?.id);
+    onActivate: () => {
+      const start = tapStart.get();
+      if (start) {
+        scheduleOnRN(onTap, start.y, start.frame?.id);
       }
     },
     onFinalize: () => scheduleOnRN(setPressedId, null),
   });
 
+  // iOS starts the long-press timer after `onBegin`, so the other callbacks can run although it failed there.
   const move = usePanGesture({
     testID: 'move-gesture',
     activateAfterLongPress: LONG_PRESS_MS,
     simultaneousWith: pinch,
     onBegin: (event) => {
-      const origin = findTouchedFrame(event);
-      if (origin) {
-        beginDrag({ kind: 'move', origin }, event.y, event.absoluteY);
-      } else {
+      const start = getTouchStart(event);
+      moveStart.set(start);
+      if (!start.frame) {
         GestureStateManager.fail(event.handlerTag);
       }
     },
-    onActivate: trackPointer,
-    onUpdate: trackPointer,
-    onDeactivate: releaseDrag,
+    onActivate: (event) => {
+      const start = moveStart.get();
+      if (start?.frame) {
+        // Not in `onBegin`, since a touch in the slop area of a short block may still paint.
+        beginDrag({ kind: 'move', origin: start.frame }, start.y, start.absoluteY);
+        trackPointer(event);
+      }
+    },
+    onUpdate: (event) => {
+      if (moveStart.get()?.frame) {
+        trackPointer(event);
+      }
+    },
+    onDeactivate: (event) => {
+      if (moveStart.get()?.frame) {
+        releaseDrag(event);
+      }
+    },
   });
 
   return { pinch, paint, tapOrMove: useCompetingGestures(tap, move) };

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { GestureStateManager } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { THEMES } from '../../../src/domain/themes';
@@ -182,6 +183,39 @@ it('opens a 1-minute plan on a tap just beside it', async () => {
   expect(screen.getByLabelText('End')).toHaveDisplayValue('9:01');
 });
 
+describe.each([
+  { testId: 'paint-gesture', expected: ['9:00-9:05', '9:05-10:00'] },
+  { testId: 'move-gesture', expected: ['9:45-9:50'] },
+])('a touch just below a short plan, which begins both pan gestures', ({ testId, expected }) => {
+  it(`is applied by ${testId} if that one activates`, async () => {
+    const { app } = await renderDay({ plans: [['9:00', '9:05']], isActivitySelected: true });
+    const gestures = {
+      'paint-gesture': getGesture('paint-gesture'),
+      'move-gesture': getGesture('move-gesture'),
+    };
+    await gestures['paint-gesture'].begin('9:08');
+    await gestures['move-gesture'].begin('9:08');
+
+    await gestures[testId].activate('9:08');
+    await gestures[testId].update('9:55');
+    await gestures[testId].end('9:55');
+
+    expect(await getPlanTimes(app)).toEqual(expected);
+  });
+});
+
+it('moves nothing if the move gesture activates after it failed on an empty cell', async () => {
+  const { app } = await renderDay(ONE_PLAN);
+  jest.spyOn(GestureStateManager, 'fail').mockImplementationOnce(() => {});
+  const earlierTouch = getGesture('move-gesture');
+  await earlierTouch.begin('9:30');
+  await earlierTouch.fail('9:30');
+
+  await performDrag('move-gesture', '13:00', '15:00');
+
+  expect(await getPlanTimes(app)).toEqual(['9:00-10:00']);
+});
+
 describe('a press on a block', () => {
   it.each([false, true])('opens its editor when isActivitySelected is %s', async (isActivitySelected) => {
     await renderDay({ ...ONE_PLAN, isActivitySelected });
@@ -208,6 +242,17 @@ describe('a press on a block', () => {
 
     act(() => screen.getByRole('button', { name: 'Deep work, 9:00 to 10:00' }).props[propName]());
     await flushUpdates();
+
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('9:00');
+  });
+
+  it('opens its editor if the finger lifts just below it', async () => {
+    await renderDay({ ...ONE_PLAN, isActivitySelected: true });
+    const tap = getGesture('tap-gesture');
+    await tap.begin('9:57');
+
+    await tap.activate('10:04');
+    await tap.end('10:04');
 
     expect(screen.getByLabelText('Start')).toHaveDisplayValue('9:00');
   });
